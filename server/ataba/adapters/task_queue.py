@@ -1,0 +1,35 @@
+from typing import Any, Protocol
+
+from celery import Celery
+
+from ataba.config import Settings
+
+REDIS_TIMEOUT_SECONDS = 2
+
+
+class TaskQueue(Protocol):
+    def enqueue_task(self, task_name: str, *arguments: object) -> None:
+        """Request that a worker runs `task_name` with JSON-serializable `arguments`."""
+
+
+def create_celery_client(settings: Settings, **options: Any) -> Celery:
+    celery = Celery("ataba", broker=settings.redis_url, set_as_current=False, **options)
+    celery.conf.update(
+        task_ignore_result=True,
+        broker_connection_max_retries=None,
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:",
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+    )
+    return celery
+
+
+class CeleryTaskQueue:
+    def __init__(self, settings: Settings) -> None:
+        self.celery = create_celery_client(settings)
+        # A request must not wait for Redis to return: periodic tasks pick up whatever was not enqueued.
+        self.celery.conf.broker_transport_options.update(max_retries=0, socket_timeout=REDIS_TIMEOUT_SECONDS)
+
+    def enqueue_task(self, task_name: str, *arguments: object) -> None:
+        self.celery.send_task(task_name, arguments, retry=False)

@@ -1,0 +1,64 @@
+from typing import Any
+
+from apiflask import APIFlask
+from flask_cors import CORS
+from flask_mail import Mail
+from flask_socketio import SocketIO
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from ataba.adapters.registry import Adapters
+from ataba.config import Settings
+from ataba.middleware.errors import register_error_handlers
+from ataba.middleware.rate_limits import register_rate_limits
+from ataba.models.database import create_database_engine, db_session
+from ataba.module_loading import import_package_modules
+from ataba.openapi import configure_openapi
+
+MAX_JSON_BODY_BYTES = 256 * 1024
+
+
+def create_api() -> APIFlask:
+    """Return the HTTP routes alone, which is all that the OpenAPI document depends on."""
+    app = APIFlask("ataba", title="Ataba API", version="1.0.0", docs_path=None, spec_path=None)
+    configure_openapi(app)
+    import_package_modules("ataba.models")
+    for module in import_package_modules("ataba.routes"):
+        app.register_blueprint(module.blueprint)
+    return app
+
+
+def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
+    app = create_api()
+    app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
+    app.extensions.update(settings=settings, adapters=adapters)
+
+    db_session.configure(bind=create_database_engine(settings.database_url, settings.database_pool_size))
+    app.teardown_appcontext(lambda _error: db_session.remove())
+
+    Mail(app)
+    register_error_handlers(app)
+    register_rate_limits(app, settings)
+    if settings.cors_origins:
+        CORS(app, origins=settings.cors_origins, expose_headers=["Content-Disposition"], max_age=3600)
+    for module in import_package_modules("ataba.cli"):
+        app.cli.add_command(module.command)
+    register_socket_server(app, adapters)
+
+    proxy_count = settings.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]  # Flask's documented way to add WSGI middleware.
+    return app
+
+
+def register_socket_server(app: APIFlask, adapters: Adapters) -> None:
+    options: dict[str, Any] = {
+        "async_mode": "gevent",
+        "client_manager": adapters.event_publisher.client_manager,
+        # Without long polling, several processes need no sticky sessions.
+        "transports": ["websocket"],
+        # Sockets authenticate with a token and never a cookie, so the Origin header grants nothing.
+        "cors_allowed_origins": [],
+        "max_http_buffer_size": MAX_JSON_BODY_BYTES,
+    }
+    socket_server = SocketIO(app, **options)
+    for module in import_package_modules("ataba.sockets"):
+        module.register_handlers(socket_server)

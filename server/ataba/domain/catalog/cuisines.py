@@ -1,0 +1,38 @@
+from enum import StrEnum, auto
+
+
+class Cuisine(StrEnum):
+    """What a store specializes in: a cuisine for a restaurant, a product range for other store types."""
+
+    EGYPTIAN = auto()
+    LEVANTINE = auto()
+    GULF = auto()
+    SHAWARMA = auto()
+    GRILLS = auto()
+    BURGERS = auto()
+    CHICKEN = auto()
+    PIZZA = auto()
+    ITALIAN = auto()
+    SUSHI = auto()
+    ASIAN = auto()
+    INDIAN = auto()
+    MEXICAN = auto()
+    SEAFOOD = auto()
+    HEALTHY = auto()
+    BREAKFAST = auto()
+    BAKERY = auto()
+    DESSERTS = auto()
+    COFFEE = auto()
+    JUICES = auto()
+    SUPERMARKET = auto()
+    PRODUCE = auto()
+    BUTCHER = auto()
+    WELLNESS = auto()
+    BEAUTY = auto()
+    BABY = auto()
+    ELECTRONICS = auto()
+    FLOWERS = auto()
+    GIFTS = auto()
+    STATIONERY = auto()
+    PETS = auto()
+    HOUSEHOLD = auto()

@@ -1,0 +1,53 @@
+"""Authentication, validation and acknowledgement of the socket events that clients send."""
+
+from collections.abc import Callable, Collection
+from typing import Any, TypeVar
+
+from flask import session
+from flask_socketio import SocketIO
+from pydantic import BaseModel, ValidationError
+
+from ataba.domain.enums import Role
+from ataba.domain.errors import ReasonCode, RefusalError
+from ataba.middleware.errors import serialize_refusal
+from ataba.models.accounts.user import User
+from ataba.services.accounts.sessions import find_session_user
+from ataba.services.accounts.users import is_approved
+
+PayloadT = TypeVar("PayloadT", bound=BaseModel)
+
+
+def register_event(
+    socket_server: SocketIO,
+    event_name: str,
+    payload_model: type[PayloadT],
+    handler: Callable[[User, PayloadT], BaseModel | None],
+    roles: Collection[Role],
+) -> None:
+    """Call `handler` for `event_name`, and acknowledge with `{data}` or with a refusal as `{error}`."""
+
+    def handle_event(payload: object = None, *_extra_arguments: object) -> dict[str, Any]:
+        try:
+            result = handler(_authorize_sender(roles), _parse_payload(payload_model, payload))
+        except RefusalError as error:
+            return {"error": serialize_refusal(error)}
+        return {"data": None if result is None else result.model_dump(mode="json")}
+
+    socket_server.on_event(event_name, handle_event)
+
+
+def _authorize_sender(roles: Collection[Role]) -> User:
+    user = find_session_user(session.get("session_id"))
+    if user is None:
+        raise RefusalError(ReasonCode.UNAUTHORIZED, "session has expired or was revoked")
+    if user.role not in roles or not is_approved(user):
+        raise RefusalError(ReasonCode.FORBIDDEN, f"event requires an approved role in: {', '.join(roles)}")
+    return user
+
+
+def _parse_payload(payload_model: type[PayloadT], payload: object) -> PayloadT:
+    try:
+        return payload_model.model_validate(payload)
+    except ValidationError as error:
+        fields = {".".join(map(str, detail["loc"])): [detail["msg"]] for detail in error.errors()}
+        raise RefusalError(ReasonCode.VALIDATION_FAILED, "payload is invalid", {"fields": fields}) from error

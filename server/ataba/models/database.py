@@ -1,0 +1,29 @@
+"""The engine and the session of the current request or task."""
+
+from sqlalchemy import URL, Engine, create_engine, make_url
+from sqlalchemy.orm import scoped_session, sessionmaker
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
+
+# Objects keep their values after a commit, so building a response issues no further SQL.
+db_session = scoped_session(sessionmaker(expire_on_commit=False))
+
+
+def parse_database_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
+    return create_engine(
+        parse_database_url(database_url),
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        # Parameters hold personal data and would otherwise appear in logged exceptions.
+        hide_parameters=True,
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "options": "-c timezone=UTC -c lock_timeout=10s -c jit=off",
+        },
+    )

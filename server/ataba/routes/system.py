@@ -1,0 +1,23 @@
+from apiflask import APIBlueprint
+
+from ataba.domain.clock import get_current_time
+from ataba.schemas.system import ConfigResponse, HealthResponse
+from ataba.services.core.capabilities import get_code_senders, list_pay_methods
+
+blueprint = APIBlueprint("system", __name__)
+
+
+@blueprint.get("/health")
+@blueprint.output(HealthResponse)
+def check_liveness() -> HealthResponse:
+    return HealthResponse()
+
+
+@blueprint.get("/config")
+@blueprint.output(ConfigResponse)
+def get_config() -> ConfigResponse:
+    return ConfigResponse(
+        sign_in_channels=list(get_code_senders()),
+        pay_methods=list_pay_methods(),
+        server_time=get_current_time(),
+    )

@@ -1,0 +1,65 @@
+"""Session tokens. A token names a session row, so deleting the row revokes it immediately."""
+
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import bindparam, delete, select
+
+from ataba.domain.clock import get_current_time
+from ataba.models.accounts.sign_in import UserSession
+from ataba.models.accounts.user import User
+from ataba.models.database import db_session
+from ataba.schemas.base import ResponseModel
+from ataba.services.core.context import get_adapters, get_settings
+from ataba.services.core.transactions import commit_transaction, publish_after_commit, run_after_commit
+
+SESSION_LIFETIME = timedelta(days=90)
+TOKEN_ALGORITHM = "HS256"
+
+SELECT_SESSION_USER = (
+    select(User)
+    .join(UserSession)
+    .where(UserSession.id == bindparam("session_id"), UserSession.expires_at > bindparam("now"))
+)
+
+
+def create_session(user: User) -> str:
+    """Add a session for `user` and return its token."""
+    user_session = UserSession(id=uuid4(), user_id=user.id, expires_at=get_current_time() + SESSION_LIFETIME)
+    db_session.add(user_session)
+    claims = {"sid": str(user_session.id), "exp": user_session.expires_at}
+    return jwt.encode(claims, _load_signing_key(), TOKEN_ALGORITHM)
+
+
+def decode_session_id(token: str) -> UUID | None:
+    try:
+        claims = jwt.decode(token, _load_signing_key(), [TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError:
+        return None
+    return UUID(claims["sid"])
+
+
+def find_session_user(session_id: UUID | None) -> User | None:
+    if session_id is None:
+        return None
+    return db_session.scalar(SELECT_SESSION_USER, {"session_id": session_id, "now": get_current_time()})
+
+
+def sign_out(user: User, session_id: UUID) -> None:
+    db_session.execute(delete(UserSession).where(UserSession.id == session_id))
+    announce_account_change(user.id)
+    commit_transaction()
+
+
+def announce_account_change(user_id: UUID) -> None:
+    """Tell the user's devices to reload the account, and require their sockets to authenticate again.
+
+    Call it whenever a session, role or approval status changes.
+    """
+    publish_after_commit("account.changed", ResponseModel(), [user_id])
+    run_after_commit(lambda: get_adapters().event_publisher.unsubscribe_user(user_id))
+
+
+def _load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
