@@ -1,0 +1,10 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** A Pressable with the app's press feedback. */
+export default function Touchable({ role = 'button', style, ...pressableProps }) {
+  return (
+    <Pressable role={role} style={({ pressed }) => [style, pressed && styles.pressed]} {...pressableProps} />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 } });

@@ -1,0 +1,20 @@
+import { Component } from 'react';
+
+import ErrorState from './ErrorState';
+
+export default class ErrorBoundary extends Component {
+  state = { error: null };
+
+  static getDerivedStateFromError(error) {
+    return { error };
+  }
+
+  render() {
+    const { error } = this.state;
+    return error ? (
+      <ErrorState error={error} onRetry={() => this.setState({ error: null })} />
+    ) : (
+      this.props.children
+    );
+  }
+}

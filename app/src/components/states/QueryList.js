@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { usePullToRefresh } from '../../hooks/core/usePullToRefresh';
+import Button from '../controls/Button';
+import QueryView from './QueryView';
+
+/** A virtualized list of `query.data` with every query state, pull to refresh and paging. Takes FlatList props. */
+export default function QueryList({
+  query,
+  header,
+  skeleton,
+  emptyState,
+  contentContainerStyle,
+  ...listProps
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const refreshProps = usePullToRefresh(query.refetch);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+  }
+
+  function renderFooter() {
+    if (query.isFetchingNextPage)
+      return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />;
+    if (query.isFetchNextPageError)
+      return <Button variant="text" icon="refresh" label={t('common.loadMore')} onPress={loadNextPage} />;
+    return null;
+  }
+
+  return (
+    <FlatList
+      data={query.data}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <View style={styles.placeholder}>
+          <QueryView query={query} skeleton={skeleton}>
+            {() => emptyState}
+          </QueryView>
+        </View>
+      }
+      ListFooterComponent={renderFooter()}
+      refreshControl={<RefreshControl tintColor={colors.primary} {...refreshProps} />}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      keyboardShouldPersistTaps="handled"
+      windowSize={7}
+      onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
+      onEndReachedThreshold={1.5}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  placeholder: { flexGrow: 1 },
+});

@@ -1,0 +1,32 @@
+import { Text as NativeText } from 'react-native';
+
+import { fontFamilies, typography } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+
+const MAX_FONT_SCALE = 1.6;
+
+/** `variant` is a key of `typography`, `color` of the theme's colors and `weight` of `fontFamilies`. */
+export default function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align = 'start',
+  grow = false,
+  style,
+  ...textProps
+}) {
+  const { colors, direction } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align, writingDirection: direction },
+        weight && { fontFamily: fontFamilies[weight] },
+        grow && { flex: 1 },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

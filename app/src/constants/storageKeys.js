@@ -1,0 +1,11 @@
+export const STORAGE_KEYS = {
+  token: 'ataba.token',
+  session: 'ataba.session',
+  settings: 'ataba.settings',
+  destination: 'ataba.destination',
+  cart: 'ataba.cart',
+  checkoutAttempt: 'ataba.checkoutAttempt',
+  chatOutbox: 'ataba.chatOutbox',
+  recentSearches: 'ataba.recentSearches',
+  queryCache: 'ataba.queryCache',
+};

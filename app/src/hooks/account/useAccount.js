@@ -1,0 +1,47 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useApi } from '../../context/ServicesContext';
+import { REFETCH_INTERVAL_MS } from '../../services/queryClient';
+import { useSessionStore } from '../../state/sessionStore';
+import { useSocketEvent } from '../core/useSocketEvent';
+
+export const accountKeys = { all: ['account'] };
+
+/** @returns {import('../../services/generated/api').UserResponse | null} null for a guest */
+export function useUser() {
+  return useSessionStore((state) => state.user);
+}
+
+/** Keeps the saved user equal to the server's. Invalidate `accountKeys.all` to reload it. */
+export function useAccountSync() {
+  const api = useApi();
+  const isSignedIn = useSessionStore((state) => state.token !== null);
+  const { data: user, refetch } = useQuery({
+    queryKey: accountKeys.all,
+    queryFn: () => api.get('/me'),
+    enabled: isSignedIn,
+    refetchInterval: REFETCH_INTERVAL_MS,
+  });
+
+  useEffect(() => {
+    if (user && useSessionStore.getState().user?.id === user.id) useSessionStore.setState({ user });
+  }, [user]);
+
+  useSocketEvent('account.changed', () => refetch());
+}
+
+export function useUpdateAccount(mutationOptions) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    /** @param {import('../../services/generated/api').UserUpdate} changes */
+    mutationFn: (changes) => api.patch('/me', changes),
+    onSuccess: async (user) => {
+      await queryClient.cancelQueries({ queryKey: accountKeys.all });
+      queryClient.setQueryData(accountKeys.all, user);
+      useSessionStore.setState({ user });
+    },
+    ...mutationOptions,
+  });
+}

@@ -1,0 +1,37 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import TabBar from './TabBar';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+const SCREEN_OPTIONS = { headerShown: false };
+
+/**
+ * A stack whose first route, 'Tabs', holds `tabs`, each `{ name, icon, labelKey, badgeCount }`.
+ * `screens` maps every route name, those of the tabs included, to its component. `banner` sits above the tab bar.
+ */
+export default function RoleNavigator({ tabs, screens, banner }) {
+  const stackRouteNames = Object.keys(screens).filter((name) => !tabs.some((tab) => tab.name === name));
+  const availableTabs = tabs.filter((tab) => screens[tab.name]);
+
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs">
+        {() => (
+          <Tabs.Navigator
+            screenOptions={SCREEN_OPTIONS}
+            tabBar={(tabBarProps) => <TabBar tabs={availableTabs} banner={banner} {...tabBarProps} />}
+          >
+            {availableTabs.map(({ name }) => (
+              <Tabs.Screen key={name} name={name} component={screens[name]} />
+            ))}
+          </Tabs.Navigator>
+        )}
+      </Stack.Screen>
+      {stackRouteNames.map((name) => (
+        <Stack.Screen key={name} name={name} component={screens[name]} />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,36 @@
+"""Development entry of the API, the worker and the `flask` commands: hands the stand-ins to create_app."""
+
+from dataclasses import replace
+from ipaddress import ip_address
+
+from flask import request
+
+from ataba.adapters.registry import build_default_adapters
+from ataba.app import create_app
+from ataba.domain.errors import NotFoundError
+from ataba.models.database import create_database_engine
+from dev.fakes import FakeCodeSender, FakePushSender, create_fake_tables
+from dev.settings import build_dev_settings
+
+settings = build_dev_settings()
+fakes_engine = create_database_engine(settings.database_url, pool_size=2)
+create_fake_tables(fakes_engine)
+code_sender = FakeCodeSender(fakes_engine)
+
+adapters = replace(
+    build_default_adapters(settings),
+    email_code_sender=code_sender,
+    phone_code_sender=code_sender,
+    push_sender=FakePushSender(fakes_engine),
+)
+app = create_app(settings, adapters)
+
+
+@app.get("/dev/codes")
+def get_latest_code() -> dict[str, str]:
+    recipient = request.args["recipient"]
+    is_loopback_client = ip_address(request.remote_addr or "").is_loopback
+    code = code_sender.find_latest_code(recipient) if is_loopback_client else None
+    if code is None:
+        raise NotFoundError("Code for recipient", recipient)
+    return {"code": code}

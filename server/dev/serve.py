@@ -1,0 +1,69 @@
+"""Prepares the database, then runs the API, the worker and beat until interrupted."""
+
+import argparse
+import os
+import shutil
+import signal
+import subprocess
+import sys
+from contextlib import ExitStack
+
+from sqlalchemy import make_url
+
+from dev.databases import DATABASE_URL, create_temporary_database, prepare_database
+from dev.settings import STATE_DIRECTORY, load_secret_key
+
+
+def parse_arguments() -> argparse.Namespace:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--port", type=int, default=5001)
+    parser.add_argument(
+        "--temporary", action="store_true", help="use a new database and listen on loopback only"
+    )
+    return parser.parse_args()
+
+
+def main() -> None:
+    arguments = parse_arguments()
+    signal.signal(signal.SIGTERM, lambda *_: sys.exit())
+    signal.signal(signal.SIGINT, lambda *_: sys.exit())
+    load_secret_key()
+    with ExitStack() as stack:
+        database_url = (
+            stack.enter_context(create_temporary_database("ataba_e2e"))
+            if arguments.temporary
+            else DATABASE_URL
+        )
+        prepare_database(database_url)
+        state_directory = STATE_DIRECTORY / str(make_url(database_url).database)
+        state_directory.mkdir(exist_ok=True)
+        if arguments.temporary:
+            stack.callback(shutil.rmtree, state_directory)
+        host = "127.0.0.1" if arguments.temporary else "0.0.0.0"
+        celery = ["celery", "--quiet", "--app=dev.worker:celery"]
+        commands = [
+            [
+                "gunicorn",
+                "--worker-class=gevent",
+                "--graceful-timeout=1",
+                "--keep-alive=75",
+                "--no-control-socket",
+                "--log-level=warning",
+                f"--bind={host}:{arguments.port}",
+                "dev.app:app",
+            ],
+            [*celery, "worker", "--pool=threads", "--concurrency=4", "--without-mingle", "--without-gossip"],
+            [*celery, "beat", f"--schedule={state_directory / 'beat'}"],
+        ]
+        for command in commands:
+            process = subprocess.Popen(
+                [sys.executable, "-m", *command], env={**os.environ, "DATABASE_URL": database_url}
+            )
+            stack.enter_context(process)
+            stack.callback(process.terminate)
+        os.wait()
+        sys.exit("a server process exited; stopping the others")
+
+
+if __name__ == "__main__":
+    main()
