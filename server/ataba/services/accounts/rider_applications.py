@@ -1,0 +1,59 @@
+"""The form with which a rider asks an admin for approval."""
+
+from ataba.domain.clock import get_current_time
+from ataba.domain.enums import ApprovalStatus, Role, VehicleType
+from ataba.domain.errors import FieldError, ReasonCode, RefusalError
+from ataba.domain.text import normalize_digits
+from ataba.models.accounts.user import User
+from ataba.models.city import City
+from ataba.models.database import db_session
+from ataba.models.delivery.rider import Rider
+from ataba.schemas.accounts.rider_applications import RiderApplicationInput
+from ataba.services.accounts.sessions import announce_account_change
+from ataba.services.core.transactions import commit_transaction, get_row, lock_row
+
+EDITABLE_STATUSES = (ApprovalStatus.PENDING, ApprovalStatus.DECLINED)
+
+
+def get_rider_application(user: User) -> Rider:
+    _validate_rider_role(user)
+    return get_row(Rider, user.id)
+
+
+def submit_rider_application(user: User, application: RiderApplicationInput) -> Rider:
+    """Create the application, or replace one that is pending or declined."""
+    _validate_rider_role(lock_row(User, user.id))
+    rider = db_session.get(Rider, user.id, with_for_update={"key_share": True})
+    if rider is not None and rider.status not in EDITABLE_STATUSES:
+        raise RefusalError(
+            ReasonCode.APPLICATION_NOT_EDITABLE, f"an application with status={rider.status} cannot be edited"
+        )
+    city = db_session.get(City, application.city_id)
+    if city is None or not city.active:
+        raise RefusalError(ReasonCode.CITY_NOT_SERVED, f"cityId={application.city_id} is not an active city")
+
+    rider = rider or Rider(user_id=user.id)
+    rider.city_id = city.id
+    rider.vehicle_type = application.vehicle_type
+    rider.plate_number = _normalize_plate_number(application)
+    rider.status = ApprovalStatus.PENDING
+    rider.status_reason = None
+    rider.submitted_at = get_current_time()
+    db_session.add(rider)
+    announce_account_change(user.id)
+    commit_transaction()
+    return rider
+
+
+def _validate_rider_role(user: User) -> None:
+    # The route cannot declare this role, because a declared role admits approved riders only.
+    if user.role is not Role.RIDER:
+        raise RefusalError(ReasonCode.FORBIDDEN, f"role must be rider, got {user.role}")
+
+
+def _normalize_plate_number(application: RiderApplicationInput) -> str | None:
+    if application.vehicle_type is VehicleType.BICYCLE:
+        return None
+    if application.plate_number is None:
+        raise FieldError("plateNumber", f"plateNumber is required for vehicleType={application.vehicle_type}")
+    return normalize_digits(application.plate_number)
