@@ -16,6 +16,7 @@ class Actor(StrEnum):
     SYSTEM = auto()
 
 
+PREPARATION_STATUSES = (OrderStatus.ACCEPTED, OrderStatus.PREPARING)
 FINISHED_STATUSES = (OrderStatus.DELIVERED, OrderStatus.REJECTED, OrderStatus.CANCELLED)
 
 _PLATFORM = {Actor.ADMIN, Actor.SYSTEM}
