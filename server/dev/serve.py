@@ -20,6 +20,7 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument(
         "--temporary", action="store_true", help="use a new database and listen on loopback only"
     )
+    parser.add_argument("--no-seed", action="store_true", help="leave a new database empty")
     return parser.parse_args()
 
 
@@ -39,6 +40,9 @@ def main() -> None:
         state_directory.mkdir(exist_ok=True)
         if arguments.temporary:
             stack.callback(shutil.rmtree, state_directory)
+        environment = {**os.environ, "DATABASE_URL": database_url}
+        if not arguments.no_seed:
+            subprocess.run([sys.executable, "-m", "dev.seed"], env=environment, check=True)
         host = "127.0.0.1" if arguments.temporary else "0.0.0.0"
         celery = ["celery", "--quiet", "--app=dev.worker:celery"]
         commands = [
@@ -56,9 +60,7 @@ def main() -> None:
             [*celery, "beat", f"--schedule={state_directory / 'beat'}"],
         ]
         for command in commands:
-            process = subprocess.Popen(
-                [sys.executable, "-m", *command], env={**os.environ, "DATABASE_URL": database_url}
-            )
+            process = subprocess.Popen([sys.executable, "-m", *command], env=environment)
             stack.enter_context(process)
             stack.callback(process.terminate)
         os.wait()

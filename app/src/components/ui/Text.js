@@ -4,6 +4,8 @@ import { fontFamilies, typography } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 
 const MAX_FONT_SCALE = 1.6;
+// Arabic descenders are clipped at the Latin line height when numberOfLines is set.
+const ARABIC_LINE_HEIGHT_RATIO = 1.65;
 
 /** `variant` is a key of `typography`, `color` of the theme's colors and `weight` of `fontFamilies`. */
 export default function Text({
@@ -15,13 +17,14 @@ export default function Text({
   style,
   ...textProps
 }) {
-  const { colors, direction } = useTheme();
+  const { colors, direction, isRtl } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align, writingDirection: direction },
+        isRtl && { lineHeight: Math.round(typography[variant].fontSize * ARABIC_LINE_HEIGHT_RATIO) },
         weight && { fontFamily: fontFamilies[weight] },
         grow && { flex: 1 },
         style,
