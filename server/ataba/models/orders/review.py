@@ -15,11 +15,9 @@ class Review(Base):
 
     __tablename__ = "reviews"
     __table_args__ = (
-        CheckConstraint(
-            "store_stars BETWEEN 1 AND 5 AND quality_stars BETWEEN 1 AND 5"
-            " AND delivery_stars BETWEEN 1 AND 5",
-            "stars_range",
-        ),
+        CheckConstraint("store_stars BETWEEN 1 AND 5", "store_stars_range"),
+        CheckConstraint("quality_stars BETWEEN 1 AND 5", "quality_stars_range"),
+        CheckConstraint("delivery_stars BETWEEN 1 AND 5", "delivery_stars_range"),
         CheckConstraint("num_nulls(store_id, store_stars, quality_stars) IN (0, 3)", "store_has_stars"),
         Index(
             None,
