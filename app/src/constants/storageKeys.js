@@ -7,5 +7,6 @@ export const STORAGE_KEYS = {
   checkoutAttempt: 'ataba.checkoutAttempt',
   chatOutbox: 'ataba.chatOutbox',
   recentSearches: 'ataba.recentSearches',
+  adminCity: 'ataba.adminCity',
   queryCache: 'ataba.queryCache',
 };
