@@ -37,10 +37,14 @@ class SmtpConnection(Connection):
             )
         else:
             host = smtplib.SMTP(settings.smtp_host, settings.smtp_port, timeout=SMTP_TIMEOUT_SECONDS)
-        if settings.smtp_security == "starttls":
-            host.starttls(context=tls_context)
-        if settings.smtp_username and settings.smtp_password:
-            host.login(settings.smtp_username, settings.smtp_password.get_secret_value())
+        try:
+            if settings.smtp_security == "starttls":
+                host.starttls(context=tls_context)
+            if settings.smtp_username and settings.smtp_password:
+                host.login(settings.smtp_username, settings.smtp_password.get_secret_value())
+        except OSError:
+            host.close()
+            raise
         return host
 
 
