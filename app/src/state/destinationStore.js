@@ -8,7 +8,7 @@ export const useDestinationStore = createPersistedStore(
     point: null,
     address: null,
     selectCity: (city, point = null) => set({ city, point, address: null }),
-    selectAddress: (address, city) => set({ city, point: null, address }),
+    selectAddress: (address) => set({ city: address.city, point: null, address }),
   }),
   {
     name: STORAGE_KEYS.destination,

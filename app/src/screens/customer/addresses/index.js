@@ -1,1 +1,3 @@
-export const addressScreens = {};
+import AddressesScreen from './AddressesScreen';
+
+export const addressScreens = { Addresses: AddressesScreen };
