@@ -53,9 +53,12 @@ def find_active_job(rider_id: UUID) -> Order | None:
     return db_session.scalar(SELECT_ACTIVE_JOB, {"rider_id": rider_id})
 
 
+def has_recent_location(rider: Rider) -> bool:
+    return rider.located_at is not None and get_current_time() - rider.located_at <= MAX_LOCATION_AGE
+
+
 def get_recent_location(rider: Rider) -> Point:
-    is_recent = rider.located_at is not None and get_current_time() - rider.located_at <= MAX_LOCATION_AGE
-    if rider.location is None or not is_recent:
+    if rider.location is None or not has_recent_location(rider):
         raise RefusalError(
             ReasonCode.LOCATION_REQUIRED, f"rider {rider.user_id} sent no location within {MAX_LOCATION_AGE}"
         )

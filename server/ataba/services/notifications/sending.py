@@ -9,6 +9,7 @@ from sqlalchemy import select
 
 from ataba.domain import push_texts
 from ataba.domain.enums import OrderStatus
+from ataba.domain.orders.names import get_first_name
 from ataba.domain.orders.transitions import Actor
 from ataba.models.accounts.user import User
 from ataba.models.database import db_session
@@ -72,7 +73,8 @@ def send_message_push(message_id: str) -> None:
         return
     if get_row(User, message.recipient_id).notify_chat:
         data = {"type": "chat", "orderId": str(message.order_id)}
-        _send_push(Push(message.recipient_id, get_row(User, message.sender_id).name, message.text, data))
+        sender_name = get_first_name(get_row(User, message.sender_id).name)
+        _send_push(Push(message.recipient_id, sender_name, message.text, data))
 
 
 def _send_order_push(order: Order, user_id: UUID, body: push_texts.PushText) -> None:

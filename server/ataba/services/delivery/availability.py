@@ -1,0 +1,43 @@
+"""A rider's availability, and the figures shown beside it."""
+
+from ataba.domain.delivery.rules import is_over_cash_limit
+from ataba.domain.money import ZERO, format_money
+from ataba.models.accounts.user import User
+from ataba.models.database import db_session
+from ataba.models.deals.settlement import PayableBalance
+from ataba.models.delivery.rider import Rider
+from ataba.schemas.delivery.riders import RiderStatusResponse
+from ataba.services.core.transactions import commit_transaction, get_row, lock_row
+from ataba.services.delivery.cycle_requests import request_dispatch_cycle
+from ataba.services.delivery.earnings import get_local_date, sum_daily_earnings
+from ataba.services.delivery.eligibility import validate_no_pending_deletion
+from ataba.services.delivery.offers import set_rider_unavailable
+
+
+def build_rider_status(user: User) -> RiderStatusResponse:
+    rider = get_row(Rider, user.id)
+    city = rider.city
+    (today,) = sum_daily_earnings(rider, get_local_date(city), day_count=1)
+    payable_balance = db_session.get(PayableBalance, user.id)
+    return RiderStatusResponse(
+        is_available=rider.is_available,
+        currency=city.currency,
+        today_earnings=format_money(today.amount, city.currency),
+        today_delivery_count=today.delivery_count,
+        unpaid_earnings=format_money(payable_balance.amount if payable_balance else ZERO, city.currency),
+        cash_balance=format_money(rider.cash_balance, city.currency),
+        cash_limit=format_money(city.rider_cash_limit, city.currency),
+        is_over_cash_limit=is_over_cash_limit(rider.cash_balance, city.rider_cash_limit),
+    )
+
+
+def update_availability(user: User, is_available: bool) -> None:
+    lock_row(User, user.id)
+    rider = lock_row(Rider, user.id)
+    if is_available:
+        validate_no_pending_deletion(rider)
+        rider.is_available = True
+        request_dispatch_cycle(rider.city_id)
+    else:
+        set_rider_unavailable(rider)
+    commit_transaction()
