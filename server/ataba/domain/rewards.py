@@ -4,6 +4,7 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from typing import NamedTuple
 
+from ataba.domain.errors import FieldError
 from ataba.domain.money import ZERO, calculate_percentage, round_money
 
 
@@ -36,6 +37,14 @@ DEBIT_KINDS = (
 )
 
 
+class ReferralStatus(StrEnum):
+    """`open`: a code can be entered. `pending`: the bonus awaits the first delivery. `closed`: neither."""
+
+    OPEN = auto()
+    PENDING = auto()
+    CLOSED = auto()
+
+
 class Rewards(NamedTuple):
     points: int
     cashback: Decimal
@@ -54,3 +63,13 @@ def prorate_rewards(earned: Rewards, amount: Decimal, total: Decimal, currency: 
     return Rewards(
         int(earned.points * amount // total), round_money(earned.cashback * amount / total, currency)
     )
+
+
+def validate_reward_rates(points_per_unit: Decimal, point_value: Decimal, cashback_percent: Decimal) -> None:
+    """Raise FieldError if an order would earn more than its total."""
+    reward_percent = points_per_unit * point_value * 100 + cashback_percent
+    if reward_percent > 100:
+        raise FieldError(
+            "cashbackPercent" if cashback_percent > 100 else "pointValue",
+            f"points and cashback must be worth at most 100% of the total, got {reward_percent}%",
+        )

@@ -2,9 +2,10 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, case
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
+from ataba.domain.deals import Season
 from ataba.domain.enums import CostBearer
 from ataba.domain.money import ZERO
 from ataba.models.base import Base, CreationTime, PrimaryKey
@@ -22,7 +23,7 @@ class Coupon(Base):
         CheckConstraint("(percent IS NULL) <> (fixed IS NULL)", "percent_or_fixed"),
         CheckConstraint("percent BETWEEN 1 AND 100", "percent_range"),
         CheckConstraint("used_count >= 0 AND used_count <= max_uses", "used_count_range"),
-        CheckConstraint("starts_at < ends_at", "period_order"),
+        CheckConstraint("starts_at <= ends_at", "period_order"),
     )
 
     id: Mapped[PrimaryKey]
@@ -32,7 +33,7 @@ class Coupon(Base):
     code: Mapped[str | None]
     title_en: Mapped[str]
     title_ar: Mapped[str]
-    season: Mapped[str | None]
+    season: Mapped[Season | None]
     percent: Mapped[int | None]
     fixed: Mapped[Decimal | None]
     max_discount: Mapped[Decimal | None]
@@ -44,6 +45,8 @@ class Coupon(Base):
     per_user_uses: Mapped[int | None]
     used_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[CreationTime]
+    # Customers see city-wide coupons before those of single stores.
+    display_rank: Mapped[int] = column_property(case((store_id.is_(None), 0), else_=1), deferred=True)
 
     city: Mapped[City] = relationship()
     store: Mapped[Store | None] = relationship()

@@ -16,7 +16,7 @@ class FlashSale(Base):
         Index(None, "store_id", "ends_at"),
         Index(None, "item_id", "ends_at"),
         CheckConstraint("sold_count BETWEEN 0 AND stock_cap", "sold_count_range"),
-        CheckConstraint("starts_at < ends_at", "period_order"),
+        CheckConstraint("starts_at <= ends_at", "period_order"),
     )
 
     id: Mapped[PrimaryKey]

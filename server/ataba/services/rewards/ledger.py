@@ -25,7 +25,7 @@ def lock_reward_balance(user_id: UUID, currency: str) -> RewardBalance:
 def post_ledger_entry(
     user_id: UUID, currency: str, kind: LedgerKind, amount: Decimal | int, order_id: UUID | None
 ) -> None:
-    """Append an entry and update the balance. `amount` is unsigned: `kind` gives the sign. 0 posts nothing."""
+    """Append an entry and update the balance. `kind` gives the sign of `amount`. 0 posts nothing."""
     if amount < 0:
         raise ValueError(f"amount must not be negative, got {amount} for kind={kind}")
     if amount == 0:

@@ -1,0 +1,32 @@
+"""Models that coupons and flash sales share."""
+
+from enum import StrEnum, auto
+from uuid import UUID
+
+from pydantic import Field
+
+from ataba.domain.enums import StoreType
+from ataba.schemas.base import PageQuery, ResponseModel
+from ataba.schemas.fields import Latitude, Longitude
+
+
+class DealScope(StrEnum):
+    CURRENT = auto()
+    ENDED = auto()
+
+
+class ManagedDealQuery(PageQuery):
+    scope: DealScope = DealScope.CURRENT
+
+
+class LiveDealQuery(PageQuery):
+    city_id: UUID
+    lat: Latitude | None = Field(default=None, description="With lng, omits stores that are out of range.")
+    lng: Longitude | None = None
+
+
+class DealStore(ResponseModel):
+    id: UUID
+    type: StoreType
+    name_en: str
+    name_ar: str

@@ -1,0 +1,90 @@
+"""The deals that a customer or guest can use now."""
+
+from math import cos, radians, sin
+
+from sqlalchemy import ColumnElement, and_, func, or_, select
+from sqlalchemy.orm import contains_eager, undefer
+
+from ataba.domain.clock import get_current_time
+from ataba.domain.enums import ApprovalStatus, OrderStatus
+from ataba.domain.geo import EARTH_RADIUS_KM
+from ataba.models.accounts.user import User
+from ataba.models.catalog.item import Item
+from ataba.models.catalog.store import Store
+from ataba.models.city import City
+from ataba.models.deals.coupon import Coupon
+from ataba.models.deals.flash_sale import FlashSale
+from ataba.models.orders.order import Order
+from ataba.schemas.deals.common import LiveDealQuery
+from ataba.schemas.deals.coupons import LiveCouponPage
+from ataba.schemas.deals.flash_sales import LiveFlashSalePage
+from ataba.services.core.pagination import fetch_page
+from ataba.services.core.transactions import get_row
+from ataba.services.deals.live_deals import build_live_coupon_condition, build_live_flash_sale_condition
+from ataba.services.deals.responses import build_live_coupon_response, build_live_flash_sale_response
+
+
+def list_live_coupons(query: LiveDealQuery, user: User | None) -> LiveCouponPage:
+    city = get_row(City, query.city_id)
+    if not city.active:
+        return LiveCouponPage(items=[])
+    statement = (
+        select(Coupon)
+        .outerjoin(Coupon.store)
+        .where(
+            Coupon.city_id == city.id,
+            build_live_coupon_condition(get_current_time()),
+            or_(Coupon.store_id.is_(None), _build_store_condition(query)),
+        )
+        .options(contains_eager(Coupon.store), undefer(Coupon.display_rank))
+    )
+    if user is not None:
+        statement = statement.where(_build_remaining_use_condition(user))
+    coupons, next_cursor = fetch_page(statement, [Coupon.display_rank, Coupon.ends_at, Coupon.id], query)
+    return LiveCouponPage(
+        items=[build_live_coupon_response(coupon, city.currency) for coupon in coupons],
+        next_cursor=next_cursor,
+    )
+
+
+def list_live_flash_sales(query: LiveDealQuery) -> LiveFlashSalePage:
+    city = get_row(City, query.city_id)
+    if not city.active:
+        return LiveFlashSalePage(items=[])
+    statement = (
+        select(FlashSale)
+        .join(FlashSale.item)
+        .join(Item.store)
+        .where(
+            FlashSale.city_id == city.id,
+            build_live_flash_sale_condition(get_current_time()),
+            FlashSale.sale_price < Item.price,
+            Item.in_stock,
+            Item.archived_at.is_(None),
+            _build_store_condition(query),
+        )
+        .options(contains_eager(FlashSale.item).contains_eager(Item.store))
+    )
+    sales, next_cursor = fetch_page(statement, [FlashSale.ends_at, FlashSale.id], query)
+    return LiveFlashSalePage(
+        items=[build_live_flash_sale_response(sale, city.currency) for sale in sales], next_cursor=next_cursor
+    )
+
+
+def _build_store_condition(query: LiveDealQuery) -> ColumnElement[bool]:
+    is_approved = Store.status == ApprovalStatus.APPROVED
+    if query.lat is None or query.lng is None:
+        return is_approved
+    # The spherical law of cosines. The cosine of the central angle decreases as the distance increases.
+    sine_term = sin(radians(query.lat)) * func.sind(Store.lat)
+    cosine_term = cos(radians(query.lat)) * func.cosd(Store.lat) * func.cosd(Store.lng - query.lng)
+    return and_(is_approved, sine_term + cosine_term >= func.cos(Store.delivery_radius_km / EARTH_RADIUS_KM))
+
+
+def _build_remaining_use_condition(user: User) -> ColumnElement[bool]:
+    use_count = select(func.count()).where(
+        Order.customer_id == user.id,
+        Order.coupon_id == Coupon.id,
+        Order.status.not_in([OrderStatus.CANCELLED, OrderStatus.REJECTED]),
+    )
+    return or_(Coupon.per_user_uses.is_(None), use_count.scalar_subquery() < Coupon.per_user_uses)
