@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ataba.domain.catalog.addons import AddonGroup
 from ataba.models.base import Base, PrimaryKey
+from ataba.models.catalog.search_text import SearchText
 from ataba.models.catalog.store import Store
 
 IS_NOT_ARCHIVED = text("archived_at IS NULL")
@@ -32,6 +33,17 @@ class Item(Base):
         CheckConstraint("price >= 0", "price_not_negative"),
         Index(None, "section_id", "sort", "id", postgresql_where=IS_NOT_ARCHIVED),
         Index(None, "store_id", "sku", unique=True, postgresql_where=IS_NOT_ARCHIVED),
+        Index(
+            "ix_items_search",
+            "city_id",
+            "store_id",
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+            postgresql_where=IS_NOT_ARCHIVED,
+            # In kilobytes. Every search reads the whole list of pending entries, which is 4 MB by default.
+            postgresql_with={"gin_pending_list_limit": 256},
+        ),
     )
 
     id: Mapped[PrimaryKey]
@@ -43,6 +55,7 @@ class Item(Base):
     sku: Mapped[str | None]
     name_en: Mapped[str]
     name_ar: Mapped[str]
+    search_text: Mapped[SearchText]
     description_en: Mapped[str] = mapped_column(default="")
     description_ar: Mapped[str] = mapped_column(default="")
     price: Mapped[Decimal]

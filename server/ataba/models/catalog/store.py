@@ -1,5 +1,5 @@
 from datetime import datetime
-from decimal import Decimal
+from decimal import ROUND_HALF_UP, Decimal
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey
@@ -11,6 +11,7 @@ from ataba.domain.enums import ApprovalStatus, StoreType
 from ataba.domain.geo import Point
 from ataba.domain.money import ZERO
 from ataba.models.base import Base, CreationTime, PrimaryKey
+from ataba.models.catalog.search_text import SearchText
 from ataba.models.city import City
 
 
@@ -24,6 +25,7 @@ class Store(Base):
     type: Mapped[StoreType]
     name_en: Mapped[str]
     name_ar: Mapped[str]
+    search_text: Mapped[SearchText]
     cuisines: Mapped[list[str]] = mapped_column(default=list)
     photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("photos.id"), index=True)
     phone: Mapped[str | None]
@@ -61,7 +63,8 @@ class Store(Base):
 
     @property
     def rating_avg(self) -> float:
-        return round(self.rating_sum / self.rating_count, 1) if self.rating_count else 0
+        average = Decimal(self.rating_sum) / max(self.rating_count, 1)
+        return float(average.quantize(Decimal("0.1"), ROUND_HALF_UP))
 
     @property
     def schedule(self) -> StoreSchedule:

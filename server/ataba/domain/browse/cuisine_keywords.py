@@ -1,0 +1,38 @@
+"""The English and Arabic words that find a store by its cuisine."""
+
+from ataba.domain.catalog.cuisines import Cuisine
+
+CUISINE_KEYWORDS = {
+    Cuisine.EGYPTIAN: "egyptian مصري",
+    Cuisine.LEVANTINE: "levantine syrian lebanese شامي سوري لبناني",
+    Cuisine.GULF: "gulf khaleeji خليجي",
+    Cuisine.SHAWARMA: "shawarma شاورما",
+    Cuisine.GRILLS: "grills barbecue kebab مشويات مشاوي كباب",
+    Cuisine.BURGERS: "burgers برجر برغر",
+    Cuisine.CHICKEN: "chicken دجاج فراخ",
+    Cuisine.PIZZA: "pizza بيتزا",
+    Cuisine.ITALIAN: "italian pasta إيطالي باستا",
+    Cuisine.SUSHI: "sushi japanese سوشي ياباني",
+    Cuisine.ASIAN: "asian noodles آسيوي نودلز",
+    Cuisine.INDIAN: "indian هندي",
+    Cuisine.MEXICAN: "mexican مكسيكي",
+    Cuisine.SEAFOOD: "seafood fish مأكولات بحرية أسماك سمك",
+    Cuisine.HEALTHY: "healthy salads صحي سلطات",
+    Cuisine.BREAKFAST: "breakfast فطور فطار",
+    Cuisine.BAKERY: "bakery مخبوزات مخبز",
+    Cuisine.DESSERTS: "desserts sweets حلويات",
+    Cuisine.COFFEE: "coffee cafe قهوة كافيه",
+    Cuisine.JUICES: "juices عصائر عصير",
+    Cuisine.SUPERMARKET: "supermarket groceries سوبرماركت بقالة",
+    Cuisine.PRODUCE: "fruit vegetables خضار وفاكهة فواكه",
+    Cuisine.BUTCHER: "butcher meat لحوم جزارة",
+    Cuisine.WELLNESS: "wellness صحة وعافية",
+    Cuisine.BEAUTY: "beauty cosmetics تجميل",
+    Cuisine.BABY: "baby care مستلزمات أطفال",
+    Cuisine.ELECTRONICS: "electronics إلكترونيات",
+    Cuisine.FLOWERS: "flowers زهور ورد",
+    Cuisine.GIFTS: "gifts هدايا",
+    Cuisine.STATIONERY: "stationery أدوات مكتبية",
+    Cuisine.PETS: "pets مستلزمات حيوانات",
+    Cuisine.HOUSEHOLD: "household أدوات منزلية",
+}

@@ -1,0 +1,111 @@
+"""The store list and the store page."""
+
+from collections.abc import Collection
+from functools import cache, lru_cache
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import Integer, Select, bindparam, func, select
+
+from ataba.domain.clock import get_current_time
+from ataba.domain.errors import NotFoundError
+from ataba.models.catalog.item import Item, MenuSection
+from ataba.models.catalog.store import Store
+from ataba.models.database import db_session
+from ataba.schemas.catalog.stores import (
+    OptionalPointQuery,
+    StoreDetailResponse,
+    StoreListQuery,
+    StorePage,
+    StoreResponse,
+    StoreSection,
+    StoreSort,
+)
+from ataba.services.browse.store_responses import (
+    SELECT_STORE_VERSIONS,
+    build_store_response,
+    fetch_cached_stores,
+)
+from ataba.services.core.transactions import get_row
+from ataba.services.search.paging import OffsetPage
+from ataba.services.search.stores import DISTANCE_KM, IS_LISTED, MATCHES_FILTERS, MATCHES_TEXT, RATING
+
+MAX_CACHED_SECTION_LIST_COUNT = 500
+
+SELECT_STORES_BY_ID = SELECT_STORE_VERSIONS.where(IS_LISTED, Store.id.in_(bindparam("store_ids")))
+
+
+def list_stores(query: StoreListQuery) -> StorePage:
+    page = OffsetPage.from_query(query)
+    # Opening hours are evaluated in Python, so ordering by them needs every matching store.
+    row_count = None if query.open_first else page.row_count
+    statement = _build_store_list_statement(query.sort, has_text=bool(query.q))
+    stores = fetch_cached_stores(statement, {**query.model_dump(), "row_count": row_count})
+    if query.open_first:
+        stores.sort(key=lambda store: not store.response.open)
+    page_stores, next_cursor = page.slice_rows(stores)
+    return StorePage(
+        items=[build_store_response(store, query) for store in page_stores], next_cursor=next_cursor
+    )
+
+
+def fetch_store_responses(
+    store_ids: Collection[UUID], query: OptionalPointQuery
+) -> dict[UUID, StoreResponse]:
+    """Return those of `store_ids` that customers may see: approved stores in an active city."""
+    stores = fetch_cached_stores(SELECT_STORES_BY_ID, {"store_ids": list(store_ids)})
+    return {store.response.id: build_store_response(store, query) for store in stores}
+
+
+def get_store_response(store_id: UUID, query: OptionalPointQuery) -> StoreResponse:
+    response = fetch_store_responses([store_id], query).get(store_id)
+    if response is None:
+        raise NotFoundError("Store", store_id)
+    return response
+
+
+def get_store_details(store_id: UUID, query: OptionalPointQuery) -> StoreDetailResponse:
+    response = get_store_response(store_id, query)
+    store = get_row(Store, store_id)
+    sections = _list_sections(store_id, store.catalog_version)
+    local_date = get_current_time().astimezone(ZoneInfo(response.time_zone)).date().isoformat()
+    return StoreDetailResponse(
+        **vars(response),
+        address_line=store.address_line,
+        phone=store.phone,
+        hours=store.hours,
+        hours_overrides=[override for override in store.hours_overrides if override["ends_on"] >= local_date],
+        sections=sections,
+        item_count=sum(section.item_count for section in sections),
+    )
+
+
+@cache
+def _build_store_list_statement(sort: StoreSort, *, has_text: bool) -> Select[UUID, str]:
+    statement = SELECT_STORE_VERSIONS.where(MATCHES_FILTERS)
+    if has_text:
+        statement = statement.where(MATCHES_TEXT)
+    if sort is StoreSort.RATING:
+        statement = statement.order_by(RATING.desc(), Store.rating_count.desc())
+    return statement.order_by(DISTANCE_KM, Store.id).limit(bindparam("row_count", type_=Integer))
+
+
+@lru_cache(MAX_CACHED_SECTION_LIST_COUNT)
+def _list_sections(store_id: UUID, _catalog_version: int) -> list[StoreSection]:
+    """Return the sections that have items. `_catalog_version` is only part of the cache key."""
+    statement = (
+        select(
+            MenuSection.id,
+            MenuSection.name_en,
+            MenuSection.name_ar,
+            MenuSection.sort,
+            func.count().label("item_count"),
+        )
+        .join(Item)
+        .where(
+            MenuSection.store_id == store_id, MenuSection.archived_at.is_(None), Item.archived_at.is_(None)
+        )
+        .group_by(MenuSection.id)
+        .order_by(MenuSection.sort, MenuSection.id)
+    )
+    return [StoreSection.model_validate(row) for row in db_session.execute(statement)]

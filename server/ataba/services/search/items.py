@@ -1,0 +1,108 @@
+"""Item search. Names that contain every typed word are found first; without any, similar names are."""
+
+from collections.abc import Mapping, Sequence
+from functools import cache
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Text, and_, bindparam, func, or_, select
+
+from ataba.models.catalog.item import Item
+from ataba.models.catalog.search_text import LANGUAGE_SEPARATOR
+from ataba.models.database import db_session
+from ataba.schemas.base import PageQuery
+from ataba.services.search.paging import OffsetPage
+from ataba.services.search.text import MIN_WORD_SIMILARITY, normalize_search_text
+
+# Ranking costs tens of microseconds a row, so a search ranks and returns at most this many items.
+MAX_RESULT_COUNT = 200
+MAX_WORD_COUNT = 8
+TRIGRAM_LENGTH = 3
+ARABIC_DEFINITE_ARTICLE = "ال"
+
+QUERY_TEXT = bindparam("query_text", type_=Text)
+FIRST_WORD = bindparam("first_word", type_=Text)
+
+PREPARE_SEARCH = select(
+    normalize_search_text(QUERY_TEXT),
+    func.set_config("pg_trgm.word_similarity_threshold", str(MIN_WORD_SIMILARITY), True),
+)
+IS_IN_STORE = Item.store_id == bindparam("store_id")
+IS_IN_SECTION = and_(IS_IN_STORE, Item.section_id == bindparam("section_id"))
+
+
+def search_store_items(
+    store_id: UUID, query_text: str, page_query: PageQuery, section_id: UUID | None = None
+) -> tuple[Sequence[Item], str | None]:
+    """Return one page of the store's unarchived items, best match first, and the next cursor."""
+    scope = IS_IN_STORE if section_id is None else IS_IN_SECTION
+    return search_items(scope, {"store_id": store_id, "section_id": section_id}, query_text, page_query)
+
+
+def search_items(
+    scope: ColumnElement[bool], scope_parameters: Mapping[str, Any], query_text: str, page_query: PageQuery
+) -> tuple[Sequence[Item], str | None]:
+    """Search the items that satisfy `scope`, which must be a constant because statements are cached by it."""
+    page = OffsetPage.from_query(page_query)
+    normalized_text = db_session.scalars(PREPARE_SEARCH, {"query_text": query_text}).one()
+    words = normalized_text.split()[:MAX_WORD_COUNT]
+    if not words:
+        return [], None
+    parameters = {
+        **scope_parameters,
+        **{f"pattern_{index}": _build_like_pattern(word) for index, word in enumerate(words)},
+        "query_text": normalized_text,
+        "first_word": next((word for word in words if len(word) >= TRIGRAM_LENGTH), normalized_text),
+        "row_count": page.row_count,
+    }
+    items = (
+        db_session.scalars(_build_exact_search(scope, len(words)), parameters).all()
+        or db_session.scalars(_build_fuzzy_search(scope), parameters).all()
+    )
+    return page.slice_rows(items)
+
+
+def _build_like_pattern(word: str) -> str:
+    """Match a number or a short word at the start of a word, and any other word anywhere.
+
+    Normalization has removed the LIKE wildcards from `word`.
+    """
+    if word[0].isdigit() or len(word) < TRIGRAM_LENGTH:
+        return f"% {word}%"
+    stem = word.removeprefix(ARABIC_DEFINITE_ARTICLE)
+    return f"%{stem if len(stem) >= TRIGRAM_LENGTH else word}%"
+
+
+@cache
+def _build_exact_search(scope: ColumnElement[bool], word_count: int) -> Select[Item]:
+    patterns = [Item.search_text.like(bindparam(f"pattern_{index}")) for index in range(word_count)]
+    return _build_ranked_search(and_(scope, *patterns), func.length(Item.search_text))
+
+
+@cache
+def _build_fuzzy_search(scope: ColumnElement[bool]) -> Select[Item]:
+    is_similar = or_(*(Item.search_text.bool_op("%>")(text) for text in (FIRST_WORD, QUERY_TEXT)))
+    return _build_ranked_search(and_(scope, is_similar), -func.word_similarity(QUERY_TEXT, Item.search_text))
+
+
+def _build_ranked_search(condition: ColumnElement[bool], candidate_order: ColumnElement[Any]) -> Select[Item]:
+    candidates = (
+        select(Item.id, Item.search_text)
+        .where(Item.archived_at.is_(None), condition)
+        .order_by(candidate_order, Item.id)
+        .limit(MAX_RESULT_COUNT)
+        .subquery()
+    )
+    return (
+        select(Item)
+        .join(candidates, candidates.c.id == Item.id)
+        .order_by(_build_relevance(candidates.c.search_text).desc(), Item.id)
+        .limit(bindparam("row_count"))
+    )
+
+
+def _build_relevance(search_text: SQLColumnExpression[str]) -> ColumnElement[Any]:
+    names = [func.split_part(search_text, LANGUAGE_SEPARATOR, position) for position in (1, 2)]
+    return func.greatest(*(func.similarity(QUERY_TEXT, name) for name in names)) + func.word_similarity(
+        FIRST_WORD, search_text
+    )
