@@ -39,9 +39,11 @@ class ReasonCode(StrEnum):
     OUTSIDE_DELIVERY_AREA = auto()
     DIFFERENT_CITY = auto()
     HOURS_OVERLAP = auto()
+    DATES_OVERLAP = auto()
 
     # Catalog
     SECTION_NOT_EMPTY = auto()
+    SKU_TAKEN = auto()
     PHOTO_UNREADABLE = auto()
     PHOTO_TOO_LARGE = auto()
     FILE_UNREADABLE = auto()

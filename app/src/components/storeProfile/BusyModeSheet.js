@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/core/useFormat';
+import { useUpdateOwnStore } from '../../hooks/store/useOwnStore';
+import Button from '../controls/Button';
+import ChipSelector from '../controls/ChipSelector';
+import Sheet from '../overlays/Sheet';
+import Notice from '../ui/Notice';
+import Text from '../ui/Text';
+
+const EXTRA_MINUTES = [10, 15, 30, 45];
+const DURATION_MINUTES = [30, 60, 120, 240];
+
+export default function BusyModeSheet({ prepMinutes, onClose }) {
+  const { t } = useTranslation();
+  const { formatMinutes } = useFormat();
+  const updateStore = useUpdateOwnStore();
+  const [extraMinutes, setExtraMinutes] = useState(15);
+  const [durationMinutes, setDurationMinutes] = useState(60);
+
+  const footer = (
+    <Button
+      label={t('storeProfile.busy.start')}
+      loading={updateStore.isPending}
+      onPress={() =>
+        updateStore.mutate({ busyMode: { extraMinutes, durationMinutes } }, { onSuccess: onClose })
+      }
+    />
+  );
+
+  return (
+    <Sheet title={t('storeProfile.busy.title')} footer={footer} onClose={onClose}>
+      <Text variant="subtitle">{t('storeProfile.busy.extraTime')}</Text>
+      <ChipSelector
+        wrap
+        options={EXTRA_MINUTES.map((value) => ({ value, label: formatMinutes(value) }))}
+        value={extraMinutes}
+        onChange={setExtraMinutes}
+      />
+      <Text variant="subtitle">{t('storeProfile.busy.duration')}</Text>
+      <ChipSelector
+        wrap
+        options={DURATION_MINUTES.map((value) => ({ value, label: t(`storeProfile.durations.${value}`) }))}
+        value={durationMinutes}
+        onChange={setDurationMinutes}
+      />
+      <Notice
+        art="cooking"
+        message={t('storeProfile.busy.preview', {
+          busyTime: formatMinutes(prepMinutes + extraMinutes),
+          usualTime: formatMinutes(prepMinutes),
+        })}
+      />
+    </Sheet>
+  );
+}
