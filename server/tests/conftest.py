@@ -18,6 +18,7 @@ from ataba.models.database import create_database_engine, db_session
 from ataba.services.accounts.sessions import create_session
 from dev.databases import REDIS_URL, create_temporary_database
 from tests.factories.base import factory_session
+from tests.fakes.payment_gateway import FakePaymentGateway
 from tests.fakes.recorders import (
     RecordingCodeSender,
     RecordingEventPublisher,
@@ -98,6 +99,17 @@ def replace_adapters(app):
         app.extensions["adapters"] = replace(app.extensions["adapters"], **changes)
 
     return apply_changes
+
+
+@pytest.fixture
+def payment_gateway(settings, replace_adapters):
+    """A fake gateway without payments, handed to the application."""
+    engine = create_database_engine(settings.database_url)
+    gateway = FakePaymentGateway(engine)
+    replace_adapters(payment_gateway=gateway)
+    yield gateway
+    gateway.clear_state()
+    engine.dispose()
 
 
 @pytest.fixture

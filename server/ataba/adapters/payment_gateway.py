@@ -58,7 +58,10 @@ class PaymentGateway(Protocol):
         """Collect `amount` of the authorization made with `authorization_key` and release the remainder."""
 
     def void(self, idempotency_key: str, authorization_key: str) -> None:
-        """Release the authorization made with `authorization_key`. Succeeds if there is none."""
+        """Release the authorization made with `authorization_key`.
+
+        Succeeds if there is none. An `authorize` call that arrives later must then reserve nothing.
+        """
 
     def refund(self, idempotency_key: str, authorization_key: str, amount: Decimal, currency: str) -> None:
         """Return `amount` of the captured payment."""

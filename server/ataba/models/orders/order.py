@@ -26,6 +26,7 @@ from ataba.models.orders.order_line import OrderLine
 
 IS_UNFINISHED = text("finished_at IS NULL")
 IS_FINISHED = text("finished_at IS NOT NULL")
+IS_PAYMENT_PENDING = text("confirmed_at IS NULL AND finished_at IS NULL")
 
 
 class Order(Base):
@@ -41,6 +42,8 @@ class Order(Base):
         Index(None, "store_id", "created_at"),
         Index(None, "city_id", "created_at"),
         Index(None, "rider_id", "finished_at", postgresql_where=IS_FINISHED),
+        Index(None, "coupon_id", "customer_id", postgresql_where=text("coupon_id IS NOT NULL")),
+        Index("ix_orders_payment_pending", "created_at", postgresql_where=IS_PAYMENT_PENDING),
         Index("ix_orders_unfinished_by_city", "city_id", "status", postgresql_where=IS_UNFINISHED),
         Index("ix_orders_unfinished_by_store", "store_id", postgresql_where=IS_UNFINISHED),
         Index("ix_orders_one_job_per_rider", "rider_id", unique=True, postgresql_where=IS_UNFINISHED),
@@ -131,6 +134,11 @@ class Order(Base):
     rider: Mapped[Rider | None] = relationship()
     lines: Mapped[list[OrderLine]] = relationship(order_by=OrderLine.sort)
     events: Mapped[list[OrderEvent]] = relationship(order_by=OrderEvent.id)
+
+    @property
+    def authorization_key(self) -> str:
+        """The idempotency key by which the gateway knows this order's payment."""
+        return str(self.id)
 
     @property
     def pickup_location(self) -> Point:

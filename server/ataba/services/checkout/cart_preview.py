@@ -1,0 +1,76 @@
+"""What the cart screen shows before there is an order."""
+
+from uuid import UUID
+
+from ataba.domain.catalog.hours import is_open_at
+from ataba.domain.checkout.pricing import LinePrice
+from ataba.domain.checkout.slots import list_slots
+from ataba.domain.clock import get_current_time
+from ataba.domain.money import format_money
+from ataba.models.catalog.store import Store
+from ataba.schemas.base import Refusal
+from ataba.schemas.checkout.inputs import CartInput, CouponApplication
+from ataba.schemas.checkout.quotes import (
+    AppliedDealResponse,
+    CartLinePriceResponse,
+    CartLineResponse,
+    CartPreviewResponse,
+    SlotPage,
+    SlotResponse,
+)
+from ataba.services.checkout.cart_evaluation import evaluate_cart
+from ataba.services.checkout.quotes import Quote, build_quote_response
+from ataba.services.core.transactions import get_row
+
+
+def build_cart_preview(cart_input: CartInput, customer_id: UUID | None) -> CartPreviewResponse:
+    """Unlike a quote, a preview reports the cart's problems instead of refusing it."""
+    cart = evaluate_cart(cart_input, customer_id)
+    currency, coupon = cart.quote.city.currency, cart.quote.coupon
+    return CartPreviewResponse(
+        quote=build_quote_response(cart.quote),
+        lines=[
+            CartLineResponse(
+                item_id=line_input.item_id,
+                price=_build_price_response(cart.line_prices.get(index), line_input.qty, currency),
+                problem=cart.line_problems.get(index),
+            )
+            for index, line_input in enumerate(cart_input.lines)
+        ],
+        min_order=format_money(cart.store.min_order, currency),
+        deal=AppliedDealResponse.model_validate(coupon) if coupon else None,
+        coupon_problem=Refusal.model_validate(cart.coupon_problem) if cart.coupon_problem else None,
+        problems=[problem.code for problem in cart.problems],
+    )
+
+
+def quote_with_coupon(application: CouponApplication, customer_id: UUID) -> Quote:
+    """Refuse an unusable code, and nothing else that is wrong with the cart. Reserves no use."""
+    cart = evaluate_cart(application, customer_id)
+    if cart.coupon_problem is not None:
+        raise cart.coupon_problem
+    return cart.quote
+
+
+def build_slot_page(store_id: UUID) -> SlotPage:
+    store = get_row(Store, store_id)
+    now = get_current_time()
+    slots = list_slots(store.schedule, store.get_prep_minutes, now)
+    return SlotPage(
+        items=[SlotResponse(starts_at=starts_at, ends_at=ends_at) for starts_at, ends_at in slots],
+        time_zone=store.city.time_zone,
+        open=is_open_at(store.schedule, now),
+    )
+
+
+def _build_price_response(price: LinePrice | None, qty: int, currency: str) -> CartLinePriceResponse | None:
+    if price is None:
+        return None
+    flash_unit_price = price.flash_unit_price
+    return CartLinePriceResponse(
+        unit_price=format_money(price.unit_price, currency),
+        flash_qty=price.flash_qty,
+        flash_unit_price=None if flash_unit_price is None else format_money(flash_unit_price, currency),
+        regular_total=format_money(price.unit_price * qty, currency),
+        line_total=format_money(price.line_total, currency),
+    )

@@ -1,0 +1,92 @@
+"""Which coupons a cart may use, and why an entered code is refused."""
+
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import bindparam, func, or_, select
+
+from ataba.domain.checkout.pricing import CouponTerms
+from ataba.domain.enums import OrderStatus
+from ataba.domain.errors import ReasonCode, RefusalError
+from ataba.domain.money import format_money
+from ataba.domain.text import normalize_digits
+from ataba.models.catalog.store import Store
+from ataba.models.database import db_session
+from ataba.models.deals.coupon import Coupon
+from ataba.models.orders.order import Order
+from ataba.services.deals.live_deals import build_live_coupon_condition
+
+CUSTOMER_USE_COUNT = (
+    select(func.count())
+    .where(
+        Order.coupon_id == Coupon.id,
+        Order.customer_id == bindparam("customer_id"),
+        Order.status != OrderStatus.CANCELLED,
+        Order.status != OrderStatus.REJECTED,
+    )
+    .scalar_subquery()
+)
+IS_UNDER_CUSTOMER_LIMIT = or_(Coupon.per_user_uses.is_(None), Coupon.per_user_uses > CUSTOMER_USE_COUNT)
+
+SELECT_PROMOTIONS = (
+    select(Coupon)
+    .where(
+        Coupon.city_id == bindparam("city_id"),
+        Coupon.code.is_(None),
+        or_(Coupon.store_id.is_(None), Coupon.store_id == bindparam("store_id")),
+        build_live_coupon_condition(bindparam("now")),
+        IS_UNDER_CUSTOMER_LIMIT,
+    )
+    .order_by(Coupon.created_at, Coupon.id)
+)
+SELECT_COUPON_BY_CODE = select(Coupon, IS_UNDER_CUSTOMER_LIMIT).where(
+    Coupon.city_id == bindparam("city_id"), Coupon.code == bindparam("code")
+)
+
+
+def list_usable_coupons(
+    code: str | None, store: Store, customer_id: UUID | None, now: datetime
+) -> list[Coupon]:
+    """Return the coupon with `code`, or the store's promotions if there is no code.
+
+    Raise RefusalError if `code` is unusable at any subtotal.
+    """
+    parameters = {"city_id": store.city_id, "store_id": store.id, "customer_id": customer_id, "now": now}
+    if not code:
+        return list(db_session.scalars(SELECT_PROMOTIONS, parameters))
+    code = normalize_digits(code).upper()
+    row = db_session.execute(SELECT_COUPON_BY_CODE, {**parameters, "code": code}).first()
+    if row is None:
+        raise RefusalError(ReasonCode.COUPON_NOT_FOUND, f"city {store.city_id} has no coupon {code!r}")
+    coupon, is_under_customer_limit = row
+    _validate_availability(coupon, store, now)
+    if not is_under_customer_limit:
+        raise RefusalError(ReasonCode.COUPON_ALREADY_USED, f"per_user_uses={coupon.per_user_uses} is reached")
+    return [coupon]
+
+
+def build_coupon_terms(coupon: Coupon) -> CouponTerms:
+    return CouponTerms(coupon.id, coupon.percent, coupon.fixed, coupon.max_discount, coupon.min_subtotal)
+
+
+def explain_missing_discount(coupon: Coupon, subtotal: Decimal, currency: str) -> RefusalError:
+    """Return why the usable `coupon` gave no discount on `subtotal`."""
+    if subtotal >= coupon.min_subtotal:
+        return RefusalError(ReasonCode.COUPON_NOT_APPLICABLE, f"discount is 0 for subtotal={subtotal}")
+    return RefusalError(
+        ReasonCode.COUPON_BELOW_MINIMUM,
+        f"subtotal must be at least {coupon.min_subtotal}, got {subtotal}",
+        {"missingAmount": format_money(coupon.min_subtotal - subtotal, currency), "currency": currency},
+    )
+
+
+def _validate_availability(coupon: Coupon, store: Store, now: datetime) -> None:
+    if coupon.store_id not in (None, store.id):
+        raise RefusalError(ReasonCode.COUPON_NOT_APPLICABLE, f"coupon is not valid at store {store.id}")
+    if now < coupon.starts_at:
+        raise RefusalError(ReasonCode.COUPON_NOT_STARTED, f"coupon starts at {coupon.starts_at.isoformat()}")
+    if now >= coupon.ends_at:
+        raise RefusalError(ReasonCode.COUPON_EXPIRED, f"coupon ended at {coupon.ends_at.isoformat()}")
+    if coupon.used_count == coupon.max_uses:
+        raise RefusalError(ReasonCode.COUPON_EXHAUSTED, f"max_uses={coupon.max_uses} is reached")
