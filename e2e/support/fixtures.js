@@ -2,6 +2,7 @@ const { test: baseTest, expect } = require('@playwright/test');
 
 const { STORAGE_KEYS } = require('../../app/src/constants/storageKeys');
 const { APP_URL } = require('./addresses');
+const { cleanUpScenario } = require('./scenario');
 
 const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
 
@@ -57,6 +58,7 @@ const test = baseTest.extend({
     );
 
     await Promise.all(contexts.map((context) => context.close()));
+    await cleanUpScenario();
     expect(pageErrors).toEqual([]);
   },
 });
