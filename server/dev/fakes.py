@@ -11,6 +11,9 @@ from sqlalchemy import Engine, text
 
 from ataba.domain.enums import Language
 
+# The simulator signs in dozens of accounts, whose codes would flood the log.
+SIMULATED_ACCOUNT_SUFFIX = ".example.org"
+
 CREATE_TABLES = text("""
     SELECT pg_advisory_xact_lock(hashtext('dev_fakes'));
     CREATE SCHEMA IF NOT EXISTS dev_fakes;
@@ -35,7 +38,8 @@ class FakeCodeSender:
         )
         with self.engine.begin() as connection:
             connection.execute(statement, {"recipient": recipient, "code": code})
-        print(f"Sign-in code for {recipient}: {code}", flush=True)
+        if not recipient.endswith(SIMULATED_ACCOUNT_SUFFIX):
+            print(f"Sign-in code for {recipient}: {code}", flush=True)
 
     def find_latest_code(self, recipient: str) -> str | None:
         statement = text("SELECT code FROM dev_fakes.codes WHERE recipient = :recipient")

@@ -21,6 +21,7 @@ def parse_arguments() -> argparse.Namespace:
         "--temporary", action="store_true", help="use a new database and listen on loopback only"
     )
     parser.add_argument("--no-seed", action="store_true", help="leave a new database empty")
+    parser.add_argument("--simulate", action="store_true", help="also run the simulator")
     return parser.parse_args()
 
 
@@ -59,6 +60,8 @@ def main() -> None:
             [*celery, "worker", "--pool=threads", "--concurrency=4", "--without-mingle", "--without-gossip"],
             [*celery, "beat", f"--schedule={state_directory / 'beat'}"],
         ]
+        if arguments.simulate:
+            commands.append(["dev.simulator", f"--port={arguments.port}"])
         for command in commands:
             process = subprocess.Popen([sys.executable, "-m", *command], env=environment)
             stack.enter_context(process)
