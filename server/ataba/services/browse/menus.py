@@ -64,7 +64,7 @@ def get_item_page_json(store_id: UUID, query: StoreItemsQuery) -> bytes:
     key = (store_id, menu.catalog_version, flash_sale_states, query.section_id, query.cursor, query.limit)
     page_json = _cached_pages.get(key)
     if page_json is None:
-        page_json = _serialize_page(menu, *_fetch_menu_page(store_id, query))
+        page_json = _serialize_page(menu, *fetch_menu_page(store_id, query))
         if _cached_pages.getsizeof(page_json) <= MAX_CACHE_BYTES:
             _cached_pages[key] = page_json
     return page_json
@@ -90,7 +90,7 @@ def _serialize_page(menu: MenuState, items: Sequence[Item], next_cursor: str | N
     return to_json(ItemPage(items=[menu.build_response(item) for item in items], next_cursor=next_cursor))
 
 
-def _fetch_menu_page(store_id: UUID, query: StoreItemsQuery) -> tuple[list[Item], str | None]:
+def fetch_menu_page(store_id: UUID, query: StoreItemsQuery) -> tuple[list[Item], str | None]:
     """Return one page ordered by section, then item. The lateral join reads only the sections it needs."""
     sections = select(MenuSection.sort, MenuSection.id).filter_by(store_id=store_id, archived_at=None)
     if query.section_id:
