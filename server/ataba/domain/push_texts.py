@@ -58,15 +58,17 @@ ORDER_BODIES: dict[OrderKind, dict[OrderStatus, dict[Actor, PushText]]] = {
     },
     OrderKind.PARCEL: {
         OrderStatus.PLACED: {
-            Actor.CUSTOMER: PushText("We’re finding a rider for your parcel.", "نبحث عن مندوب لطردك."),
+            Actor.CUSTOMER: PushText("We’re finding a rider for your parcel.", "نبحث عن مندوب لتوصيل الطرد."),
         },
         OrderStatus.ACCEPTED: {
-            Actor.CUSTOMER: PushText("A rider is coming for your parcel.", "المندوب في الطريق لاستلام طردك."),
+            Actor.CUSTOMER: PushText(
+                "A rider is coming for your parcel.", "المندوب في الطريق لاستلام الطرد."
+            ),
         },
         OrderStatus.PICKED_UP: {
-            Actor.CUSTOMER: PushText("Your parcel is on the way.", "طردك في الطريق إلى المستلم."),
+            Actor.CUSTOMER: PushText("Your parcel is on the way.", "الطرد في الطريق إلى المستلم."),
         },
-        OrderStatus.DELIVERED: {Actor.CUSTOMER: PushText("Your parcel was delivered.", "تم تسليم طردك.")},
+        OrderStatus.DELIVERED: {Actor.CUSTOMER: PushText("Your parcel was delivered.", "تم تسليم الطرد.")},
         OrderStatus.CANCELLED: dict.fromkeys((Actor.CUSTOMER, Actor.RIDER), _CANCELLED),
     },
 }
