@@ -9,7 +9,13 @@ from sqlalchemy.dialects.postgresql import insert
 from ataba.domain.enums import CostBearer, PayMethod
 from ataba.domain.errors import FieldError, ReasonCode, RefusalError
 from ataba.domain.money import ZERO
-from ataba.domain.settlement import CASH_KINDS, SettlementKind, SettlementParty, calculate_store_proceeds
+from ataba.domain.settlement import (
+    CASH_KINDS,
+    SettlementKind,
+    SettlementParty,
+    StoreProceeds,
+    calculate_store_proceeds,
+)
 from ataba.models.database import db_session
 from ataba.models.deals.settlement import PayableBalance, SettlementEntry
 from ataba.models.delivery.rider import Rider
@@ -29,6 +35,15 @@ def post_settlement_entry(entry: SettlementEntry) -> None:
         .on_conflict_do_update(
             index_elements=["party_id"], set_={"amount": PayableBalance.amount + entry.amount}
         )
+    )
+
+
+def calculate_order_proceeds(order: Order) -> StoreProceeds:
+    return calculate_store_proceeds(
+        items_amount=sum((line.store_total for line in order.lines if line.removed_at is None), ZERO),
+        coupon_amount=order.discount if order.discount_funded_by is CostBearer.STORE else ZERO,
+        commission_percent=order.commission_percent,
+        currency=order.currency,
     )
 
 
@@ -72,12 +87,7 @@ def _post_order_entry(order: Order, party_id: UUID, kind: SettlementKind, amount
 
 
 def _post_store_proceeds(order: Order, kind: SettlementKind) -> None:
-    proceeds = calculate_store_proceeds(
-        items_amount=sum((line.store_total for line in order.lines if line.removed_at is None), ZERO),
-        coupon_amount=order.discount if order.discount_funded_by is CostBearer.STORE else ZERO,
-        commission_percent=order.commission_percent,
-        currency=order.currency,
-    )
+    proceeds = calculate_order_proceeds(order)
     post_settlement_entry(
         SettlementEntry(
             party_id=order.store_id,
