@@ -28,6 +28,7 @@ class Review(Base):
             postgresql_where=sql.text("NOT is_hidden"),
         ),
         Index(None, "created_at", "id"),
+        Index("ix_reviews_hidden", "created_at", "id", postgresql_where=sql.text("is_hidden")),
     )
 
     id: Mapped[PrimaryKey]

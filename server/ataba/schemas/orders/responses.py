@@ -31,6 +31,7 @@ class OrderAddonResponse(ResponseModel):
     id: str
     name_en: str
     name_ar: str
+    price: Money
 
 
 class OrderLineResponse(ResponseModel):
@@ -41,6 +42,7 @@ class OrderLineResponse(ResponseModel):
     qty: int
     addons: list[OrderAddonResponse]
     note: str
+    unit_price: Money = Field(description="The price of the first unit, with add-ons and any flash sale.")
     line_total: Money = Field(description="For the store, at its own prices.")
     is_removed: bool = Field(description="The item was missing, and the line counts toward no total.")
 
@@ -162,6 +164,14 @@ class OrderPage(Page[OrderResponse]):
     pass
 
 
+class DailyOrderSummary(ResponseModel):
+    """The orders placed today in the city's time zone, except rejected and cancelled ones."""
+
+    order_count: int
+    items_amount: Money
+    currency: str
+
+
 class OrderStatusEvent(ResponseModel):
     """The payload of the `order.status` socket event."""
 
@@ -170,3 +180,4 @@ class OrderStatusEvent(ResponseModel):
     kind: OrderKind
     status: OrderStatus
     version: int
+    actor: Actor | None = Field(description="Who changed the status; null if something else changed.")

@@ -36,7 +36,9 @@ class OwnReviewResponse(ReviewContent):
 
 
 class ReviewResponse(ReviewContent):
-    author_name: str | None = Field(description="The first name; null once the author's data is deleted.")
+    author_name: str | None = Field(
+        default=None, description="The first name; null once the author's data is deleted."
+    )
 
 
 class RatingSummary(ResponseModel):

@@ -8,12 +8,18 @@ from sqlalchemy import delete
 from ataba.domain.clock import get_current_time
 from ataba.domain.enums import OrderKind, OrderStatus
 from ataba.domain.geo import calculate_travel_time
-from ataba.domain.orders.transitions import FINISHED_STATUSES, Actor, validate_transition
+from ataba.domain.orders.transitions import ABORTED_STATUSES, FINISHED_STATUSES, Actor, validate_transition
 from ataba.models.database import db_session
 from ataba.models.orders.order import Order
 from ataba.models.orders.order_event import OrderEvent
 from ataba.models.orders.replacement import ReplacementProposal
+from ataba.services.checkout.reservations import release_order_reservations
+from ataba.services.delivery.order_hooks import update_dispatch_after_transition
+from ataba.services.notifications.pushes import notify_order_change
 from ataba.services.orders.events import announce_order_change
+from ataba.services.payments.operations import schedule_capture, schedule_release
+from ataba.services.rewards.earning import grant_order_rewards
+from ataba.services.settlement.entries import record_delivery_settlement
 
 
 def apply_transition(
@@ -32,9 +38,18 @@ def apply_transition(
     )
     order.status = target_status
     _update_times(order, now)
-    if target_status is OrderStatus.CANCELLED:
+    # These steps follow the lock order: riders and offers before coupons, flash sales and reward balances.
+    update_dispatch_after_transition(order)
+    if target_status is OrderStatus.DELIVERED:
+        schedule_capture(order)
+        record_delivery_settlement(order)
+        grant_order_rewards(order)
+    elif target_status in ABORTED_STATUSES:
+        schedule_release(order)
+        release_order_reservations(order)
         db_session.execute(delete(ReplacementProposal).where(ReplacementProposal.order_id == order.id))
-    announce_order_change(order)
+    announce_order_change(order, actor=actor)
+    notify_order_change(order, actor)
 
 
 def _update_times(order: Order, now: datetime) -> None:

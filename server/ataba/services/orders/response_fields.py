@@ -57,6 +57,9 @@ def build_content_fields(order: Order, *, is_for_store: bool = False) -> Fields:
             "qty": line.qty,
             "addons": line.addons,
             "note": line.note,
+            "unit_price": format_money(
+                line.unit_price if line.flash_unit_price is None else line.flash_unit_price, order.currency
+            ),
             "line_total": format_money(total, order.currency),
             "is_removed": line.removed_at is not None,
         }

@@ -17,6 +17,7 @@ from ataba.models.orders.replacement import ReplacementProposal
 from ataba.models.orders.review import Review
 from ataba.schemas.orders.responses import OrderResponse, ReplacementResponse
 from ataba.schemas.orders.reviews import OwnReviewResponse
+from ataba.services.checkout.repricing import calculate_replacement_total
 from ataba.services.orders.response_fields import (
     Fields,
     build_content_fields,
@@ -112,7 +113,7 @@ def _attach_replacements(responses: dict[UUID, OrderResponse]) -> None:
     )
     for proposal in db_session.scalars(statement):
         response = responses[proposal.order_id]
-        line_total = min(proposal.item.price * proposal.line.qty, proposal.line.line_total)
+        line_total = calculate_replacement_total(proposal.line, proposal.item)
         response.replacements.append(
             ReplacementResponse(
                 line_id=proposal.line_id,

@@ -1,0 +1,117 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useApi } from '../../context/ServicesContext';
+import { REFETCH_INTERVAL_MS } from '../../services/queryClient';
+import { PERSISTED_QUERY } from '../../services/queryPersistence';
+import { useUser } from '../account/useAccount';
+import { usePagedQuery } from '../core/usePagedQuery';
+import { useSocketEvent } from '../core/useSocketEvent';
+
+/** @typedef {import('../../services/generated/api').OrderResponse} Order */
+
+const PAGE_SIZES = { active: 200, past: 20 };
+
+export const orderKeys = {
+  all: ['orders'],
+  lists: ['orders', 'list'],
+  list: (scope) => ['orders', 'list', scope],
+  detail: (orderId) => ['orders', 'detail', orderId],
+  dailySummary: ['orders', 'dailySummary'],
+};
+
+function findListedOrder(queryClient, orderId) {
+  return queryClient
+    .getQueriesData({ queryKey: orderKeys.lists })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((order) => order.id === orderId);
+}
+
+/** Shows the order from a loaded list until its own response arrives, which also covers being offline. */
+export function useOrder(orderId) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: orderKeys.detail(orderId),
+    /** @returns {Promise<Order>} */
+    queryFn: ({ signal }) => api.get(`/orders/${orderId}`, { signal }),
+    placeholderData: () => findListedOrder(queryClient, orderId),
+    refetchInterval: REFETCH_INTERVAL_MS,
+    ...PERSISTED_QUERY,
+  });
+}
+
+/** `scope` is 'active' (earliest due first) or 'past' (newest first). The query is disabled for a guest. */
+export function useOrders({ scope }) {
+  return usePagedQuery({
+    queryKey: orderKeys.list(scope),
+    path: '/orders',
+    params: { scope, limit: PAGE_SIZES[scope] },
+    enabled: useUser() !== null,
+    refetchInterval: scope === 'active' && REFETCH_INTERVAL_MS,
+    ...PERSISTED_QUERY,
+  });
+}
+
+export function useDailyOrderSummary() {
+  const api = useApi();
+  return useQuery({
+    queryKey: orderKeys.dailySummary,
+    /** @returns {Promise<import('../../services/generated/api').DailyOrderSummary>} */
+    queryFn: () => api.get('/my-store/orders/today'),
+    refetchInterval: REFETCH_INTERVAL_MS,
+  });
+}
+
+/** A mutation that resolves to the changed order. A refusal usually means that the cached order is stale. */
+function useOrderMutation(mutationFn, mutationOptions) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSettled: async (order) => {
+      if (order) queryClient.setQueryData(orderKeys.detail(order.id), order);
+      const refetch = queryClient.invalidateQueries({ queryKey: orderKeys.all });
+      // Staying pending until the lists have reloaded keeps a card from offering the same action again.
+      if (order) await refetch;
+    },
+    ...mutationOptions,
+  });
+}
+
+/** Mutates with `{ orderId, status, reason, cashCollected, pin }`. */
+export function useTransitionOrder(mutationOptions) {
+  const api = useApi();
+  return useOrderMutation(
+    ({ orderId, ...statusUpdate }) => api.patch(`/orders/${orderId}/status`, statusUpdate),
+    mutationOptions,
+  );
+}
+
+/** Mutates with `{ orderId, lineId, replacementItemId, markOutOfStock }`. */
+export function useReportMissingItem() {
+  const api = useApi();
+  return useOrderMutation(({ orderId, lineId, ...report }) =>
+    api.post(`/my-store/orders/${orderId}/lines/${lineId}/missing`, report),
+  );
+}
+
+export function useAnswerReplacement() {
+  const api = useApi();
+  return useOrderMutation(({ orderId, lineId, isAccepted }) =>
+    api.post(`/orders/${orderId}/lines/${lineId}/replacement`, { isAccepted }),
+  );
+}
+
+/** Keeps every order query current. Mount it once, in the role's navigator. */
+export function useOrderEvents() {
+  const queryClient = useQueryClient();
+
+  async function refetchOrders() {
+    // Invalidation alone would reuse a first request that is in flight and may predate the event.
+    await queryClient.cancelQueries({ queryKey: orderKeys.all });
+    await queryClient.invalidateQueries({ queryKey: orderKeys.all });
+  }
+
+  useSocketEvent('order.status', refetchOrders);
+  useSocketEvent('connect', refetchOrders);
+}

@@ -1,0 +1,9 @@
+from enum import StrEnum, auto
+
+
+class SystemReason(StrEnum):
+    """Reason keys that the server records in an OrderEvent. The app translates them."""
+
+    STORE_UNANSWERED = auto()
+    STORE_UNAVAILABLE = auto()
+    ITEM_MISSING = auto()
