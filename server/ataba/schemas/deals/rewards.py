@@ -49,7 +49,7 @@ class WalletResponse(RewardBalanceResponse):
 
     points_amount: Money = Field(description="What the points are worth in this city.")
     other_balances: list[RewardBalanceResponse]
-    reward_rule: RewardRuleResponse
+    referral_bonus: Money
     referral_code: str
     referral_status: ReferralStatus
 

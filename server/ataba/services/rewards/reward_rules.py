@@ -13,18 +13,8 @@ from ataba.services.admin.audit import record_admin_action
 from ataba.services.core.transactions import commit_transaction, get_row, lock_row
 
 
-def build_reward_rule_response(city: City) -> RewardRuleResponse:
-    return RewardRuleResponse(
-        currency=city.currency,
-        points_per_unit=_format_rate(city.points_per_unit),
-        point_value=_format_rate(city.point_value),
-        cashback_percent=_format_rate(city.cashback_percent),
-        referral_bonus=format_money(city.referral_bonus, city.currency),
-    )
-
-
 def get_reward_rule(city_id: UUID) -> RewardRuleResponse:
-    return build_reward_rule_response(get_row(City, city_id))
+    return _build_rule_response(get_row(City, city_id))
 
 
 def update_reward_rule(admin: User, city_id: UUID, rule: RewardRuleInput) -> RewardRuleResponse:
@@ -35,7 +25,17 @@ def update_reward_rule(admin: User, city_id: UUID, rule: RewardRuleInput) -> Rew
         setattr(city, field_name, value)
     record_admin_action(admin, AuditAction.REWARD_RULE_UPDATED, city.name_en, city.name_ar)
     commit_transaction()
-    return build_reward_rule_response(city)
+    return _build_rule_response(city)
+
+
+def _build_rule_response(city: City) -> RewardRuleResponse:
+    return RewardRuleResponse(
+        currency=city.currency,
+        points_per_unit=_format_rate(city.points_per_unit),
+        point_value=_format_rate(city.point_value),
+        cashback_percent=_format_rate(city.cashback_percent),
+        referral_bonus=format_money(city.referral_bonus, city.currency),
+    )
 
 
 def _format_rate(rate: Decimal) -> str:

@@ -22,7 +22,6 @@ from ataba.schemas.deals.rewards import (
 from ataba.services.core.pagination import fetch_page
 from ataba.services.core.transactions import get_row
 from ataba.services.rewards.referrals import get_referral_status
-from ataba.services.rewards.reward_rules import build_reward_rule_response
 
 
 def get_wallet(user: User, city_id: UUID) -> WalletResponse:
@@ -38,7 +37,7 @@ def get_wallet(user: User, city_id: UUID) -> WalletResponse:
             for currency, balance in balances.items()
             if balance.points or balance.cashback
         ],
-        reward_rule=build_reward_rule_response(city),
+        referral_bonus=format_money(city.referral_bonus, city.currency),
         referral_code=user.referral_code,
         referral_status=get_referral_status(user),
     )

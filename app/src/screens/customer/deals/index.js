@@ -1,1 +1,5 @@
-export const customerDealScreens = {};
+import DealsScreen from './DealsScreen';
+import FlashSalesScreen from './FlashSalesScreen';
+import WalletScreen from './WalletScreen';
+
+export const customerDealScreens = { Deals: DealsScreen, FlashSales: FlashSalesScreen, Wallet: WalletScreen };

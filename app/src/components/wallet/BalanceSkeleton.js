@@ -1,0 +1,14 @@
+import RowsSkeleton from '../states/RowsSkeleton';
+import Skeleton from '../states/Skeleton';
+import Column from '../ui/Column';
+
+/** The skeleton of a balance card above a list of entries. */
+export default function BalanceSkeleton() {
+  return (
+    <Column gap="md">
+      <Skeleton height={156} shape="sheet" />
+      <Skeleton width="30%" height={22} />
+      <RowsSkeleton rowCount={4} tileSize={40} />
+    </Column>
+  );
+}

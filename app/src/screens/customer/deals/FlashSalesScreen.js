@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import FlashSaleCard from '../../../components/deals/FlashSaleCard';
+import Screen from '../../../components/layout/Screen';
+import EmptyState from '../../../components/states/EmptyState';
+import QueryList from '../../../components/states/QueryList';
+import RowsSkeleton from '../../../components/states/RowsSkeleton';
+import { useLiveFlashSales } from '../../../hooks/deals/useLiveDeals';
+
+export default function FlashSalesScreen({ navigation }) {
+  const { t } = useTranslation();
+  const salesQuery = useLiveFlashSales();
+
+  return (
+    <Screen title={t('deals.flashSales')}>
+      <QueryList
+        query={salesQuery}
+        skeleton={<RowsSkeleton tileSize={88} />}
+        emptyState={
+          <EmptyState
+            illustration="lightning"
+            title={t('deals.noFlashSales.title')}
+            message={t('deals.noFlashSales.message')}
+            action={{
+              label: t('deals.browseStores'),
+              onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
+            }}
+          />
+        }
+        renderItem={({ item: sale }) => (
+          <FlashSaleCard
+            sale={sale}
+            onPress={() => navigation.navigate('Store', { storeId: sale.store.id, itemId: sale.item.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
