@@ -63,3 +63,5 @@ export const STORE_TYPE_ART = {
 };
 
 export const PARCEL_ART = { art: 'parcel', tint: 'muted' };
+
+export const VEHICLE_ART = { motorcycle: 'scooter', bicycle: 'bicycle', car: 'car' };

@@ -31,10 +31,17 @@ export function useAccountSync() {
   useSocketEvent('account.changed', () => refetch());
 }
 
+export function useReloadAccount() {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: accountKeys.all });
+}
+
 export function useUpdateAccount(mutationOptions) {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
+    // Updates run one at a time, so an earlier response cannot replace a later one.
+    scope: { id: 'account' },
     /** @param {import('../../services/generated/api').UserUpdate} changes */
     mutationFn: (changes) => api.patch('/me', changes),
     onSuccess: async (user) => {

@@ -3,8 +3,8 @@ from apiflask import APIBlueprint
 from ataba.middleware.authentication import bearer_auth, get_current_session_id, get_current_user
 from ataba.middleware.rate_limits import limit_sign_in
 from ataba.schemas.accounts.sign_in import CodeRequest, CodeRequestResponse, CodeVerification, SessionResponse
-from ataba.services.accounts.sessions import sign_out
 from ataba.services.accounts.sign_in import request_code, verify_code
+from ataba.services.accounts.sign_out import sign_out
 
 blueprint = APIBlueprint("auth", __name__)
 

@@ -12,8 +12,9 @@ from ataba.models.accounts.address import Address
 from ataba.models.accounts.user import User
 from ataba.models.database import db_session
 from ataba.schemas.accounts.addresses import AddressInput
+from ataba.services.accounts.users import lock_user
 from ataba.services.cities import match_city
-from ataba.services.core.transactions import commit_transaction, get_row, lock_row
+from ataba.services.core.transactions import commit_transaction, get_row
 
 MAX_ADDRESS_COUNT = 30
 
@@ -32,7 +33,7 @@ def list_addresses(user: User) -> Sequence[Address]:
 
 def create_address(user: User, address_input: AddressInput) -> Address:
     # The user's row lock serializes all writes to that user's addresses.
-    lock_row(User, user.id)
+    lock_user(user)
     address_count = db_session.scalars(select(func.count()).where(Address.user_id == user.id)).one()
     if address_count >= MAX_ADDRESS_COUNT:
         raise RefusalError(
@@ -48,7 +49,7 @@ def create_address(user: User, address_input: AddressInput) -> Address:
 
 
 def update_address(user: User, address_id: UUID, address_input: AddressInput) -> Address:
-    lock_row(User, user.id)
+    lock_user(user)
     address = get_owned_address(user, address_id)
     _apply_input(address, address_input)
     commit_transaction()
@@ -56,7 +57,7 @@ def update_address(user: User, address_id: UUID, address_input: AddressInput) ->
 
 
 def delete_address(user: User, address_id: UUID) -> None:
-    lock_row(User, user.id)
+    lock_user(user)
     db_session.delete(get_owned_address(user, address_id))
     commit_transaction()
 

@@ -10,7 +10,8 @@ from ataba.models.database import db_session
 from ataba.models.delivery.rider import Rider
 from ataba.schemas.accounts.rider_applications import RiderApplicationInput
 from ataba.services.accounts.sessions import announce_account_change
-from ataba.services.core.transactions import commit_transaction, get_row, lock_row
+from ataba.services.accounts.users import lock_rider_profile, lock_user
+from ataba.services.core.transactions import commit_transaction, get_row
 
 EDITABLE_STATUSES = (ApprovalStatus.PENDING, ApprovalStatus.DECLINED)
 
@@ -22,8 +23,9 @@ def get_rider_application(user: User) -> Rider:
 
 def submit_rider_application(user: User, application: RiderApplicationInput) -> Rider:
     """Create the application, or replace one that is pending or declined."""
-    _validate_rider_role(lock_row(User, user.id))
-    rider = db_session.get(Rider, user.id, with_for_update={"key_share": True})
+    lock_user(user)
+    _validate_rider_role(user)
+    rider = lock_rider_profile(user)
     if rider is not None and rider.status not in EDITABLE_STATUSES:
         raise RefusalError(
             ReasonCode.APPLICATION_NOT_EDITABLE, f"an application with status={rider.status} cannot be edited"

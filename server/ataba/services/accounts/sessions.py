@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, select
 
 from ataba.domain.clock import get_current_time
 from ataba.models.accounts.sign_in import UserSession
@@ -12,7 +12,7 @@ from ataba.models.accounts.user import User
 from ataba.models.database import db_session
 from ataba.schemas.base import ResponseModel
 from ataba.services.core.context import get_adapters, get_settings
-from ataba.services.core.transactions import commit_transaction, publish_after_commit, run_after_commit
+from ataba.services.core.transactions import publish_after_commit, run_after_commit
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
@@ -44,12 +44,6 @@ def find_session_user(session_id: UUID | None) -> User | None:
     if session_id is None:
         return None
     return db_session.scalar(SELECT_SESSION_USER, {"session_id": session_id, "now": get_current_time()})
-
-
-def sign_out(user: User, session_id: UUID) -> None:
-    db_session.execute(delete(UserSession).where(UserSession.id == session_id))
-    announce_account_change(user.id)
-    commit_transaction()
 
 
 def announce_account_change(user_id: UUID) -> None:

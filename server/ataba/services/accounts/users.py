@@ -14,6 +14,20 @@ from ataba.schemas.accounts.users import UserResponse, UserUpdate
 from ataba.services.core.transactions import commit_transaction, lock_row
 
 
+def lock_user(user: User) -> None:
+    """Lock and reload `user`. A request that waited for the user's deletion must not store new data."""
+    if lock_row(User, user.id).deleted_at is not None:
+        raise RefusalError(ReasonCode.UNAUTHORIZED, f"user {user.id} has been deleted")
+
+
+def lock_rider_profile(user: User) -> Rider | None:
+    return db_session.scalar(select(Rider).filter_by(user_id=user.id).with_for_update(key_share=True))
+
+
+def lock_owned_store(user: User) -> Store | None:
+    return db_session.scalar(select(Store).filter_by(owner_id=user.id).with_for_update(key_share=True))
+
+
 def get_approval(user: User) -> tuple[ApprovalStatus | None, str | None]:
     """Return the status of the user's application and the admin's reason. Other roles need no approval."""
     if user.role is Role.RIDER:
@@ -38,7 +52,7 @@ def build_user_response(user: User) -> UserResponse:
 
 
 def update_user(user: User, user_update: UserUpdate) -> UserResponse:
-    lock_row(User, user.id)
+    lock_user(user)
     changes = user_update.model_dump(exclude_none=True, exclude={"country"})
     if user_update.role not in (None, user.role):
         _validate_role_change(user)

@@ -1,3 +1,4 @@
 import AddressesScreen from './AddressesScreen';
+import CityPickerScreen from './CityPickerScreen';
 
-export const addressScreens = { Addresses: AddressesScreen };
+export const addressScreens = { Addresses: AddressesScreen, CityPicker: CityPickerScreen };

@@ -1,34 +1,73 @@
 import { useTranslation } from 'react-i18next';
 
-import OptionRow from '../../../components/controls/OptionRow';
-import SelectField from '../../../components/forms/SelectField';
+import ArtSelector from '../../../components/account/ArtSelector';
+import NotificationSettings from '../../../components/account/NotificationSettings';
+import PrivacyRow from '../../../components/account/PrivacyRow';
+import Section from '../../../components/account/Section';
+import SegmentedControl from '../../../components/account/SegmentedControl';
+import Button from '../../../components/controls/Button';
+import ListRow from '../../../components/data/ListRow';
+import RowGroup from '../../../components/data/RowGroup';
 import Screen from '../../../components/layout/Screen';
-import Card from '../../../components/ui/Card';
-import Text from '../../../components/ui/Text';
+import { useUser } from '../../../hooks/account/useAccount';
+import { useSignOut } from '../../../hooks/account/useSignOut';
 import { useSettingsStore } from '../../../state/settingsStore';
 
-export default function SettingsScreen() {
+const LANGUAGES = ['en', 'ar'];
+const ART_BY_THEME = { light: 'sun', dark: 'crescent', system: 'phone' };
+
+export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
-  const { language, theme, setLanguage, setTheme } = useSettingsStore();
-  const themeOptions = ['system', 'light', 'dark'].map((value) => ({
-    value,
-    label: t(`settings.themes.${value}`),
-  }));
+  const user = useUser();
+  const { language, theme, changeSettings } = useSettingsStore();
+  const { confirmSignOut, isSigningOut } = useSignOut();
 
   return (
     <Screen title={t('settings.title')} scroll>
-      <Card gap="xs">
-        <Text variant="subtitle">{t('settings.language')}</Text>
-        {['en', 'ar'].map((code) => (
-          <OptionRow
-            key={code}
-            label={t(`settings.languages.${code}`)}
-            checked={code === language}
-            onPress={() => setLanguage(code)}
-          />
-        ))}
-      </Card>
-      <SelectField label={t('settings.theme')} options={themeOptions} value={theme} onChange={setTheme} />
+      <Section title={t('settings.language')}>
+        <SegmentedControl
+          options={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}
+          value={language}
+          onChange={(value) => changeSettings({ language: value })}
+        />
+      </Section>
+      <Section title={t('settings.theme')}>
+        <ArtSelector
+          options={Object.entries(ART_BY_THEME).map(([value, art]) => ({
+            value,
+            art,
+            label: t(`settings.themes.${value}`),
+          }))}
+          value={theme}
+          onChange={(value) => changeSettings({ theme: value })}
+        />
+      </Section>
+      {user && <NotificationSettings user={user} />}
+      <Section title={t('settings.data')}>
+        <RowGroup>
+          <PrivacyRow />
+          {user && user.role !== 'admin' && (
+            <ListRow
+              icon="trash"
+              tone="error"
+              title={t('privacy.deletion.title')}
+              subtitle={t(
+                user.isDeletionPending ? 'privacy.deletion.pendingNotice' : 'privacy.deletion.hint',
+              )}
+              onPress={() => navigation.navigate('DataDeletion')}
+            />
+          )}
+        </RowGroup>
+      </Section>
+      {user && (
+        <Button
+          variant="secondary"
+          icon="log-out-outline"
+          label={t('settings.signOut.action')}
+          loading={isSigningOut}
+          onPress={confirmSignOut}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+
+import ProgressSteps from '../../../components/account/ProgressSteps';
+import Button from '../../../components/controls/Button';
+import IconButton from '../../../components/controls/IconButton';
+import Screen from '../../../components/layout/Screen';
+import EmptyState from '../../../components/states/EmptyState';
+import Card from '../../../components/ui/Card';
+import Text from '../../../components/ui/Text';
+import { useReloadAccount, useUpdateAccount, useUser } from '../../../hooks/account/useAccount';
+
+const FORM_ROUTES_BY_ROLE = { rider: 'RiderApplication', store_operator: 'StoreApplication' };
+const LAYOUTS_BY_STATUS = {
+  new: { illustration: 'clipboard', applyState: 'current', reviewState: 'upcoming', canChangeRole: true },
+  pending: { illustration: 'hourglass', applyState: 'done', reviewState: 'current' },
+  declined: { illustration: 'warning', applyState: 'done', reviewState: 'failed', canChangeRole: true },
+  suspended: { illustration: 'noEntry' },
+};
+
+/** What a rider or store operator sees instead of their tabs while not approved. */
+export default function ApplicationStatusScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { role, approvalStatus, approvalReason } = useUser();
+  const reloadAccount = useReloadAccount();
+  const updateAccount = useUpdateAccount();
+  const status = approvalStatus ?? 'new';
+  const isSuspended = status === 'suspended';
+  const { illustration, applyState, reviewState, canChangeRole } = LAYOUTS_BY_STATUS[status];
+
+  const footer = !isSuspended && (
+    <>
+      <Button
+        variant={status === 'pending' ? 'secondary' : 'primary'}
+        label={t(`account.application.${status}.action`)}
+        onPress={() => navigation.navigate(FORM_ROUTES_BY_ROLE[role])}
+      />
+      {canChangeRole && (
+        <Button
+          compact
+          variant="text"
+          label={t('account.application.becomeCustomer')}
+          loading={updateAccount.isPending}
+          onPress={() => updateAccount.mutate({ role: 'customer' })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t(`account.application.titles.${role}`)}
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+      scroll
+      footer={footer}
+      onRefresh={reloadAccount}
+    >
+      <EmptyState
+        illustration={illustration}
+        title={t(`account.application.${status}.title`)}
+        message={t(`account.application.${status}.message`)}
+      />
+      {Boolean(approvalReason) && (
+        <Card gap="xs" highlight="error">
+          <Text variant="label" color="error">
+            {t('account.application.reason')}
+          </Text>
+          <Text variant="bodyLarge">{approvalReason}</Text>
+        </Card>
+      )}
+      {!isSuspended && (
+        <ProgressSteps
+          steps={[
+            { title: t('account.application.steps.apply'), state: applyState },
+            { title: t('account.application.steps.review'), state: reviewState },
+            { title: t(`account.application.steps.${role}`), state: 'upcoming' },
+          ]}
+        />
+      )}
+    </Screen>
+  );
+}
