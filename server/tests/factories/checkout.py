@@ -1,47 +1,14 @@
 """A customer who checks out through the HTTP API."""
 
-from datetime import timedelta
-from decimal import Decimal
 from uuid import uuid4
 
-from factory import LazyAttribute, LazyFunction, SelfAttribute, Sequence, SubFactory
+from factory import Sequence
 
-from ataba.domain.clock import get_current_time
-from ataba.domain.enums import CostBearer, PayMethod
-from ataba.models.deals.coupon import Coupon
-from ataba.models.deals.flash_sale import FlashSale
+from ataba.domain.enums import PayMethod
 from ataba.models.deals.rewards import RewardBalance
 from ataba.models.payments.payment_method import PaymentMethod
 from tests.factories.base import ModelFactory
-from tests.factories.core import AddressFactory, ItemFactory, get_default_city
-
-
-class CouponFactory(ModelFactory):
-    class Meta:
-        model = Coupon
-
-    city = LazyFunction(get_default_city)
-    funded_by = CostBearer.PLATFORM
-    code = "AHLAN10"
-    title_en = "10% off"
-    title_ar = "خصم 10%"
-    percent = 10
-    starts_at = LazyFunction(lambda: get_current_time() - timedelta(days=1))
-    ends_at = LazyAttribute(lambda coupon: coupon.starts_at + timedelta(days=7))
-
-
-class FlashSaleFactory(ModelFactory):
-    class Meta:
-        model = FlashSale
-
-    item = SubFactory(ItemFactory)
-    city_id = SelfAttribute("item.city_id")
-    store_id = SelfAttribute("item.store_id")
-    sale_price = Decimal(60)
-    reimbursed_price = SelfAttribute("item.price")
-    stock_cap = 10
-    starts_at = LazyFunction(lambda: get_current_time() - timedelta(hours=1))
-    ends_at = LazyAttribute(lambda sale: sale.starts_at + timedelta(hours=3))
+from tests.factories.core import AddressFactory
 
 
 class RewardBalanceFactory(ModelFactory):

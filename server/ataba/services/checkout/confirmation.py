@@ -36,7 +36,7 @@ def confirm_order(order: Order) -> None:
     is_cash = order.pay_method is PayMethod.CASH
     order.payment_status = PaymentStatus.CASH_DUE if is_cash else PaymentStatus.AUTHORIZED
     order.confirmed_at = get_current_time()
-    announce_order_change(order)
+    announce_order_change(order, actor=Actor.CUSTOMER)
     notify_order_change(order, Actor.CUSTOMER)
     update_dispatch_after_transition(order)
 

@@ -7,15 +7,21 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, or_, select
 
 from ataba.domain.checkout.pricing import CouponTerms
+from ataba.domain.deals import DealStatus, get_deal_status, normalize_code
 from ataba.domain.enums import OrderStatus
 from ataba.domain.errors import ReasonCode, RefusalError
 from ataba.domain.money import format_money
-from ataba.domain.text import normalize_digits
 from ataba.models.catalog.store import Store
 from ataba.models.database import db_session
 from ataba.models.deals.coupon import Coupon
 from ataba.models.orders.order import Order
 from ataba.services.deals.live_deals import build_live_coupon_condition
+
+REASON_CODES_BY_STATUS = {
+    DealStatus.SCHEDULED: ReasonCode.COUPON_NOT_STARTED,
+    DealStatus.ENDED: ReasonCode.COUPON_EXPIRED,
+    DealStatus.EXHAUSTED: ReasonCode.COUPON_EXHAUSTED,
+}
 
 CUSTOMER_USE_COUNT = (
     select(func.count())
@@ -55,7 +61,7 @@ def list_usable_coupons(
     parameters = {"city_id": store.city_id, "store_id": store.id, "customer_id": customer_id, "now": now}
     if not code:
         return list(db_session.scalars(SELECT_PROMOTIONS, parameters))
-    code = normalize_digits(code).upper()
+    code = normalize_code(code)
     row = db_session.execute(SELECT_COUPON_BY_CODE, {**parameters, "code": code}).first()
     if row is None:
         raise RefusalError(ReasonCode.COUPON_NOT_FOUND, f"city {store.city_id} has no coupon {code!r}")
@@ -84,9 +90,6 @@ def explain_missing_discount(coupon: Coupon, subtotal: Decimal, currency: str) -
 def _validate_availability(coupon: Coupon, store: Store, now: datetime) -> None:
     if coupon.store_id not in (None, store.id):
         raise RefusalError(ReasonCode.COUPON_NOT_APPLICABLE, f"coupon is not valid at store {store.id}")
-    if now < coupon.starts_at:
-        raise RefusalError(ReasonCode.COUPON_NOT_STARTED, f"coupon starts at {coupon.starts_at.isoformat()}")
-    if now >= coupon.ends_at:
-        raise RefusalError(ReasonCode.COUPON_EXPIRED, f"coupon ended at {coupon.ends_at.isoformat()}")
-    if coupon.used_count == coupon.max_uses:
-        raise RefusalError(ReasonCode.COUPON_EXHAUSTED, f"max_uses={coupon.max_uses} is reached")
+    status = get_deal_status(coupon.starts_at, coupon.ends_at, coupon.used_count, coupon.max_uses, now)
+    if status is not DealStatus.LIVE:
+        raise RefusalError(REASON_CODES_BY_STATUS[status], f"coupon status is {status}")
