@@ -39,11 +39,9 @@ class AuditAction(StrEnum):
     COUPON_CREATED = auto()
     COUPON_UPDATED = auto()
     COUPON_ENDED = auto()
-    COUPON_DELETED = auto()
     FLASH_SALE_CREATED = auto()
     FLASH_SALE_UPDATED = auto()
     FLASH_SALE_ENDED = auto()
-    FLASH_SALE_DELETED = auto()
     REWARD_RULE_UPDATED = auto()
 
     DEPOSIT_RECORDED = auto()

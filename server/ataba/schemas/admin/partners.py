@@ -1,7 +1,11 @@
+from datetime import datetime
+from uuid import UUID
+
 from pydantic import Field
 
-from ataba.domain.enums import ApprovalStatus
-from ataba.schemas.base import RequestModel, ResponseModel
+from ataba.domain.enums import ApprovalStatus, StoreType, VehicleType
+from ataba.schemas.base import Page, PageQuery, PointResponse, RequestModel, ResponseModel
+from ataba.schemas.catalog.stores import WeeklyOpeningInterval
 from ataba.schemas.fields import Text
 
 
@@ -13,3 +17,48 @@ class ApprovalUpdate(RequestModel):
 class ApprovalResponse(ResponseModel):
     status: ApprovalStatus
     status_reason: str | None
+
+
+class PartnerQuery(PageQuery):
+    city_id: UUID | None = None
+    status: ApprovalStatus | None = None
+    q: Text = Field(default="", max_length=100)
+
+
+class ContactResponse(ResponseModel):
+    name: str = Field(description="Empty once the user's data is deleted.")
+    phone: str | None
+    email: str | None
+
+
+class PartnerResponse(ApprovalResponse):
+    id: UUID = Field(description="A store's id or a rider's user id.")
+    city_id: UUID
+    contact: ContactResponse
+    submitted_at: datetime
+    rating_avg: float
+    rating_count: int
+
+
+class AdminStoreResponse(PartnerResponse):
+    type: StoreType
+    name_en: str
+    name_ar: str
+    photo_url: str | None
+    phone: str | None
+    address_line: str
+    location: PointResponse
+    hours: list[WeeklyOpeningInterval]
+
+
+class AdminStorePage(Page[AdminStoreResponse]):
+    pass
+
+
+class AdminRiderResponse(PartnerResponse):
+    vehicle_type: VehicleType
+    plate_number: str | None
+
+
+class AdminRiderPage(Page[AdminRiderResponse]):
+    pass

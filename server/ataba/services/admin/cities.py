@@ -71,7 +71,12 @@ def set_city_active(admin: User, city_id: UUID, active: bool) -> AdminCityRespon
 
 def _count_partners(model: type[Store] | type[Rider]) -> dict[UUID, dict[str, int]]:
     counts_by_city: dict[UUID, dict[str, int]] = defaultdict(dict)
-    statement = select(model.city_id, model.status, func.count()).group_by(model.city_id, model.status)
+    statement = (
+        select(model.city_id, model.status, func.count())
+        .join(User)
+        .where(User.deleted_at.is_(None))
+        .group_by(model.city_id, model.status)
+    )
     for city_id, status, row_count in db_session.execute(statement):
         counts_by_city[city_id][status] = row_count
     return counts_by_city

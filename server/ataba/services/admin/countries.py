@@ -1,4 +1,4 @@
-"""The countries that a city can be in, with their currencies and time zones, from CLDR and the tz database."""
+"""Countries with their currencies and time zones, from CLDR and the tz database."""
 
 import re
 from collections import defaultdict

@@ -1,0 +1,20 @@
+import pytest
+
+from ataba.domain.enums import Role
+from tests.factories.core import UserFactory
+
+
+@pytest.fixture
+def admin_client(create_client):
+    return create_client(UserFactory(role=Role.ADMIN, name="Dina").id)
+
+
+@pytest.fixture
+def list_audit_entries(admin_client):
+    """Return a function that gives the audit log, newest entry first."""
+    return lambda: admin_client.get("/admin/audit-entries").json["items"]
+
+
+@pytest.fixture
+def get_order_details(admin_client):
+    return lambda order: admin_client.get(f"/admin/orders/{order.id}").json
