@@ -17,6 +17,8 @@ export function createFakeAdapters() {
       requestPermission: jest.fn(async () => 'granted'),
       getCurrentPoint: jest.fn(async () => CAIRO.center),
       openSettings: jest.fn(),
+      startTracking: jest.fn(async () => {}),
+      stopTracking: jest.fn(async () => {}),
     },
     secureStorage: {
       getItem: async (key) => secrets.get(key) ?? null,

@@ -8,8 +8,20 @@ async function getPermission() {
   return PERMISSION_STATES[state];
 }
 
+let trackingTimer;
+
 export const location = {
   getPermission,
+
+  async startTracking({ intervalMs, onReport }) {
+    const reportPosition = ({ coords }) =>
+      onReport({ lat: coords.latitude, lng: coords.longitude, heading: coords.heading });
+    clearInterval(trackingTimer);
+    trackingTimer = setInterval(() => navigator.geolocation.getCurrentPosition(reportPosition), intervalMs);
+    reportPosition(await getPosition());
+  },
+
+  stopTracking: async () => clearInterval(trackingTimer),
 
   async requestPermission() {
     // Asking for a position is the only way to show the browser's prompt.

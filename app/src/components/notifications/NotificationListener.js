@@ -45,5 +45,14 @@ export default function NotificationListener() {
     });
   });
 
+  useSocketEvent('problem.resolved', ({ orderId }) => {
+    if (!user?.notifyOrders) return;
+    showBanner({
+      message: t('notifications.problemResolved'),
+      icon: 'help-buoy',
+      route: { name: user.role === 'rider' ? 'JobDetails' : 'OrderDetails', params: { orderId } },
+    });
+  });
+
   return null;
 }

@@ -39,7 +39,6 @@ class EarningEntryResponse(ResponseModel):
     currency: str
     created_at: datetime
     order_id: UUID
-    order_number: int
     order_kind: OrderKind
     store_name_en: str | None
     store_name_ar: str | None

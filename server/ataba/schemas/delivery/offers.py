@@ -24,6 +24,7 @@ class OfferResponse(ResponseModel):
     currency: str
     pay: Money
     cash_to_collect: Money | None
+    is_ready: bool
     ready_at: datetime
     created_at: datetime
     expires_at: datetime

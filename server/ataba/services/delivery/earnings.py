@@ -107,7 +107,6 @@ def _build_entry_response(entry: SettlementEntry, order: Order) -> EarningEntryR
         currency=order.currency,
         created_at=entry.created_at,
         order_id=order.id,
-        order_number=order.number,
         order_kind=order.kind,
         store_name_en=order.store_name_en,
         store_name_ar=order.store_name_ar,

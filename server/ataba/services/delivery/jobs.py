@@ -6,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from ataba.domain.clock import get_current_time
-from ataba.domain.enums import OrderKind, PaymentStatus
+from ataba.domain.enums import OrderKind, OrderStatus, PaymentStatus
 from ataba.domain.errors import NotFoundError, ReasonCode, RefusalError
 from ataba.domain.money import format_money
 from ataba.domain.orders.transitions import Actor
@@ -91,6 +91,7 @@ def _build_offer_response(offer: Offer) -> OfferResponse:
         currency=order.currency,
         pay=format_money(offer.pay, order.currency),
         cash_to_collect=format_money(order.total, order.currency) if is_cash_due else None,
+        is_ready=order.kind is OrderKind.PARCEL or order.status is OrderStatus.READY,
         ready_at=order.ready_at,
         created_at=offer.created_at,
         expires_at=offer.expires_at,

@@ -1,1 +1,3 @@
-export const chatScreens = {};
+import ChatScreen from './ChatScreen';
+
+export const chatScreens = { Chat: ChatScreen };

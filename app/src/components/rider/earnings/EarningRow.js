@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../../hooks/core/useFormat';
+import { joinDetails } from '../../../utils/text';
+import ListRow from '../../data/ListRow';
+import Card from '../../ui/Card';
+import Text from '../../ui/Text';
+
+export default function EarningRow({ entry, timeZone, onPress }) {
+  const { t } = useTranslation();
+  const { formatDayAndTime, formatDistance, formatMoney, getTranslation } = useFormat();
+  const isParcel = entry.orderKind === 'parcel';
+  const isCharge = entry.kind === 'refund_charge';
+  const detail =
+    entry.kind === 'delivery_pay'
+      ? formatDistance(entry.distanceKm)
+      : t(`rider.earnings.kinds.${entry.kind}`);
+  const amount = formatMoney(entry.amount.replace('-', ''), entry.currency);
+
+  return (
+    <Card padded={false}>
+      <ListRow
+        icon={isParcel ? 'cube' : 'storefront'}
+        tone={isCharge ? 'error' : 'primary'}
+        title={isParcel ? t('common.parcel') : getTranslation(entry, 'storeName')}
+        subtitle={joinDetails(formatDayAndTime(entry.createdAt, timeZone), detail)}
+        onPress={onPress}
+      >
+        <Text variant="label" color={isCharge ? 'error' : 'success'}>
+          {isCharge ? `− ${amount}` : amount}
+        </Text>
+      </ListRow>
+    </Card>
+  );
+}

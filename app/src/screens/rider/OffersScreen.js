@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import StatTiles from '../../components/data/StatTiles';
+import Screen from '../../components/layout/Screen';
+import LocationNotice from '../../components/rider/LocationNotice';
+import LocationSheet from '../../components/rider/LocationSheet';
+import AvailabilityCard from '../../components/rider/offers/AvailabilityCard';
+import OfferList from '../../components/rider/offers/OfferList';
+import RiderSkeleton from '../../components/rider/RiderSkeleton';
+import EmptyState from '../../components/states/EmptyState';
+import QueryView from '../../components/states/QueryView';
+import Notice from '../../components/ui/Notice';
+import { useFormat } from '../../hooks/core/useFormat';
+import { useActiveJob } from '../../hooks/rider/useJob';
+import { useLocationPermission } from '../../hooks/rider/useLocationPermission';
+import { useOffers } from '../../hooks/rider/useOffers';
+import { useRiderStatus, useUpdateAvailability } from '../../hooks/rider/useRider';
+
+export default function OffersScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormat();
+  const statusQuery = useRiderStatus();
+  const offersQuery = useOffers();
+  const job = useActiveJob();
+  const hasPermission = useLocationPermission().data === 'granted';
+  const updateAvailability = useUpdateAvailability();
+  const [isExplainingLocation, setIsExplainingLocation] = useState(false);
+  const openJob = () => navigation.navigate('ActiveJob');
+
+  function changeAvailability(isAvailable) {
+    if (isAvailable && !hasPermission) setIsExplainingLocation(true);
+    else updateAvailability.mutate(isAvailable);
+  }
+
+  function renderWork({ isAvailable }) {
+    if (job) {
+      return (
+        <EmptyState
+          illustration="scooter"
+          title={t('rider.offers.onJob.title')}
+          message={t('rider.offers.onJob.message')}
+          action={{ label: t('rider.offers.onJob.action'), onPress: openJob }}
+        />
+      );
+    }
+    if (isAvailable) return <OfferList query={offersQuery} canAccept={hasPermission} onAccepted={openJob} />;
+    return (
+      <EmptyState
+        illustration="sleep"
+        title={t('rider.offers.unavailable.title')}
+        message={t('rider.offers.unavailable.message')}
+        action={{
+          label: t('rider.offers.unavailable.action'),
+          loading: updateAvailability.isPending,
+          onPress: () => changeAvailability(true),
+        }}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      scroll
+      header={false}
+      onRefresh={() => Promise.all([statusQuery.refetch(), offersQuery.refetch()])}
+    >
+      <QueryView query={statusQuery} skeleton={<RiderSkeleton headerHeight={84} />}>
+        {(status) => (
+          <>
+            <AvailabilityCard
+              isAvailable={status.isAvailable}
+              hasJob={job !== undefined}
+              hasPermission={hasPermission}
+              isSaving={updateAvailability.isPending}
+              onChange={changeAvailability}
+            />
+            <StatTiles
+              stats={[
+                { label: t('rider.earnedToday'), value: formatPrice(status.todayEarnings, status.currency) },
+                { label: t('rider.deliveries'), value: status.todayDeliveryCount },
+                { label: t('rider.cashInHand'), value: formatPrice(status.cashBalance, status.currency) },
+              ]}
+            />
+            {status.isAvailable && <LocationNotice />}
+            {status.isOverCashLimit && (
+              <Notice
+                art="banknote"
+                message={t('rider.overCashLimit', { limit: formatPrice(status.cashLimit, status.currency) })}
+              />
+            )}
+            {renderWork(status)}
+          </>
+        )}
+      </QueryView>
+      {isExplainingLocation && (
+        <LocationSheet
+          onGranted={() => updateAvailability.mutate(true)}
+          onClose={() => setIsExplainingLocation(false)}
+        />
+      )}
+    </Screen>
+  );
+}

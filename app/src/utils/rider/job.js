@@ -1,0 +1,17 @@
+const PARTIES = { goods: ['store', 'customer'], parcel: ['sender', 'recipient'] };
+
+/** Returns the pickup or drop-off of `job` with its `party`: store, customer, sender or recipient. */
+export function getNextStop(job) {
+  const [pickupParty, dropoffParty] = PARTIES[job.kind];
+  return job.status === 'picked_up'
+    ? { ...job.dropoff, party: dropoffParty }
+    : { ...job.pickup, party: pickupParty };
+}
+
+export function listCarriedLines(job) {
+  return job.lines.filter((line) => !line.isRemoved);
+}
+
+export function countCarriedItems(job) {
+  return listCarriedLines(job).reduce((itemCount, line) => itemCount + line.qty, 0);
+}
