@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 from sqlalchemy.orm import joinedload
 
 from ataba.domain.errors import NotFoundError
@@ -19,6 +19,20 @@ def get_owned_store(user: User, *, lock: bool = False) -> Store:
     store = db_session.scalar(statement)
     if store is None:
         raise NotFoundError("Store of user", user.id)
+    return store
+
+
+def lock_catalog(store_id: UUID) -> None:
+    """Serialize writes to the store's sections and items until the transaction ends.
+
+    The lock is advisory because an import holds it for seconds, and orders must not wait on the store's row.
+    """
+    db_session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"catalog:{store_id}", 0))))
+
+
+def lock_owned_catalog(user: User) -> Store:
+    store = get_owned_store(user)
+    lock_catalog(store.id)
     return store
 
 
