@@ -35,6 +35,7 @@ export default function Sheet({
   hero,
   footer,
   scroll = true,
+  scrollRef,
   hasUnsavedChanges = false,
   onClose,
   children,
@@ -120,7 +121,11 @@ export default function Sheet({
                 onPress={dismissSheet}
               />
               {scroll ? (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                <ScrollView
+                  ref={scrollRef}
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.content}
+                >
                   {children}
                 </ScrollView>
               ) : (
