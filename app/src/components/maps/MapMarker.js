@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { floatingShadow, radius } from '../../constants/theme';
 import { createStylesHook, useTheme } from '../../context/ThemeContext';
 import Icon from '../ui/Icon';
+import Tag from '../ui/Tag';
 
 const KINDS = {
   rider: { icon: 'bicycle', fill: 'primaryFill', size: 44 },
@@ -14,8 +15,8 @@ const KINDS = {
   home: { icon: 'home', fill: 'inkFill', size: 36 },
 };
 
-/** `heading`, in degrees clockwise from north, adds a pointer that turns around the marker. */
-export default function MapMarker({ kind, label, heading = null }) {
+/** `heading`, in degrees clockwise from north, adds a turning pointer. `caption` is a word or two below it. */
+export default function MapMarker({ kind, label, caption, heading = null }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { icon, fill, size } = KINDS[kind];
@@ -30,6 +31,7 @@ export default function MapMarker({ kind, label, heading = null }) {
       <View style={[styles.disc, { width: size, height: size, backgroundColor: colors[fill] }]}>
         <Icon name={icon} size={size / 2} color="onFill" />
       </View>
+      {Boolean(caption) && <Tag tone="warning" label={caption} style={styles.caption} />}
     </View>
   );
 }
@@ -38,6 +40,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   frame: { width: 76, height: 76, borderRadius: radius.full, alignItems: 'center', justifyContent: 'center' },
   halo: { backgroundColor: colors.halo },
   pointer: { position: 'absolute', width: '100%', height: '100%', alignItems: 'center' },
+  caption: { position: 'absolute', bottom: 0 },
   disc: {
     borderRadius: radius.full,
     borderWidth: 3,
