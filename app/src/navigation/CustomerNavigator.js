@@ -1,3 +1,4 @@
+import { useOrderEvents } from '../hooks/orders/useOrders';
 import { addressScreens } from '../screens/customer/addresses';
 import { browseScreens } from '../screens/customer/browse';
 import { checkoutScreens } from '../screens/customer/checkout';
@@ -26,5 +27,6 @@ const SCREENS = {
 };
 
 export default function CustomerNavigator() {
+  useOrderEvents();
   return <RoleNavigator tabs={TABS} screens={SCREENS} />;
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import { useApi } from '../../context/ServicesContext';
@@ -7,6 +8,8 @@ import { getServerTime } from '../../services/serverClock';
 import { calculateSaleRefetchDelay } from '../../utils/browse/menu';
 import { useDestination } from '../addresses/useDestination';
 import { usePagedQuery } from '../core/usePagedQuery';
+
+export const MENU_PAGE_SIZE = 200;
 
 export const storeKeys = {
   all: ['stores'],
@@ -34,13 +37,19 @@ export function useDeliveryArea() {
  * `filters` are the query parameters of GET /stores; `cityId` is required.
  * @returns {import('@tanstack/react-query').UseInfiniteQueryResult<import('../../services/generated/api').StoreResponse[]>}
  */
-export function useStores(filters) {
+export function useStores(filters, queryOptions) {
   return usePagedQuery({
     queryKey: storeKeys.list(filters),
     path: '/stores',
     params: filters,
     ...getPersistence(filters),
+    ...queryOptions,
   });
+}
+
+/** Returns the stores that deliver to the customer: the open ones, then the closed ones, each nearest first. */
+export function useNearbyStores() {
+  return useStores({ ...useDeliveryArea(), openFirst: true }, { subscribed: useIsFocused() });
 }
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<import('../../services/generated/api').RecommendedStore[]>} */
@@ -50,6 +59,8 @@ export function useRecommendedStores() {
   return useQuery({
     queryKey: storeKeys.recommended(area),
     queryFn: async () => (await api.get('/recommendations', { params: area })).items,
+    // A tab stays mounted, so resubscribing on focus is what reloads stale data.
+    subscribed: useIsFocused(),
     ...PERSISTED_QUERY,
   });
 }

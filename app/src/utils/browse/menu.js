@@ -8,3 +8,28 @@ export function calculateSaleRefetchDelay(items, currentTime) {
   if (endTimes.length === 0) return false;
   return Math.min(Math.max(Math.min(...endTimes) - currentTime, MIN_REFETCH_DELAY_MS), MAX_REFETCH_DELAY_MS);
 }
+
+/**
+ * Returns a `{ section }` row for each section that has items, followed by its `{ item }` rows. Every row also has
+ * an `id`, a `length` and an `offset`, so a list can scroll to rows that it has not rendered.
+ */
+export function buildMenuRows(sections, items, { titleHeight, itemHeight }) {
+  const rows = [];
+  let offset = 0;
+
+  function appendRow(row) {
+    rows.push({ ...row, offset });
+    offset += row.length;
+  }
+
+  for (const section of sections) {
+    const sectionItems = items.filter((item) => item.sectionId === section.id);
+    if (sectionItems.length > 0) appendRow({ id: section.id, section, length: titleHeight });
+    sectionItems.forEach((item) => appendRow({ id: item.id, item, length: itemHeight }));
+  }
+  return rows;
+}
+
+export function findSectionAtOffset(rows, offset) {
+  return rows.findLast((row) => row.section && row.offset <= offset)?.section;
+}

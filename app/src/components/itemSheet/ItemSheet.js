@@ -1,0 +1,136 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { useAddToCart } from '../../hooks/browse/useAddToCart';
+import { useIsKeyboardVisible } from '../../hooks/browse/useIsKeyboardVisible';
+import { useFormat } from '../../hooks/core/useFormat';
+import { isGroupIncomplete, listSelectedOptions, toggleOption } from '../../utils/browse/addons';
+import { buildCartLine, calculateSubtotal } from '../../utils/cart';
+import ItemPrice from '../browse/ItemPrice';
+import Button from '../controls/Button';
+import QuantityStepper from '../controls/QuantityStepper';
+import TextField from '../forms/TextField';
+import Sheet from '../overlays/Sheet';
+import Column from '../ui/Column';
+import Notice from '../ui/Notice';
+import Photo from '../ui/Photo';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+import AddonGroupCard from './AddonGroupCard';
+
+const MAX_NOTE_LENGTH = 200;
+const PHOTO_HEIGHT_RATIO = 0.22;
+
+export default function ItemSheet({ store, item, onClose }) {
+  const { t } = useTranslation();
+  const { formatDayAndTime, formatPrice, getTranslation } = useFormat();
+  const { height: windowHeight } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const addToCart = useAddToCart();
+  const [optionIds, setOptionIds] = useState([]);
+  const [note, setNote] = useState('');
+  const [qty, setQty] = useState(1);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const scrollRef = useRef(null);
+  const groupOffsets = useRef(new Map());
+
+  const { addonGroups, currency, flashSale } = item;
+  const options = addonGroups.flatMap((group) => listSelectedOptions(group, optionIds));
+  const line = buildCartLine({ item, options, note, qty });
+  const description = getTranslation(item, 'description');
+
+  async function submitLine() {
+    setIsSubmitted(true);
+    const incompleteGroup = addonGroups.find((group) => isGroupIncomplete(group, optionIds));
+    if (incompleteGroup) {
+      notificationAsync(NotificationFeedbackType.Error);
+      scrollRef.current.scrollTo({ y: groupOffsets.current.get(incompleteGroup.id) });
+    } else if (await addToCart(store, line)) {
+      onClose();
+    }
+  }
+
+  const photo = (
+    <Photo
+      url={item.photoUrl}
+      size="detail"
+      storeType={store.type}
+      artSize={85}
+      style={{ height: windowHeight * PHOTO_HEIGHT_RATIO }}
+    />
+  );
+  const footer = item.inStock ? (
+    <Row>
+      <QuantityStepper name={getTranslation(item)} value={qty} min={1} onChange={setQty} />
+      <Button
+        grow
+        label={t('storePage.item.addToCart')}
+        value={formatPrice(calculateSubtotal([line]), currency)}
+        onPress={submitLine}
+      />
+    </Row>
+  ) : (
+    <Button disabled label={t('browse.soldOut')} />
+  );
+
+  return (
+    <Sheet
+      title={getTranslation(item)}
+      // On a small phone the photo would leave no room for the note above the keyboard.
+      hero={isKeyboardVisible ? undefined : photo}
+      footer={footer}
+      scrollRef={scrollRef}
+      hasUnsavedChanges={line.note !== ''}
+      onClose={onClose}
+    >
+      <Column>
+        <Row justify="space-between" wrap style={styles.titleRow}>
+          <Text role="heading" variant="title">
+            {getTranslation(item)}
+          </Text>
+          <ItemPrice item={item} variant="title" />
+        </Row>
+        {description !== '' && <Text color="hint">{description}</Text>}
+      </Column>
+      {flashSale && item.inStock && (
+        <Notice
+          tone="primary"
+          art="lightning"
+          message={t('storePage.item.flashSale', {
+            remaining: flashSale.remainingCount,
+            end: formatDayAndTime(flashSale.endsAt, store.timeZone),
+          })}
+        />
+      )}
+      {item.inStock &&
+        addonGroups.map((group) => (
+          <AddonGroupCard
+            key={group.id}
+            group={group}
+            currency={currency}
+            optionIds={optionIds}
+            hasError={isSubmitted && isGroupIncomplete(group, optionIds)}
+            onToggle={(option) => setOptionIds(toggleOption(optionIds, group, option))}
+            onLayout={({ nativeEvent }) => groupOffsets.current.set(group.id, nativeEvent.layout.y)}
+          />
+        ))}
+      {item.inStock && (
+        <TextField
+          hideLabel
+          showCount
+          icon="create-outline"
+          label={t('storePage.item.note')}
+          placeholder={t('storePage.item.note')}
+          value={note}
+          maxLength={MAX_NOTE_LENGTH}
+          enterKeyHint="done"
+          onChangeText={setNote}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ titleRow: { rowGap: 0 } });

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useStoreLabels } from '../../hooks/browse/useStoreLabels';
+import { useFormat } from '../../hooks/core/useFormat';
+import { joinDetails } from '../../utils/text';
+import ItemPhoto from '../browse/ItemPhoto';
+import ItemPrice from '../browse/ItemPrice';
+import StoreRating from '../browse/StoreRating';
+import Card from '../ui/Card';
+import Column from '../ui/Column';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+
+export const RESULT_PHOTO_SIZE = 76;
+
+/** Opens the item in its store when pressed, after calling `onOpen`. */
+export default function ItemResultCard({ item, onOpen }) {
+  const navigation = useNavigation();
+  const { getTranslation } = useFormat();
+  const { formatEta, formatItemSummary, formatUnavailability } = useStoreLabels();
+  const { store } = item;
+  const storeDetails = joinDetails(getTranslation(store), formatUnavailability(store) ?? formatEta(store));
+
+  function openItem() {
+    onOpen();
+    navigation.navigate('Store', { storeId: store.id, itemId: item.id });
+  }
+
+  return (
+    <Card
+      aria-label={joinDetails(formatItemSummary(item), storeDetails)}
+      style={styles.card}
+      onPress={openItem}
+    >
+      <ItemPhoto item={item} storeType={store.type} size={RESULT_PHOTO_SIZE} />
+      <Column grow>
+        <Text variant="subtitle" numberOfLines={2}>
+          {getTranslation(item)}
+        </Text>
+        <Text variant="caption" color="hint" numberOfLines={2}>
+          {storeDetails}
+        </Text>
+        <Row justify="space-between" wrap style={styles.priceRow}>
+          <ItemPrice item={item} />
+          <StoreRating store={store} />
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  priceRow: { marginTop: spacing.xs, rowGap: 0 },
+});

@@ -1,0 +1,45 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useStoreLabels } from '../../hooks/browse/useStoreLabels';
+import { useFormat } from '../../hooks/core/useFormat';
+import ItemPhoto from '../browse/ItemPhoto';
+import ItemPrice from '../browse/ItemPrice';
+import Touchable from '../controls/Touchable';
+import Skeleton from '../states/Skeleton';
+import Column from '../ui/Column';
+import Text from '../ui/Text';
+import QuickAdd from './QuickAdd';
+
+function ItemTile({ store, item, size, onOpen }) {
+  const { getTranslation } = useFormat();
+  const { formatItemSummary } = useStoreLabels();
+
+  return (
+    <View style={{ width: size }}>
+      <Touchable aria-label={formatItemSummary(item)} onPress={() => onOpen(item)}>
+        <ItemPhoto item={item} storeType={store.type} size={size} />
+        <Column style={styles.details}>
+          <ItemPrice item={item} variant="label" />
+          <Text numberOfLines={3}>{getTranslation(item)}</Text>
+        </Column>
+      </Touchable>
+      <QuickAdd store={store} item={item} style={{ width: size, height: size }} onOpen={onOpen} />
+    </View>
+  );
+}
+
+export default memo(ItemTile);
+
+export function ItemTileSkeleton({ size }) {
+  return (
+    <Column gap="sm" style={{ width: size }}>
+      <Skeleton height={size} shape="control" />
+      <Skeleton width="50%" />
+      <Skeleton width="85%" />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ details: { marginTop: spacing.xs } });

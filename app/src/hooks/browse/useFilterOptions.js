@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { CUISINES_BY_STORE_TYPE } from '../../constants/storeCuisines';
+import { useFormat } from '../core/useFormat';
+
+const ALL_CUISINES = [...new Set(Object.values(CUISINES_BY_STORE_TYPE).flat())];
+const MIN_RATINGS = [4.5, 4, 3.5];
+const MAX_DISTANCES_KM = [1, 3, 5, 10];
+
+/** Returns the `{ value, label }` options of each store filter, by the filter's query parameter. */
+export function useFilterOptions(category) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormat();
+  const cuisines = CUISINES_BY_STORE_TYPE[category] ?? ALL_CUISINES;
+
+  return {
+    category: Object.keys(CUISINES_BY_STORE_TYPE).map((value) => ({
+      value,
+      label: t(`browse.categories.${value}`),
+    })),
+    minRating: MIN_RATINGS.map((value) => ({
+      value,
+      icon: 'star',
+      label: t('search.ratingFrom', { rating: value.toFixed(1) }),
+    })),
+    maxKm: MAX_DISTANCES_KM.map((value) => ({
+      value,
+      label: t('search.within', { distance: formatDistance(value) }),
+    })),
+    cuisine: cuisines.map((value) => ({ value, label: t(`common.cuisines.${value}`) })),
+  };
+}

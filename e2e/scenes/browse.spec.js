@@ -1,0 +1,161 @@
+const { expect, test } = require('../support/fixtures');
+const {
+  createCustomer,
+  createStore,
+  getCity,
+  signInAsAdmin,
+  signInAsSeedUser,
+} = require('../support/scenario');
+const { captureQueryStates, captureScreen } = require('../support/screenshots');
+
+const getButton = (page, name) => page.getByRole('button', { name }).first();
+const getSearchField = (page) => page.getByRole('textbox', { name: 'Stores, dishes, products' });
+
+async function scrollDown(page, distance) {
+  await page.mouse.move(200, 600);
+  await page.mouse.wheel(0, distance);
+}
+
+async function openStore(page, name) {
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await getSearchField(page).fill(name);
+  await expect(page.getByRole('heading', { name: 'Stores' })).toBeVisible();
+  await getButton(page, new RegExp(`^${name} ·`)).click();
+}
+
+test('home', async ({ openApp }) => {
+  const page = await openApp({ account: await signInAsSeedUser('customer') });
+  await expect(page.getByText('Near you', { exact: true })).toBeVisible();
+  await captureScreen(page, 'browse/home');
+  await captureQueryStates(page, 'browse/home');
+  await expect(page.getByText('Near you', { exact: true })).toBeVisible();
+  await scrollDown(page, 480);
+  await captureScreen(page, 'browse/home-scrolled');
+
+  await getButton(page, /^See all$/).click();
+  await captureScreen(page, 'browse/recommended');
+  await captureQueryStates(page, 'browse/recommended');
+});
+
+test('home without stores', async ({ openApp }) => {
+  const page = await openApp({ city: await getCity('Mansoura') });
+  await expect(page.getByText('No stores open near this address yet.')).toBeVisible();
+  await captureScreen(page, 'browse/home-empty');
+});
+
+test('search', async ({ openApp }) => {
+  const page = await openApp({ account: await createCustomer() });
+  await getButton(page, /^Food$/).click();
+  await getButton(page, 'Filters').click();
+  await page.getByRole('radio', { name: '4.0+' }).click();
+  await captureScreen(page, 'browse/search-filters');
+  await getButton(page, 'Show results').click();
+  await captureScreen(page, 'browse/search');
+  await captureQueryStates(page, 'browse/search');
+
+  await getButton(page, 'Nearest').click();
+  await captureScreen(page, 'browse/search-sort');
+  await page.getByRole('radio', { name: 'Top rated' }).click();
+
+  await getButton(page, 'Remove filter: 4.0+').click();
+  await getSearchField(page).fill('shawerma');
+  await expect(page.getByText('Dishes and products', { exact: true })).toBeVisible();
+  await getSearchField(page).press('Enter');
+  await captureScreen(page, 'browse/search-results');
+
+  await getSearchField(page).fill('xylophone');
+  await expect(page.getByText('No results for')).toBeVisible();
+  await captureScreen(page, 'browse/search-empty');
+
+  await getSearchField(page).fill('');
+  await captureScreen(page, 'browse/search-recent');
+});
+
+test('restaurant', async ({ openApp }) => {
+  const page = await openApp({ account: await createCustomer() });
+  await openStore(page, 'Bayt Al Sham');
+  await getButton(page, 'Add Chicken shawarma').click();
+  await page.getByRole('checkbox').first().click();
+  await captureScreen(page, 'browse/item-sheet');
+  await getButton(page, 'Add to cart').click();
+  await captureScreen(page, 'browse/item-sheet-incomplete');
+  await page.getByRole('radio', { name: 'Large' }).click();
+  await getButton(page, 'Add to cart').click();
+  await captureScreen(page, 'browse/restaurant');
+  await captureQueryStates(page, 'browse/restaurant');
+
+  await getButton(page, /Minimum/).click();
+  await captureScreen(page, 'browse/store-information');
+  await getButton(page, 'Close').click();
+
+  await page.getByRole('radio', { name: 'Plates' }).click();
+  await captureScreen(page, 'browse/restaurant-scrolled');
+
+  await getButton(page, 'Search the menu').click();
+  await page.getByRole('textbox', { name: 'Search the menu' }).fill('shawarma');
+  await expect(getButton(page, /^Falafel plate/)).toBeHidden();
+  await captureScreen(page, 'browse/menu-search');
+  await captureQueryStates(page, 'browse/menu-search');
+});
+
+test('grocery', async ({ openApp }) => {
+  const page = await openApp({ account: await createCustomer() });
+  await getButton(page, /Strawberries/).click();
+  await expect(getButton(page, 'Add to cart')).toBeVisible();
+  await captureScreen(page, 'browse/item-sheet-sale');
+  await getButton(page, 'Add to cart').click();
+  await captureScreen(page, 'browse/grocery');
+  await captureQueryStates(page, 'browse/grocery');
+
+  await page.getByRole('textbox').fill('xylophone');
+  await expect(page.getByText('No results for')).toBeVisible();
+  await captureScreen(page, 'browse/grocery-no-results');
+
+  await getButton(page, 'Back').click();
+  await openStore(page, 'Koi Kitchen');
+  await captureScreen(page, 'browse/restaurant-coupon');
+  await getButton(page, /^(?!View cart).* · EGP/).click();
+  await getButton(page, 'Add to cart').click();
+  await captureScreen(page, 'browse/replace-cart');
+});
+
+test('closed store without items', async ({ openApp }) => {
+  const dayAfterTomorrow = ((new Date().getUTCDay() + 1) % 7) + 1;
+  const { store } = await createStore({
+    nameEn: 'Feteer Night',
+    hours: [{ day: dayAfterTomorrow, open: '18:00', close: '23:00' }],
+  });
+  const page = await openApp({ city: await getCity() });
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await getSearchField(page).fill(store.nameEn);
+  await expect(page.getByRole('heading', { name: 'Stores' })).toBeVisible();
+  await captureScreen(page, 'browse/search-closed-store');
+  await getButton(page, /^Feteer Night ·/).click();
+  await expect(page.getByText('This store is still adding its items.')).toBeVisible();
+  await captureScreen(page, 'browse/restaurant-closed');
+
+  const admin = await signInAsAdmin();
+  await admin.api.patch(`/admin/stores/${store.id}/status`, {
+    status: 'suspended',
+    reason: 'Scene finished',
+  });
+  await page.evaluate(() => window.atabaPreview.queryClient.invalidateQueries());
+  await captureScreen(page, 'browse/store-unavailable');
+});
+
+test('favorites', async ({ openApp }) => {
+  const page = await openApp({ account: await createCustomer() });
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await getButton(page, /^Favorite/).click();
+  await expect(page.getByText('No favorites yet')).toBeVisible();
+  await captureScreen(page, 'browse/favorites-empty');
+
+  await getButton(page, 'Browse stores').click();
+  await getButton(page, /to favorites$/).click();
+  await expect(getButton(page, /from favorites$/)).toBeVisible();
+  await getButton(page, /to favorites$/).click();
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await getButton(page, /^Favorite/).click();
+  await captureScreen(page, 'browse/favorites');
+  await captureQueryStates(page, 'browse/favorites');
+});
