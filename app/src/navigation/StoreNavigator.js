@@ -1,3 +1,6 @@
+import NewOrderBanner from '../components/board/NewOrderBanner';
+import { useNewOrderAlert } from '../hooks/orders/useNewOrderAlert';
+import { useOrderEvents } from '../hooks/orders/useOrders';
 import { accountScreens } from '../screens/shared/account';
 import { catalogScreens } from '../screens/store/catalog';
 import { storeDealScreens } from '../screens/store/deals';
@@ -24,5 +27,8 @@ const SCREENS = {
 };
 
 export default function StoreNavigator() {
-  return <RoleNavigator tabs={TABS} screens={SCREENS} />;
+  useOrderEvents();
+  const newOrderCount = useNewOrderAlert();
+  const banner = newOrderCount > 0 && <NewOrderBanner count={newOrderCount} />;
+  return <RoleNavigator tabs={TABS} screens={SCREENS} banner={banner} />;
 }

@@ -53,6 +53,23 @@ export function useOrders({ scope }) {
   });
 }
 
+/** The active orders followed by the paged past ones, shaped as one query for QueryList. */
+export function useAllOrders() {
+  const activeQuery = useOrders({ scope: 'active' });
+  const pastQuery = useOrders({ scope: 'past' });
+  const refetch = () => Promise.all([activeQuery.refetch(), pastQuery.refetch()]);
+
+  if (!activeQuery.data) return { ...activeQuery, refetch };
+  if (!pastQuery.data) {
+    const isWaitingOffline = pastQuery.isPaused && activeQuery.data.length > 0;
+    return { ...(isWaitingOffline ? activeQuery : pastQuery), refetch };
+  }
+  // An order that has just finished is in both lists until both have reloaded.
+  const pastIds = new Set(pastQuery.data.map((order) => order.id));
+  const activeOrders = activeQuery.data.filter((order) => !pastIds.has(order.id));
+  return { ...pastQuery, refetch, data: [...activeOrders, ...pastQuery.data] };
+}
+
 export function useDailyOrderSummary() {
   const api = useApi();
   return useQuery({

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ataba.domain.enums import OrderStatus
@@ -10,6 +10,7 @@ from ataba.models.base import Base, CreationTime
 
 class OrderEvent(Base):
     __tablename__ = "order_events"
+    __table_args__ = (Index(None, "actor_id", postgresql_where=text("reason IS NOT NULL")),)
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), index=True)

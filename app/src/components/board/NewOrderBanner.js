@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Button from '../controls/Button';
+
+export default function NewOrderBanner({ count }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View aria-live="assertive">
+      <Button
+        icon="notifications"
+        label={t('board.newOrders', { count })}
+        value={t('common.view')}
+        style={styles.banner}
+        onPress={() => navigation.navigate('Tabs', { screen: 'OrderBoard', params: { column: 'new' } })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { borderRadius: 0 } });
