@@ -36,7 +36,7 @@ ${Object.entries(testLogins)
 
 const { result } = concurrently(
   [
-    { name: 'server', command: `npm run --silent dev:server -- --simulate --port ${API_PORT}` },
+    { name: 'server', command: `npm run --silent dev:server -- --simulate --host 0.0.0.0 --port ${API_PORT}` },
     {
       name: 'phone',
       command: `npm start --silent --workspace app -- --port ${EXPO_PORT}`,

@@ -1,18 +1,20 @@
 """Development entry of the API, the worker and the `flask` commands: hands the stand-ins to create_app."""
 
 from dataclasses import replace
-from ipaddress import ip_address
 
-from flask import request
+import structlog
 
 from ataba.adapters.registry import build_default_adapters
 from ataba.app import create_app
-from ataba.domain.errors import NotFoundError
 from ataba.models.database import create_database_engine
 from dev.fakes import FakeCodeSender, FakePushSender, create_fake_tables
 from dev.payment_page import build_page_url, create_payment_page
+from dev.routes import create_dev_blueprint
 from dev.settings import build_dev_settings
 from tests.fakes.payment_gateway import FakePaymentGateway
+
+# Request lines would bury the sign-in codes.
+structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
 
 settings = build_dev_settings()
 fakes_engine = create_database_engine(settings.database_url, pool_size=2)
@@ -29,13 +31,4 @@ adapters = replace(
 )
 app = create_app(settings, adapters)
 app.register_blueprint(create_payment_page(payment_gateway))
-
-
-@app.get("/dev/codes")
-def get_latest_code() -> dict[str, str]:
-    recipient = request.args["recipient"]
-    is_loopback_client = ip_address(request.remote_addr or "").is_loopback
-    code = code_sender.find_latest_code(recipient) if is_loopback_client else None
-    if code is None:
-        raise NotFoundError("Code for recipient", recipient)
-    return {"code": code}
+app.register_blueprint(create_dev_blueprint(code_sender))

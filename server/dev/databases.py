@@ -27,13 +27,17 @@ def build_alembic_config(database_url: str) -> Config:
     return Config(toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database_url": database_url})
 
 
-def prepare_database(database_url: str) -> None:
-    """Create the database if it does not exist, and migrate it to the latest revision."""
+def create_database(database_url: str) -> None:
+    """Create the database if it does not exist."""
     database_name = str(make_url(database_url).database)
     with psycopg.connect(build_database_url("postgres", database_url), autocommit=True) as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [database_name]).fetchone():
             statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8' LOCALE {}")
             connection.execute(statement.format(sql.Identifier(database_name), _find_utf8_locale(connection)))
+
+
+def prepare_database(database_url: str) -> None:
+    create_database(database_url)
     command.upgrade(build_alembic_config(database_url), "head")
 
 

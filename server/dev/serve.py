@@ -16,9 +16,10 @@ from dev.settings import STATE_DIRECTORY, load_secret_key
 
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--host", default="127.0.0.1", help="0.0.0.0 lets a phone on the LAN connect")
     parser.add_argument("--port", type=int, default=5001)
     parser.add_argument(
-        "--temporary", action="store_true", help="use a new database and listen on loopback only"
+        "--temporary", action="store_true", help="use a new database and drop it on exit"
     )
     parser.add_argument("--no-seed", action="store_true", help="leave a new database empty")
     parser.add_argument("--simulate", action="store_true", help="also run the simulator")
@@ -44,7 +45,6 @@ def main() -> None:
         environment = {**os.environ, "DATABASE_URL": database_url}
         if not arguments.no_seed:
             subprocess.run([sys.executable, "-m", "dev.seed"], env=environment, check=True)
-        host = "127.0.0.1" if arguments.temporary else "0.0.0.0"
         celery = ["celery", "--quiet", "--app=dev.worker:celery"]
         commands = [
             [
@@ -54,7 +54,7 @@ def main() -> None:
                 "--keep-alive=75",
                 "--no-control-socket",
                 "--log-level=warning",
-                f"--bind={host}:{arguments.port}",
+                f"--bind={arguments.host}:{arguments.port}",
                 "dev.app:app",
             ],
             [*celery, "worker", "--pool=threads", "--concurrency=4", "--without-mingle", "--without-gossip"],

@@ -4,13 +4,22 @@ from decimal import Decimal
 
 from sqlalchemy import select
 
-from ataba.domain.enums import Role
+from ataba.domain.enums import ApprovalStatus, Role
 from ataba.models.city import City
 from ataba.models.database import db_session
+from ataba.services.browse.recommendations import refresh_city_statistics
 from dev.app import app
-from dev.seed.accounts import SIMULATED_CUSTOMERS, SIMULATED_RIDERS, TEST_ADMIN, TEST_CUSTOMER, TEST_RIDER
+from dev.seed.accounts import (
+    PENDING_RIDER,
+    SIMULATED_CUSTOMERS,
+    SIMULATED_RIDERS,
+    TEST_ADMIN,
+    TEST_CUSTOMER,
+    TEST_RIDER,
+)
 from dev.seed.data_files import read_data_file
 from dev.seed.deals import create_coupons, renew_flash_sales
+from dev.seed.history import create_history
 from dev.seed.people import create_customer, create_rider, create_user
 from dev.seed.stores import create_stores
 
@@ -29,11 +38,15 @@ def seed_database() -> None:
     cities = create_cities()
     admin = create_user(TEST_ADMIN, Role.ADMIN)
     stores = create_stores(cities, admin.id)
-    for person in [TEST_CUSTOMER, *SIMULATED_CUSTOMERS]:
-        create_customer(person, cities)
-    for person in [TEST_RIDER, *SIMULATED_RIDERS]:
-        create_rider(person, cities)
+    addresses = [create_customer(person, cities) for person in [TEST_CUSTOMER, *SIMULATED_CUSTOMERS]]
+    riders = [create_rider(person, cities) for person in [TEST_RIDER, *SIMULATED_RIDERS]]
+    create_rider(PENDING_RIDER, cities, ApprovalStatus.PENDING)
     create_coupons(cities["cairo"], stores)
+    db_session.commit()
+    db_session.remove()
+    create_history(stores, addresses, riders)
+    for city in cities.values():
+        refresh_city_statistics(city.id)
 
 
 def main() -> None:

@@ -18,6 +18,7 @@ class SeedPerson(NamedTuple):
 TEST_CUSTOMER = SeedPerson("Mona Adel", TEST_LOGINS["customer"])
 TEST_RIDER = SeedPerson("Karim Fathy", TEST_LOGINS["rider"])
 TEST_ADMIN = SeedPerson("Dina Samir", TEST_LOGINS["admin"])
+PENDING_RIDER = SeedPerson("Hossam Ezzat", "hossam@riders.example.org")
 
 SIMULATED_RIDERS = [
     SeedPerson("Mahmoud Saad", "mahmoud@riders.example.org"),

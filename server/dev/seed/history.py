@@ -1,0 +1,116 @@
+"""Past orders and reviews. They go through the real routes at past times, so the ledgers agree."""
+
+from datetime import datetime, time, timedelta
+from functools import cache
+from itertools import cycle
+from typing import Any
+from uuid import UUID, uuid4
+from zoneinfo import ZoneInfo
+
+import time_machine
+from sqlalchemy import update
+
+from ataba.domain.clock import get_current_time
+from ataba.models.accounts.address import Address
+from ataba.models.accounts.user import User
+from ataba.models.catalog.store import Store
+from ataba.models.database import db_session
+from ataba.models.delivery.rider import Rider
+from ataba.models.orders.order import Order
+from ataba.services.accounts.sessions import create_session
+from ataba.services.core.transactions import commit_transaction, get_row, lock_row
+from ataba.services.delivery.offers import offer_order_to_rider
+from dev.app import app
+from dev.seed.accounts import TEST_STORE_KEY
+from dev.seed.data_files import Record, read_data_file
+
+# Every seeded store is open at this local time.
+ORDER_TIME = time(13, 5)
+HISTORY_DAY_COUNT = 9
+DEFAULT_ORDER_COUNT = 2
+ORDER_COUNTS = {TEST_STORE_KEY: 12, "bayt-al-sham": 6, "green-basket": 4, "koi-kitchen": 3, "forno-nile": 3}
+
+
+def create_history(stores: dict[str, Store], addresses: list[Address], riders: list[Rider]) -> None:
+    reviews = cycle(read_data_file("reviews.toml")["reviews"])
+    ordered_stores = [
+        store for key, store in stores.items() for _ in range(ORDER_COUNTS.get(key, DEFAULT_ORDER_COUNT))
+    ]
+    for index, store in enumerate(ordered_stores):
+        city_addresses = [address for address in addresses if address.city_id == store.city_id]
+        city_riders = [rider for rider in riders if rider.city_id == store.city_id][:3]
+        order_date = get_current_time().date() - timedelta(days=1 + index % HISTORY_DAY_COUNT)
+        placed_at = datetime.combine(order_date, ORDER_TIME, ZoneInfo(store.city.time_zone)) + timedelta(
+            minutes=index
+        )
+        address = city_addresses[index % len(city_addresses)]
+        with time_machine.travel(placed_at.timestamp()) as clock:
+            order_id = _place_order(store, address, line_count=2 + index % 2)
+            _deliver_order(order_id, store, city_riders[index % len(city_riders)], clock)
+            _review_order(order_id, address.user_id, next(reviews))
+    db_session.execute(update(Rider).values(is_available=False))
+
+
+@cache
+def _get_token(user_id: UUID) -> str:
+    token = create_session(get_row(User, user_id))
+    commit_transaction()
+    return token
+
+
+def _call_api(user_id: UUID, method: str, path: str, body: object = None) -> Any:
+    headers = {"Authorization": f"Bearer {_get_token(user_id)}", "Idempotency-Key": str(uuid4())}
+    with app.app_context():
+        response = app.test_client().open(path, method=method, json=body, headers=headers)
+    if response.status_code >= 400:
+        raise RuntimeError(f"{method} {path} returned {response.text}")
+    return response.json if response.data else None
+
+
+def _place_order(store: Store, address: Address, line_count: int) -> str:
+    items = _call_api(address.user_id, "GET", f"/stores/{store.id}/items")["items"]
+    lines = [
+        {
+            "itemId": item["id"],
+            "qty": 2,
+            "addons": [group["options"][0]["id"] for group in item["addonGroups"] if group["min"]],
+        }
+        for item in items[:line_count]
+    ]
+    cart = {"storeId": store.id, "addressId": address.id, "lines": lines}
+    total = _call_api(address.user_id, "POST", "/orders/quote", cart)["total"]
+    order = _call_api(
+        address.user_id, "POST", "/orders", {**cart, "payMethod": "cash", "expectedTotal": total}
+    )
+    return str(order["id"])
+
+
+def _deliver_order(order_id: str, store: Store, rider: Rider, clock: time_machine.Traveller) -> None:
+    def advance_order(user_id: UUID, status: str, after_minutes: int) -> None:
+        clock.shift(timedelta(minutes=after_minutes))
+        _call_api(
+            user_id,
+            "PATCH",
+            f"/orders/{order_id}/status",
+            {"status": status, "cashCollected": status == "delivered"},
+        )
+
+    advance_order(store.owner_id, "accepted", 1)
+    advance_order(store.owner_id, "preparing", 1)
+    advance_order(store.owner_id, "ready", store.prep_minutes - 2)
+    _call_api(rider.user_id, "PUT", "/rider/availability", {"isAvailable": True})
+    locked_rider = lock_row(Rider, rider.user_id)
+    locked_rider.lat, locked_rider.lng = store.city.center
+    locked_rider.located_at = get_current_time()
+    db_session.flush()
+    offer_order_to_rider(lock_row(Order, UUID(order_id)), locked_rider)
+    commit_transaction()
+    offer = _call_api(rider.user_id, "GET", "/rider/offers")["items"][0]
+    _call_api(rider.user_id, "POST", f"/rider/offers/{offer['id']}/accept")
+    advance_order(rider.user_id, "picked_up", 2)
+    advance_order(rider.user_id, "delivered", 9)
+
+
+def _review_order(order_id: str, customer_id: UUID, review: Record) -> None:
+    stars = dict(zip(["storeStars", "qualityStars", "deliveryStars"], review["stars"], strict=True))
+    _call_api(customer_id, "POST", "/reviews", {"orderId": order_id, "text": review["text"], **stars})
