@@ -9,7 +9,9 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from ataba.adapters.registry import Adapters
 from ataba.config import Settings
 from ataba.middleware.errors import register_error_handlers
+from ataba.middleware.observability import register_observability
 from ataba.middleware.rate_limits import register_rate_limits
+from ataba.middleware.security_headers import add_security_headers
 from ataba.models.database import create_database_engine, db_session
 from ataba.module_loading import import_package_modules
 from ataba.openapi import configure_openapi
@@ -36,6 +38,8 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     app.teardown_appcontext(lambda _error: db_session.remove())
 
     Mail(app)
+    register_observability(app)
+    app.after_request(add_security_headers)
     register_error_handlers(app)
     register_rate_limits(app, settings)
     if settings.cors_origins:

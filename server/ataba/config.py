@@ -1,9 +1,10 @@
 """Settings, read from environment variables of the same name in upper case."""
 
+import sys
 from pathlib import Path
 from typing import Literal
 
-from pydantic import Field, SecretStr
+from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -24,7 +25,16 @@ class Settings(BaseSettings):
     smtp_password: SecretStr | None = None
     mail_sender: str
 
+    metrics_token: SecretStr | None = None
     cors_origins: list[str] = []
     trusted_proxy_count: int = Field(default=0, ge=0)
     # Mobile carriers put thousands of subscribers behind one address, so this limit is wide.
     sign_in_rate_limit_per_ip: str = "300/minute"
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with one line for each missing or invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        sys.exit("\n".join(f"{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()))

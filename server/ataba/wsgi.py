@@ -2,7 +2,9 @@
 
 from ataba.adapters.registry import build_default_adapters
 from ataba.app import create_app
-from ataba.config import Settings
+from ataba.config import load_settings
+from ataba.log_config import configure_logging
 
-settings = Settings()
+configure_logging()
+settings = load_settings()
 app = create_app(settings, build_default_adapters(settings))

@@ -16,6 +16,8 @@ def create_celery_client(settings: Settings, **options: Any) -> Celery:
     celery = Celery("ataba", broker=settings.redis_url, set_as_current=False, **options)
     celery.conf.update(
         task_ignore_result=True,
+        worker_hijack_root_logger=False,
+        worker_redirect_stdouts=False,
         broker_connection_max_retries=None,
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:",

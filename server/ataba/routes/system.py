@@ -3,6 +3,7 @@ from apiflask import APIBlueprint
 from ataba.domain.clock import get_current_time
 from ataba.schemas.system import ConfigResponse, HealthResponse
 from ataba.services.core.capabilities import get_code_senders, list_pay_methods
+from ataba.services.core.readiness import check_database
 
 blueprint = APIBlueprint("system", __name__)
 
@@ -10,6 +11,13 @@ blueprint = APIBlueprint("system", __name__)
 @blueprint.get("/health")
 @blueprint.output(HealthResponse)
 def check_liveness() -> HealthResponse:
+    return HealthResponse()
+
+
+@blueprint.get("/ready")
+@blueprint.output(HealthResponse)
+def check_readiness() -> HealthResponse:
+    check_database()
     return HealthResponse()
 
 
