@@ -4,6 +4,7 @@ export const STORAGE_KEYS = {
   settings: 'ataba.settings',
   destination: 'ataba.destination',
   cart: 'ataba.cart',
+  checkout: 'ataba.checkout',
   checkoutAttempt: 'ataba.checkoutAttempt',
   chatOutbox: 'ataba.chatOutbox',
   recentSearches: 'ataba.recentSearches',
