@@ -1,4 +1,4 @@
-from tests.factories.core import UserFactory
+from tests.factories.core import RiderFactory, UserFactory
 
 
 def test_request_without_a_token_is_unauthorized(client):
@@ -37,3 +37,21 @@ def test_sign_out_stops_socket_events(adapters, create_client, connect_socket):
     adapters.event_publisher.publish_event("order.status", {}, [user.id])
 
     assert [message["name"] for message in socket.get_received()] == ["account.changed"]
+
+
+def test_sign_out_keeps_the_other_sessions_of_the_user(create_client):
+    user = UserFactory()
+    other_device_client = create_client(user.id)
+
+    create_client(user.id).delete("/auth/session")
+
+    assert other_device_client.get("/me").status_code == 200
+
+
+def test_sign_out_makes_a_rider_unavailable(create_client, database):
+    rider = RiderFactory()
+
+    create_client(rider.user_id).delete("/auth/session")
+
+    database.refresh(rider)
+    assert not rider.is_available

@@ -4,14 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { calculateDeadline, useRequestCode, useVerifyCode } from '../../hooks/account/useSignIn';
 import { useErrorMessage } from '../../hooks/core/useErrorMessage';
 import { useRemainingSeconds } from '../../hooks/core/useServerTime';
+import inputRules from '../../services/generated/inputRules.json';
 import { showToast } from '../../state/overlayStore';
 import { formatCountdown } from '../../utils/format';
 import { isolateLeftToRight } from '../../utils/text';
 import BrandScreen from '../brand/BrandScreen';
 import Button from '../controls/Button';
+import CodeInput from '../forms/CodeInput';
 import FieldError from '../forms/FieldError';
-import CodeInput, { CODE_LENGTH } from './CodeInput';
 import RequestNotice from './RequestNotice';
+
+const CODE_LENGTH = inputRules.CodeVerification.code.maxLength;
 
 function ResendButton({ resendAt, ...buttonProps }) {
   const { t } = useTranslation();
@@ -114,6 +117,7 @@ export default function CodeStep({ challenge, onChallenge, onSignIn, onBack }) {
     >
       <CodeInput
         label={t('signIn.code.label')}
+        length={CODE_LENGTH}
         value={code}
         isInvalid={codeErrorMessage !== null}
         onChange={changeCode}

@@ -2,21 +2,25 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
 import { createStylesHook, useTheme } from '../../context/ThemeContext';
-import inputRules from '../../services/generated/inputRules.json';
 import { normalizeDigits } from '../../utils/text';
 import Text from '../ui/Text';
 
-export const CODE_LENGTH = inputRules.CodeVerification.code.maxLength;
-
 /** One box per digit. A single input covers them, so that paste, autofill and screen readers see one field. */
-export default function CodeInput({ label, value, isInvalid, onChange }) {
+export default function CodeInput({
+  label,
+  length,
+  value,
+  isInvalid,
+  autoComplete = 'one-time-code',
+  onChange,
+}) {
   const styles = useStyles();
   const { isDark } = useTheme();
 
   return (
     <View>
       <View aria-hidden style={styles.boxes}>
-        {Array.from({ length: CODE_LENGTH }, (_, index) => (
+        {Array.from({ length }, (_, index) => (
           <View
             key={index}
             style={[styles.box, index === value.length && styles.current, isInvalid && styles.invalid]}
@@ -33,10 +37,10 @@ export default function CodeInput({ label, value, isInvalid, onChange }) {
         aria-label={label}
         value={value}
         inputMode="numeric"
-        autoComplete="one-time-code"
+        autoComplete={autoComplete}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         style={[StyleSheet.absoluteFill, styles.input]}
-        onChangeText={(text) => onChange(normalizeDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={(text) => onChange(normalizeDigits(text).replace(/\D/g, '').slice(0, length))}
       />
     </View>
   );
