@@ -4,7 +4,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, func, literal, or_, select, tuple_, union_all
+from sqlalchemy import Row, func, literal, select, tuple_, union_all
 
 from ataba.domain.delivery.rules import is_over_cash_limit
 from ataba.domain.errors import NotFoundError
@@ -24,6 +24,7 @@ from ataba.schemas.deals.settlement import (
 )
 from ataba.services.core.pagination import decode_cursor, encode_cursor
 from ataba.services.core.transactions import get_row
+from ataba.services.search.text import build_text_match, normalize_search_text
 
 # Amounts have at most three decimal places. The cursor holds thousandths, an integer with checked bounds.
 CURSOR_SCALE = 3
@@ -36,6 +37,7 @@ ACCOUNTS = union_all(
         Store.city_id,
         Store.name_en,
         Store.name_ar,
+        Store.search_text,
         User.deleted_at,
         PayableBalance.amount.label("payable"),
         literal(ZERO).label("cash"),
@@ -48,6 +50,7 @@ ACCOUNTS = union_all(
         Rider.city_id,
         User.name.label("name_en"),
         User.name.label("name_ar"),
+        normalize_search_text(User.name),
         User.deleted_at,
         PayableBalance.amount,
         Rider.cash_balance,
@@ -80,10 +83,10 @@ def list_accounts(city_id: UUID, query: SettlementAccountQuery) -> SettlementAcc
     city = get_row(City, city_id)
     unsettled_amount = func.abs(ACCOUNTS.c.payable) + ACCOUNTS.c.cash
     statement = select(ACCOUNTS, unsettled_amount.label("unsettled_amount")).where(
-        ACCOUNTS.c.city_id == city_id,
-        ACCOUNTS.c.party == query.party.value,
-        or_(*(name.icontains(query.q, autoescape=True) for name in ACCOUNTS.c["name_en", "name_ar"])),
+        ACCOUNTS.c.city_id == city_id, ACCOUNTS.c.party == query.party.value
     )
+    if query.q:
+        statement = statement.where(build_text_match(ACCOUNTS.c.search_text, query.q))
     if query.cursor:
         scaled_amount, account_id = decode_cursor(query.cursor, [int, UUID])
         cursor_key = (Decimal(scaled_amount).scaleb(-CURSOR_SCALE), account_id)

@@ -152,7 +152,7 @@ PAYMENT_CHECKS = [
     ),
     Check(
         "order",
-        "{capture,refund} amounts sent to the gateway",
+        "{capture,refund} amount sent to the gateway",
         """
         SELECT number, ARRAY[coalesce(captured, 0), coalesce(refunded, 0)],
             CASE WHEN status = 'delivered' AND pay_method <> 'cash' THEN ARRAY[total, refunded_amount]
@@ -222,7 +222,7 @@ SETTLEMENT_CHECKS = [
     ),
     Check(
         "order",
-        "refund charges",
+        "sum of refund charges",
         """
         SELECT number, coalesce(charged, 0), coalesce(refunded, 0)
         FROM (

@@ -1,1 +1,11 @@
-export const adminDealScreens = {};
+import CouponEditorScreen from '../../shared/deals/CouponEditorScreen';
+import AdminDealsScreen from './AdminDealsScreen';
+import FlashSaleEditorScreen from './FlashSaleEditorScreen';
+import RewardRuleEditorScreen from './RewardRuleEditorScreen';
+
+export const adminDealScreens = {
+  AdminDeals: AdminDealsScreen,
+  CouponEditor: CouponEditorScreen,
+  FlashSaleEditor: FlashSaleEditorScreen,
+  RewardRuleEditor: RewardRuleEditorScreen,
+};

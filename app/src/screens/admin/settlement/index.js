@@ -1,1 +1,4 @@
-export const settlementScreens = {};
+import SettlementAccountScreen from './SettlementAccountScreen';
+import SettlementScreen from './SettlementScreen';
+
+export const settlementScreens = { Settlement: SettlementScreen, SettlementAccount: SettlementAccountScreen };

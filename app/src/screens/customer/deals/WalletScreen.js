@@ -11,8 +11,8 @@ import ReferralCodeSheet from '../../../components/wallet/ReferralCodeSheet';
 import WalletSummary from '../../../components/wallet/WalletSummary';
 import { useUser } from '../../../hooks/account/useAccount';
 import { useDestination } from '../../../hooks/addresses/useDestination';
-import { combineListQuery } from '../../../utils/queries';
 import { useLedgerEntries, useWallet } from '../../../hooks/wallet/useWallet';
+import { combineListQuery } from '../../../utils/queries';
 
 function WalletContent() {
   const { t } = useTranslation();

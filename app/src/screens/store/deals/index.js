@@ -1,1 +1,4 @@
-export const storeDealScreens = {};
+import CouponEditorScreen from '../../shared/deals/CouponEditorScreen';
+import StoreDealsScreen from './StoreDealsScreen';
+
+export const storeDealScreens = { StoreDeals: StoreDealsScreen, CouponEditor: CouponEditorScreen };

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useManagedDeals } from '../../hooks/deals/useManagedDeals';
+import Button from '../controls/Button';
+import Footer from '../layout/Footer';
+import EmptyState from '../states/EmptyState';
+import QueryList from '../states/QueryList';
+import RowsSkeleton from '../states/RowsSkeleton';
+import SectionTitle from '../ui/SectionTitle';
+
+const ILLUSTRATIONS = { coupons: 'ticket', flashSales: 'lightning' };
+
+/** The body of a tab: the current or ended deals at `path`. `dealType` is 'coupons' or 'flashSales'. */
+export default function ManagedDealList({ dealType, path, renderDeal, onCreate }) {
+  const { t } = useTranslation();
+  const [scope, setScope] = useState('current');
+  const dealsQuery = useManagedDeals(path, scope);
+  const otherScope = scope === 'current' ? 'ended' : 'current';
+  const emptyKey = scope === 'current' ? `dealEditor.${dealType}.empty` : 'dealEditor.noneEnded';
+
+  function createDeal() {
+    setScope('current');
+    onCreate();
+  }
+
+  return (
+    <>
+      <QueryList
+        query={dealsQuery}
+        header={
+          <SectionTitle title={t(`dealEditor.scopes.${scope}.title`)}>
+            <Button
+              compact
+              variant="text"
+              label={t(`dealEditor.scopes.${otherScope}.show`)}
+              onPress={() => setScope(otherScope)}
+            />
+          </SectionTitle>
+        }
+        skeleton={<RowsSkeleton rowCount={4} tileSize={60} />}
+        emptyState={
+          <EmptyState
+            illustration={ILLUSTRATIONS[dealType]}
+            title={t(`${emptyKey}.title`)}
+            message={t(`${emptyKey}.message`)}
+          />
+        }
+        renderItem={({ item }) => renderDeal(item)}
+      />
+      <Footer bottomInset={0}>
+        <Button icon="add" label={t(`dealEditor.${dealType}.create`)} onPress={createDeal} />
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useAccountName } from '../../hooks/settlement/useAccountName';
+import { useBalanceFormat } from '../../hooks/settlement/useBalanceFormat';
+import { isNegativeAmount } from '../../utils/deals/amounts';
+import { isZeroAmount } from '../../utils/money';
+import Touchable from '../controls/Touchable';
+import Avatar from '../ui/Avatar';
+import Column from '../ui/Column';
+import Icon from '../ui/Icon';
+import IconTile from '../ui/IconTile';
+import Row from '../ui/Row';
+import Tag from '../ui/Tag';
+import Text from '../ui/Text';
+
+export default function AccountRow({ account, onPress }) {
+  const { t } = useTranslation();
+  const formatBalance = useBalanceFormat(account.currency);
+  const getAccountName = useAccountName();
+  const name = getAccountName(account);
+  const holdsCash = !isZeroAmount(account.cash);
+
+  return (
+    <Touchable onPress={onPress}>
+      <Row gap="md" style={styles.row}>
+        {account.party === 'rider' ? <Avatar name={name} size={40} /> : <IconTile name="storefront" />}
+        <Column grow gap="xs">
+          <Row>
+            <Text variant="label" grow>
+              {name}
+            </Text>
+            {isZeroAmount(account.payable) && !holdsCash ? (
+              <Tag tone="success" icon="checkmark" label={t('settlement.settled')} />
+            ) : (
+              <Text variant="label" color={isNegativeAmount(account.payable) ? 'error' : 'text'}>
+                {formatBalance(account.payable)}
+              </Text>
+            )}
+          </Row>
+          {(holdsCash || account.isDeleted) && (
+            <Row wrap gap="xs">
+              {holdsCash && (
+                <Tag
+                  tone="warning"
+                  label={t('settlement.holdsCash', { amount: formatBalance(account.cash) })}
+                />
+              )}
+              {account.isOverCashLimit && <Tag tone="error" label={t('settlement.overLimit')} />}
+              {account.isDeleted && <Tag label={t('settlement.deleted')} />}
+            </Row>
+          )}
+        </Column>
+        <Icon name="chevron-forward" size={18} color="hint" />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md } });

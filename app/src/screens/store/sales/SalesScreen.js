@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+
+import ListRow from '../../../components/data/ListRow';
+import RowGroup from '../../../components/data/RowGroup';
+import Screen from '../../../components/layout/Screen';
+import PeriodSelector from '../../../components/sales/PeriodSelector';
+import SalesChartCard from '../../../components/sales/SalesChartCard';
+import SalesSkeleton from '../../../components/sales/SalesSkeleton';
+import TopItems from '../../../components/sales/TopItems';
+import PayableCard from '../../../components/settlement/PayableCard';
+import OwnStoreView from '../../../components/states/OwnStoreView';
+import QueryView from '../../../components/states/QueryView';
+import { spacing } from '../../../constants/theme';
+import { useTheme } from '../../../context/ThemeContext';
+import { usePullToRefresh } from '../../../hooks/core/usePullToRefresh';
+import { useSalesPeriod, useSalesSummary } from '../../../hooks/settlement/useSales';
+
+function SalesContent({ store, navigation }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { timeZone } = store.city;
+  const periodSelection = useSalesPeriod(timeZone);
+  const summaryQuery = useSalesSummary(periodSelection.period);
+  const refreshProps = usePullToRefresh(summaryQuery.refetch);
+
+  const renderLink = (key, icon, routeName, params) => (
+    <ListRow
+      icon={icon}
+      title={t(`sales.${key}.title`)}
+      subtitle={t(`sales.${key}.hint`)}
+      onPress={() => navigation.navigate(routeName, params)}
+    />
+  );
+
+  return (
+    <>
+      <PeriodSelector {...periodSelection} />
+      <ScrollView
+        contentContainerStyle={styles.content}
+        refreshControl={<RefreshControl tintColor={colors.primary} {...refreshProps} />}
+      >
+        <QueryView query={summaryQuery} skeleton={<SalesSkeleton />}>
+          {(summary) => (
+            <>
+              <SalesChartCard summary={summary} />
+              <PayableCard
+                label={t('sales.payable')}
+                payable={summary.payable}
+                currency={summary.currency}
+                art="moneyBag"
+              />
+              <RowGroup>
+                {renderLink('statement', 'document-text', 'Statement', {
+                  timeZone,
+                  periodKey: periodSelection.period.key,
+                })}
+                {renderLink('history', 'receipt', 'OrderHistory')}
+                {renderLink('reviews', 'star', 'StoreReviews', { storeId: store.id })}
+              </RowGroup>
+              <TopItems items={summary.topItems} currency={summary.currency} storeType={store.type} />
+            </>
+          )}
+        </QueryView>
+      </ScrollView>
+    </>
+  );
+}
+
+export default function SalesScreen({ navigation }) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('sales.title')}>
+      <OwnStoreView skeleton={<SalesSkeleton />}>
+        {(store) => <SalesContent store={store} navigation={navigation} />}
+      </OwnStoreView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+});

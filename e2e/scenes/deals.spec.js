@@ -1,0 +1,136 @@
+const { guestApi } = require('../support/api');
+const { expect, test } = require('../support/fixtures');
+const {
+  createCustomer,
+  createStore,
+  getCity,
+  signInAsAdmin,
+  signInAsSeedUser,
+} = require('../support/scenario');
+const { captureQueryStates, captureScreen } = require('../support/screenshots');
+
+const pressButton = (page, name) => page.getByRole('button', { name }).click();
+const openTab = (page, name) => page.getByRole('tab', { name }).click();
+const scrollTo = (locator) => locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+
+async function findCityWithoutStores() {
+  for (const city of (await guestApi.get('/cities')).items) {
+    if ((await guestApi.get(`/stores?cityId=${city.id}`)).items.length === 0) return city;
+  }
+  throw new Error('every active city has stores');
+}
+
+test('customer deals', async ({ openApp }) => {
+  const page = await openApp({ account: await createCustomer() });
+  await openTab(page, 'Deals');
+  await expect(page.getByText('AHLAN10')).toBeVisible();
+  await captureScreen(page, 'deals/deals');
+  await scrollTo(page.getByText('SUSHI15'));
+  await captureScreen(page, 'deals/deals-stores');
+  await captureQueryStates(page, 'deals/deals');
+  await pressButton(page, 'See all flash sales');
+  await captureScreen(page, 'deals/flash-sales');
+  await captureQueryStates(page, 'deals/flash-sales');
+});
+
+test('no deals', async ({ openApp }) => {
+  const page = await openApp({ city: await findCityWithoutStores() });
+  await openTab(page, 'Deals');
+  await expect(page.getByText('No coupons right now')).toBeVisible();
+  await captureScreen(page, 'deals/deals-empty');
+});
+
+test('wallet', async ({ openApp }) => {
+  const page = await openApp({ account: await signInAsSeedUser('customer') });
+  await pressButton(page, /^[\d,]+ points/);
+  await expect(page.getByText('Points earned').first()).toBeVisible();
+  await captureScreen(page, 'deals/wallet');
+  await captureQueryStates(page, 'deals/wallet');
+});
+
+test('wallet in a city with another currency', async ({ openApp }) => {
+  const account = await signInAsSeedUser('customer');
+  const page = await openApp({ account, city: await getCity('Kuwait City'), address: null });
+  await pressButton(page, '0 points');
+  await expect(page.getByText('For orders priced in EGP')).toBeVisible();
+  await captureScreen(page, 'deals/wallet-other-currency');
+});
+
+test('wallet of a new customer', async ({ openApp }) => {
+  const referrer = await createCustomer();
+  const page = await openApp({ account: await createCustomer() });
+  await pressButton(page, '0 points');
+  await expect(page.getByText('No rewards yet')).toBeVisible();
+  await captureScreen(page, 'deals/wallet-empty');
+  await pressButton(page, 'Have an invite code?');
+  await page.getByRole('textbox', { name: 'Invite code' }).fill('K7M2QX');
+  await pressButton(page, 'Add code');
+  await expect(page.getByText('We don’t recognize that invite code.')).toBeVisible();
+  await captureScreen(page, 'deals/invite-code');
+  await page.getByRole('textbox', { name: 'Invite code' }).fill(referrer.user.referralCode);
+  await pressButton(page, 'Add code');
+  await expect(page.getByText('is yours after your first delivery')).toBeVisible();
+  await captureScreen(page, 'deals/wallet-pending-bonus');
+});
+
+test('store deals', async ({ openApp }) => {
+  const page = await openApp({ account: await createStore() });
+  await openTab(page, 'Deals');
+  await expect(page.getByText('No deals running')).toBeVisible();
+  await captureScreen(page, 'deals/store-deals-empty');
+
+  await pressButton(page, 'New deal');
+  await page.getByRole('radio', { name: 'With a code' }).click();
+  await page.getByRole('textbox', { name: 'Code' }).fill(`IFTAR${Date.now() % 10_000}`);
+  await page.getByLabel('Percent off').fill('25');
+  await page.getByLabel('Title in English').fill('Iftar for the family');
+  await page.getByLabel('Title in Arabic').fill('إفطار يجمع العائلة');
+  await page.getByRole('checkbox', { name: 'Ramadan' }).click();
+  await page.getByLabel('Minimum order').fill('300');
+  await page.getByLabel('Total uses').fill('200');
+  await captureScreen(page, 'deals/coupon-editor-limits');
+  await scrollTo(page.getByLabel('Title in English'));
+  await captureScreen(page, 'deals/coupon-editor-title');
+  await scrollTo(page.getByText('What customers see'));
+  await captureScreen(page, 'deals/coupon-editor');
+
+  await pressButton(page, 'Publish');
+  await expect(page.getByText('0 of 200 used')).toBeVisible();
+  await captureScreen(page, 'deals/store-deals');
+  await captureQueryStates(page, 'deals/store-deals');
+  await pressButton(page, 'Iftar for the family');
+  await pressButton(page, 'End this deal');
+  await captureScreen(page, 'deals/end-deal');
+  await pressButton(page, 'End now');
+  await expect(page.getByText('No deals running')).toBeVisible();
+});
+
+test('admin coupons and rewards', async ({ openApp }) => {
+  const page = await openApp({ account: await signInAsAdmin() });
+  await openTab(page, 'Deals');
+  await expect(page.getByText('AHLAN10')).toBeVisible();
+  await captureScreen(page, 'deals/admin-coupons');
+  await captureQueryStates(page, 'deals/admin-coupons');
+  await page.getByRole('radio', { name: 'Rewards' }).click();
+  await expect(page.getByText('Value of a point')).toBeVisible();
+  await captureScreen(page, 'deals/admin-rewards');
+  await pressButton(page, 'Edit reward rules');
+  await captureScreen(page, 'deals/reward-rule-editor');
+});
+
+test('admin flash sales', async ({ openApp }) => {
+  const page = await openApp({ account: await signInAsAdmin() });
+  await openTab(page, 'Deals');
+  await page.getByRole('radio', { name: 'Flash sales' }).click();
+  await expect(page.getByText('Strawberries 500 g')).toBeVisible();
+  await captureScreen(page, 'deals/admin-flash-sales');
+  await pressButton(page, 'New flash sale');
+  await pressButton(page, 'Publish');
+  await captureScreen(page, 'deals/flash-sale-editor-errors');
+  await pressButton(page, /^Store/);
+  await pressButton(page, 'Bayt Al Sham');
+  await pressButton(page, /^Item/);
+  await pressButton(page, /^Chicken shawarma ·/);
+  await page.getByLabel('Sale price').fill('65');
+  await captureScreen(page, 'deals/flash-sale-editor');
+});
