@@ -1,3 +1,4 @@
+import { usePendingCounts } from '../hooks/admin/usePartners';
 import { cityScreens } from '../screens/admin/cities';
 import { adminDealScreens } from '../screens/admin/deals';
 import { operationsScreens } from '../screens/admin/operations';
@@ -24,5 +25,7 @@ const SCREENS = {
 };
 
 export default function AdminNavigator() {
-  return <RoleNavigator tabs={TABS} screens={SCREENS} />;
+  const { stores, riders } = usePendingCounts();
+  const tabs = TABS.map((tab) => (tab.name === 'Approvals' ? { ...tab, badgeCount: stores + riders } : tab));
+  return <RoleNavigator tabs={tabs} screens={SCREENS} />;
 }

@@ -13,6 +13,7 @@ const KINDS = {
   store: { icon: 'storefront', fill: 'neutralFill', size: 34 },
   parcel: { icon: 'cube', fill: 'neutralFill', size: 34 },
   home: { icon: 'home', fill: 'inkFill', size: 36 },
+  city: { icon: 'business', fill: 'inkFill', size: 36 },
 };
 
 /** `heading`, in degrees clockwise from north, adds a turning pointer. `caption` is a word or two below it. */

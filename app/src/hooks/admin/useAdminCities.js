@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '../../context/ServicesContext';
 import { REFETCH_INTERVAL_MS } from '../../services/queryClient';
+import { INLINE_ERROR } from '../core/useMutationErrorToast';
 import { cityKeys } from '../useCities';
 import { ADMIN_KEY, useAdminMutation } from './useAdminMutation';
 
@@ -27,9 +28,10 @@ export function useCountries() {
   });
 }
 
-function useCityMutation(mutationFn) {
+function useCityMutation(mutationFn, mutationOptions) {
   const queryClient = useQueryClient();
   return useAdminMutation({
+    ...mutationOptions,
     mutationFn,
     onSuccess: (savedCity) => {
       queryClient.setQueryData(adminCityKeys.all, (cities) =>
@@ -47,6 +49,7 @@ export function useSaveCity(cityId) {
     /** @param {import('../../services/generated/api').CityInput} cityInput */
     (cityInput) =>
       cityId ? api.put(`/admin/cities/${cityId}`, cityInput) : api.post('/admin/cities', cityInput),
+    INLINE_ERROR,
   );
 }
 

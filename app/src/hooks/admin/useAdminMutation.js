@@ -10,8 +10,10 @@ export const ADMIN_KEY = 'admin';
 export function useAdminMutation(mutationOptions) {
   const queryClient = useQueryClient();
   return useMutation({
-    onSettled: () => {
-      queryClient.invalidateQueries({ queryKey: [ADMIN_KEY] });
+    onSettled: async (_data, error) => {
+      const refetch = queryClient.invalidateQueries({ queryKey: [ADMIN_KEY] });
+      // Staying pending until the reload ends keeps the same action from being offered again.
+      if (!error) await refetch;
     },
     ...mutationOptions,
   });

@@ -43,7 +43,12 @@ def update_store_status(admin: User, store_id: UUID, update: ApprovalUpdate) -> 
     store = lock_row(Store, store_id)
     decision = _apply_update(store, store.owner_id, update)
     record_admin_action(
-        admin, STORE_AUDIT_ACTIONS[decision], store.name_en, store.name_ar, reason=store.status_reason
+        admin,
+        STORE_AUDIT_ACTIONS[decision],
+        store.name_en,
+        store.name_ar,
+        subject_user_id=store.owner_id,
+        reason=store.status_reason,
     )
     commit_transaction()
     if decision is ApprovalDecision.SUSPEND:

@@ -1,1 +1,4 @@
-export const cityScreens = {};
+import CitiesScreen from './CitiesScreen';
+import CityEditorScreen from './CityEditorScreen';
+
+export const cityScreens = { Cities: CitiesScreen, CityEditor: CityEditorScreen };

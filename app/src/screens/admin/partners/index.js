@@ -1,1 +1,9 @@
-export const partnerScreens = {};
+import AdminReviewsScreen from './AdminReviewsScreen';
+import ApprovalsScreen from './ApprovalsScreen';
+import PartnersScreen from './PartnersScreen';
+
+export const partnerScreens = {
+  AdminReviews: AdminReviewsScreen,
+  Approvals: ApprovalsScreen,
+  Partners: PartnersScreen,
+};

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatNumber } from '../../../utils/format';
+import StatTiles from '../../data/StatTiles';
+import Notice from '../../ui/Notice';
+import AttentionSection from './AttentionSection';
+import HourlyOrdersCard from './HourlyOrdersCard';
+import RidersSection from './RidersSection';
+
+export default function LiveBoard({ board, city }) {
+  const { t } = useTranslation();
+  const { averageDeliveryMinutes: minutes } = board;
+  const stats = [
+    { label: t('admin.live.activeOrders'), value: formatNumber(board.activeOrderCount) },
+    { label: t('admin.live.ridersOnline'), value: formatNumber(board.onlineRiderCount) },
+    {
+      label: t('admin.live.toTheDoor'),
+      value: minutes === null ? '–' : t('admin.live.shortMinutes', { minutes }),
+    },
+  ];
+
+  return (
+    <>
+      {!city.active && <Notice icon="moon-outline" message={t('admin.live.cityInactive')} />}
+      <StatTiles stats={stats} />
+      <HourlyOrdersCard board={board} timeZone={city.timeZone} />
+      <AttentionSection board={board} />
+      <RidersSection board={board} city={city} />
+    </>
+  );
+}

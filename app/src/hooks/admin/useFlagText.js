@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../core/useFormat';
+import { useServerTime } from '../core/useServerTime';
+
+const MS_PER_MINUTE = 60_000;
+const TICK_INTERVAL_MS = 15_000;
+const ERROR_KINDS = ['no_rider', 'rider_silent', 'payment_failed'];
+
+/** Returns a function that gives the `{ tone, label, detail }` of a flag on `order`. Durations stay current. */
+export function useFlagText(order) {
+  const { t } = useTranslation();
+  const { formatDayAndTime, formatMinutes, formatTime } = useFormat();
+  const currentTime = useServerTime(TICK_INTERVAL_MS);
+
+  return ({ kind, since }) => {
+    const values = {
+      duration: formatMinutes(Math.round((currentTime - Date.parse(since)) / MS_PER_MINUTE)),
+      time: formatTime(since, order.timeZone),
+      dayAndTime: formatDayAndTime(since, order.timeZone),
+    };
+    return {
+      tone: ERROR_KINDS.includes(kind) ? 'error' : 'warning',
+      label: t(`admin.flags.${kind}.label`, values),
+      detail: t(`admin.flags.${kind}.detail`, values),
+    };
+  };
+}
