@@ -5,7 +5,6 @@ export const STORAGE_KEYS = {
   destination: 'ataba.destination',
   cart: 'ataba.cart',
   checkout: 'ataba.checkout',
-  checkoutAttempt: 'ataba.checkoutAttempt',
   chatOutbox: 'ataba.chatOutbox',
   recentSearches: 'ataba.recentSearches',
   adminCity: 'ataba.adminCity',

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDestination } from '../../hooks/addresses/useDestination';
+import { useCheckoutText } from '../../hooks/checkout/useCheckoutText';
+import { useFormat } from '../../hooks/core/useFormat';
+import ChoiceTile from '../checkout/ChoiceTile';
+import Card from '../ui/Card';
+import Row from '../ui/Row';
+
+export default function DeliveryTimeCard({ scheduledFor, preview, onDeliverNow, onSchedule }) {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormat();
+  const { formatArrival } = useCheckoutText();
+  const { city } = useDestination();
+  const { timeZone } = preview?.quote ?? city;
+  const isClosed = preview?.problems.includes('store_closed');
+
+  return (
+    <Card>
+      <Row role="radiogroup" aria-label={t('checkout.time.title')} align="stretch">
+        <ChoiceTile
+          icon="time"
+          label={t('checkout.time.now')}
+          description={isClosed ? t('checkout.time.closed') : formatArrival(preview?.quote)}
+          selected={scheduledFor === null}
+          onPress={onDeliverNow}
+        />
+        <ChoiceTile
+          icon="calendar"
+          label={t('checkout.time.schedule')}
+          description={scheduledFor ? formatDayAndTime(scheduledFor, timeZone) : t('checkout.time.range')}
+          selected={scheduledFor !== null}
+          onPress={onSchedule}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import { selectionAsync } from 'expo-haptics';
+import { ActivityIndicator } from 'react-native';
+
+import { radius, spacing } from '../../constants/theme';
+import { createStylesHook, useTheme } from '../../context/ThemeContext';
+import { joinDetails } from '../../utils/text';
+import Touchable from '../controls/Touchable';
+import Art from '../ui/Art';
+import Icon from '../ui/Icon';
+import Text from '../ui/Text';
+
+/** One of a few radio options side by side, with an `icon` or `art` above its label. */
+export default function ChoiceTile({
+  icon,
+  art,
+  label,
+  description,
+  selected,
+  loading = false,
+  onPress,
+  ...pressableProps
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = selected ? 'primary' : 'secondary';
+
+  function handlePress() {
+    selectionAsync();
+    onPress();
+  }
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={joinDetails(label, description)}
+      aria-checked={selected}
+      style={[styles.tile, selected && styles.selected]}
+      onPress={handlePress}
+      {...pressableProps}
+    >
+      {art && <Art name={art} size={48} />}
+      {loading && <ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} />}
+      {icon && !loading && <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />}
+      <Text variant="label" color={color} align="center">
+        {label}
+      </Text>
+      {Boolean(description) && (
+        <Text variant="caption" color="secondary" align="center">
+          {description}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: spacing.xs + 1,
+    paddingVertical: spacing.md + 1,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.control,
+  },
+  selected: {
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+    borderWidth: 2,
+    borderColor: colors.primaryFill,
+    backgroundColor: colors.primaryTint,
+  },
+  spinner: { height: 24 },
+}));

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '../../hooks/core/useErrorMessage';
+import Button from '../controls/Button';
+import OrderBreakdown from '../orders/OrderBreakdown';
+import Skeleton from '../states/Skeleton';
+import Column from '../ui/Column';
+import Notice from '../ui/Notice';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+import EarningsNotice from './EarningsNotice';
+import TitledCard from './TitledCard';
+
+const SKELETON_ROW_HEIGHTS = [14, 14, 22];
+
+/** The breakdown of `quote` and what it earns. Without a quote it shows the state of `query`. */
+export default function QuoteSummary({ title, detail, quote, query }) {
+  return (
+    <>
+      <TitledCard title={title} accessory={<Text color="hint">{detail}</Text>}>
+        {quote ? <OrderBreakdown order={quote} /> : <QuotePlaceholder query={query} />}
+      </TitledCard>
+      {quote && <EarningsNotice quote={quote} />}
+    </>
+  );
+}
+
+function QuotePlaceholder({ query }) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+
+  if (query.isFetching) {
+    return (
+      <Column accessible role="progressbar" aria-label={t('common.loading')} gap="lg">
+        {SKELETON_ROW_HEIGHTS.map((height, index) => (
+          <Row key={index} justify="space-between">
+            <Skeleton width="35%" height={height} />
+            <Skeleton width="25%" height={height} />
+          </Row>
+        ))}
+      </Column>
+    );
+  }
+  if (query.error?.isTransient) {
+    return (
+      <>
+        <Notice tone="error" icon="alert-circle" message={getErrorMessage(query.error)} />
+        <Button
+          compact
+          variant="secondary"
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={query.refetch}
+        />
+      </>
+    );
+  }
+  return <Text color="hint">{t(query.isPaused ? 'checkout.totalOffline' : 'checkout.totalPending')}</Text>;
+}

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useCheckoutText } from '../../hooks/checkout/useCheckoutText';
+import { useSlots } from '../../hooks/checkout/useQuotes';
+import { useCartStore } from '../../state/cartStore';
+import Button from '../controls/Button';
+import Sheet from '../overlays/Sheet';
+import EmptyState from '../states/EmptyState';
+import QueryView from '../states/QueryView';
+import Skeleton from '../states/Skeleton';
+import Row from '../ui/Row';
+import SlotGrid from './SlotGrid';
+
+const SKELETON_SLOT_COUNT = 15;
+
+/** Sets the cart's delivery time to one of the store's slots, or back to now. */
+export default function SlotSheet({ onClose }) {
+  const { t } = useTranslation();
+  const { formatSlot } = useCheckoutText();
+  const { store, scheduledFor, setOptions } = useCartStore();
+  const slotsQuery = useSlots(store.id);
+  const [selectedStart, setSelectedStart] = useState(scheduledFor);
+  const { items: slots = [], timeZone, open: isStoreOpen = true } = slotsQuery.data ?? {};
+  const isSelectionOffered = slots.some((slot) => slot.startsAt === selectedStart);
+  const canDeliverNow = scheduledFor !== null && isStoreOpen;
+
+  function saveTime(startsAt) {
+    setOptions({ scheduledFor: startsAt });
+    onClose();
+  }
+
+  const footer = (
+    <>
+      {slots.length > 0 && (
+        <Button
+          icon={isSelectionOffered ? 'checkmark-circle' : undefined}
+          label={isSelectionOffered ? formatSlot(selectedStart, timeZone) : t('checkout.time.choose')}
+          disabled={!isSelectionOffered}
+          onPress={() => saveTime(selectedStart)}
+        />
+      )}
+      {canDeliverNow && (
+        <Button compact variant="text" label={t('checkout.time.nowInstead')} onPress={() => saveTime(null)} />
+      )}
+    </>
+  );
+  const skeleton = (
+    <Row wrap justify="space-between" style={styles.skeleton}>
+      {Array.from({ length: SKELETON_SLOT_COUNT }, (_, index) => (
+        <Skeleton key={index} width="31%" height={46} shape="control" />
+      ))}
+    </Row>
+  );
+
+  return (
+    <Sheet
+      title={t('checkout.time.title')}
+      scroll={false}
+      footer={(slots.length > 0 || canDeliverNow) && footer}
+      onClose={onClose}
+    >
+      <QueryView query={slotsQuery} skeleton={skeleton}>
+        {() =>
+          slots.length > 0 ? (
+            <SlotGrid
+              slots={slots}
+              timeZone={timeZone}
+              selectedStart={selectedStart}
+              onSelect={setSelectedStart}
+            />
+          ) : (
+            <EmptyState
+              illustration="calendar"
+              title={t('checkout.time.empty.title')}
+              message={t('checkout.time.empty.message')}
+            />
+          )
+        }
+      </QueryView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { padding: spacing.lg } });
