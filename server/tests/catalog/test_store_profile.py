@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from tests.factories.core import CityFactory
+from tests.factories.core import CityFactory, StoreFactory
 
 THURSDAY_NOON = datetime(2027, 1, 14, 10, tzinfo=UTC)
 
@@ -99,6 +99,14 @@ def test_timed_pause_ends_by_itself(store_client, update_store, time_machine, el
     time_machine.shift(timedelta(minutes=elapsed_minutes))
 
     assert store_client.get("/my-store").json["open"] is expected_open
+
+
+def test_store_cannot_reopen_while_its_operator_awaits_deletion(create_client):
+    store = StoreFactory(owner__is_deletion_pending=True, is_accepting_orders=False)
+
+    response = create_client(store.owner_id).patch("/my-store", json={"isAcceptingOrders": True})
+
+    assert response.json["code"] == "deletion_pending"
 
 
 def test_switching_on_ends_a_pause(update_store):

@@ -47,6 +47,7 @@ def submit_store_application(user: User, application: StoreApplication) -> OwnSt
     lock_row(User, user.id)
     if user.role is not Role.STORE_OPERATOR:
         raise RefusalError(ReasonCode.FORBIDDEN, f"role must be store_operator, got {user.role}")
+    _validate_no_pending_deletion(user)
     store = db_session.scalar(select(Store).where(Store.owner_id == user.id).with_for_update(key_share=True))
     if store is not None and store.status not in EDITABLE_APPLICATION_STATUSES:
         raise RefusalError(ReasonCode.APPLICATION_NOT_EDITABLE, f"store has status={store.status}")
@@ -64,6 +65,8 @@ def submit_store_application(user: User, application: StoreApplication) -> OwnSt
 
 
 def update_own_store(user: User, store_update: OwnStoreUpdate) -> OwnStoreResponse:
+    if store_update.is_accepting_orders:
+        _validate_no_pending_deletion(lock_row(User, user.id))
     store = get_owned_store(user, lock=True)
     if "photo_id" in store_update.model_fields_set:
         validate_photo_change(user, store.photo_id, store_update.photo_id)
@@ -104,6 +107,11 @@ def build_own_store_response(store: Store) -> OwnStoreResponse:
         name: getattr(store, name) for name in OwnStoreResponse.model_fields if name not in derived_values
     }
     return OwnStoreResponse.model_validate(stored_values | derived_values)
+
+
+def _validate_no_pending_deletion(user: User) -> None:
+    if user.is_deletion_pending:
+        raise RefusalError(ReasonCode.DELETION_PENDING, f"operator {user.id} has requested deletion")
 
 
 def _apply_details(store: Store, details: StoreApplication | OwnStoreUpdate) -> None:

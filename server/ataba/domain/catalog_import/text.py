@@ -1,0 +1,19 @@
+import re
+import unicodedata
+from functools import lru_cache
+
+# Control characters other than tab and line feed, and surrogates, which UTF-8 cannot encode.
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b-\x1f\x7f\ud800-\udfff]")
+# Maps letter variants that people use interchangeably, and drops tatweel and direction marks.
+FOLDING_TABLE = str.maketrans("أإآةى_’", "اااهي '", "\u0640\u200e\u200f\u061c")
+
+
+def clean_text(text: str) -> str:
+    return CONTROL_CHARACTER_PATTERN.sub("", unicodedata.normalize("NFC", text)).strip()
+
+
+# Matching folds the names of one row several times in succession.
+@lru_cache(maxsize=256)
+def fold_text(text: str) -> str:
+    """Return the key under which two spellings of a name or keyword are equal."""
+    return " ".join(unicodedata.normalize("NFKC", text).casefold().translate(FOLDING_TABLE).split())
