@@ -21,6 +21,8 @@ export default function ReasonSheet({
   message,
   reasons,
   confirmLabel,
+  otherLabel,
+  fieldLabel,
   isDestructive = true,
   loading = false,
   onSubmit,
@@ -55,22 +57,24 @@ export default function ReasonSheet({
       onClose={onClose}
     >
       {Boolean(message) && <Text color="secondary">{message}</Text>}
-      <View role="radiogroup" aria-label={t('orders.reasonSheet.label')}>
-        {[...reasons, { value: OTHER, label: t('orders.reasonSheet.other') }].map(({ value, label }) => (
-          <OptionRow
-            key={value}
-            label={label}
-            checked={value === selectedValue}
-            onPress={() => setSelectedValue(value)}
-          />
-        ))}
+      <View role="radiogroup" aria-label={title}>
+        {[...reasons, { value: OTHER, label: otherLabel ?? t('orders.reasonSheet.other') }].map(
+          ({ value, label }) => (
+            <OptionRow
+              key={value}
+              label={label}
+              checked={value === selectedValue}
+              onPress={() => setSelectedValue(value)}
+            />
+          ),
+        )}
       </View>
       {isTyped ? (
         <TextField
           autoFocus
           multiline
           showCount
-          label={t('orders.reasonSheet.label')}
+          label={fieldLabel ?? t('orders.reasonSheet.label')}
           value={text}
           maxLength={inputRules.OrderStatusUpdate.reason.maxLength}
           error={isInvalid ? t('common.validation.required') : undefined}
