@@ -1,0 +1,105 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import LiveScreen from '../../src/screens/admin/operations/LiveScreen';
+import { buildOrder } from '../orders/fixtures';
+import { buildFixture } from '../support/contract';
+import { buildPage } from '../support/inMemoryServer';
+import { advanceTime, server } from '../support/render';
+import { buildAdminCity, listRequestBodies, pressControl, renderAdminScreen } from './fixtures';
+
+const BOARD_ROUTE = 'GET /admin/cities/{city_id}/live-board';
+const OFFER_ROUTE = 'POST /admin/orders/{order_id}/offers';
+
+function setBoard(fields) {
+  const hourlyOrderCounts = [{ startsAt: '2027-01-14T10:00:00Z', orderCount: 9 }];
+  server.setRoutes({ [BOARD_ROUTE]: buildFixture('LiveBoardResponse', { hourlyOrderCounts, ...fields }) });
+}
+
+function setFlaggedOrder(kind) {
+  const flags = [{ kind, since: '2027-01-14T09:49:00Z' }];
+  setBoard({
+    flaggedOrders: [buildFixture('FlaggedOrder', { order: buildOrder(), flags, storePhone: '+20223456789' })],
+  });
+}
+
+beforeEach(() => setBoard());
+
+test('a new installation leads to the city editor', async () => {
+  const { navigationActions } = await renderAdminScreen(LiveScreen, { cities: [] });
+
+  await pressControl('button', 'Add a city');
+
+  expect(navigationActions).toMatchObject([{ name: 'CityEditor' }]);
+});
+
+test('the board refreshes by itself', async () => {
+  await renderAdminScreen(LiveScreen);
+  await screen.findByText('Everything is on track');
+  setBoard({ activeOrderCount: 64 });
+
+  await advanceTime(10_000);
+
+  expect(screen.getByText('64')).toBeVisible();
+});
+
+test('the switcher loads the board of another city', async () => {
+  const cities = [buildAdminCity(), buildAdminCity({ id: 'city-kuwait', nameEn: 'Kuwait City' })];
+  await renderAdminScreen(LiveScreen, { cities });
+
+  await pressControl('button', 'City · Cairo');
+  await pressControl('radio', 'Kuwait City');
+
+  expect(server.listRequests(BOARD_ROUTE).at(-1).path).toBe('/admin/cities/city-kuwait/live-board');
+});
+
+test('a bar shows its hour in the time zone of the city', async () => {
+  await renderAdminScreen(LiveScreen);
+
+  await pressControl('button', /9 orders/);
+
+  expect(screen.getByText('12 PM · 9 orders')).toBeVisible();
+});
+
+test('the map marks a rider who is on a job', async () => {
+  setBoard({ riders: [{ id: 'rider-1', name: 'Karim', lat: 30, lng: 31, isBusy: true }] });
+
+  await renderAdminScreen(LiveScreen);
+
+  expect(await screen.findByLabelText('Karim · On a job')).toBeOnTheScreen();
+});
+
+test('a flag shows how long the order has waited', async () => {
+  setFlaggedOrder('no_rider');
+
+  await renderAdminScreen(LiveScreen);
+
+  expect(await screen.findByText('No rider for 11 min')).toBeVisible();
+});
+
+test('an unanswered order offers a call to the store', async () => {
+  jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  setFlaggedOrder('unanswered');
+  await renderAdminScreen(LiveScreen);
+
+  await pressControl('button', 'Call the store');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+20223456789');
+});
+
+test('assignment preselects the nearest rider under the cash limit', async () => {
+  setFlaggedOrder('no_rider');
+  server.setRoutes({
+    'GET /admin/orders/{order_id}/rider-candidates': buildPage([
+      buildFixture('RiderCandidate', { id: 'rider-1', name: 'Karim', isOverCashLimit: true }),
+      buildFixture('RiderCandidate', { id: 'rider-2', name: 'Omar' }),
+    ]),
+    [OFFER_ROUTE]: null,
+  });
+  await renderAdminScreen(LiveScreen);
+
+  await pressControl('button', 'Assign a rider');
+  await pressControl('button', 'Offer to Omar');
+
+  expect(listRequestBodies(OFFER_ROUTE)).toEqual([{ riderId: 'rider-2' }]);
+});
