@@ -47,7 +47,7 @@ def admin_client(create_client):
 
 @pytest.fixture
 def prepare_delivery(database, create_client):
-    """Return a function that places an order, hands it to a rider for a pay of 30, and returns its delivery."""
+    """Return a function that places an order, hands it to a rider, and returns the call that delivers it."""
 
     def create_picked_up_order(customer, rider, **order_fields):
         order = database.get_one(Order, customer.place_order(**order_fields).json["id"])
@@ -67,7 +67,12 @@ def deliver_order(prepare_delivery, customer, rider):
 @pytest.fixture
 def refund_order(admin_client):
     def post_refund(order, amount, bearer="platform"):
-        refund = {"id": str(uuid4()), "amount": amount, "bearer": bearer, "reason": "Arrived cold"}
+        refund = {
+            "idempotencyKey": str(uuid4()),
+            "amount": amount,
+            "bearer": bearer,
+            "reason": "Arrived cold",
+        }
         response = admin_client.post(f"/admin/orders/{order['id']}/refunds", json=refund)
         assert response.status_code < 300, response.json
 
@@ -81,8 +86,8 @@ def get_wallet(create_client, city):
 
 @pytest.fixture
 def record_transfer(admin_client):
-    def post_transfer(party_id, kind, amount, transfer_id=None):
-        transfer = {"id": str(transfer_id or uuid4()), "kind": kind, "amount": amount}
+    def post_transfer(party_id, kind, amount, idempotency_key=None):
+        transfer = {"idempotencyKey": str(idempotency_key or uuid4()), "kind": kind, "amount": amount}
         return admin_client.post(f"/admin/settlement-accounts/{party_id}/transfers", json=transfer)
 
     return post_transfer

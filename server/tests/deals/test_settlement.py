@@ -95,19 +95,19 @@ def test_concurrent_transfers_cannot_exceed_the_balance(deliver_order, record_tr
 
 def test_repeated_transfer_is_recorded_once(deliver_order, record_transfer, store):
     deliver_order()
-    transfer_id = uuid4()
+    idempotency_key = uuid4()
 
-    responses = run_concurrently([lambda: record_transfer(store.id, "payout", "40", transfer_id)] * 2)
+    responses = run_concurrently([lambda: record_transfer(store.id, "payout", "40", idempotency_key)] * 2)
 
     assert [response.json["payable"] for response in responses] == ["45.00", "45.00"]
 
 
-def test_transfer_id_cannot_be_reused_with_another_amount(deliver_order, record_transfer, store):
+def test_idempotency_key_cannot_be_reused_with_another_amount(deliver_order, record_transfer, store):
     deliver_order()
-    transfer_id = uuid4()
-    record_transfer(store.id, "payout", "40", transfer_id)
+    idempotency_key = uuid4()
+    record_transfer(store.id, "payout", "40", idempotency_key)
 
-    assert record_transfer(store.id, "payout", "5", transfer_id).json["code"] == "already_resolved"
+    assert record_transfer(store.id, "payout", "5", idempotency_key).json["code"] == "already_resolved"
 
 
 @pytest.mark.parametrize(

@@ -25,14 +25,14 @@ export default function TransferSheet({ account, kind, onClose }) {
   const formatBalance = useBalanceFormat(account.currency);
   const getAccountName = useAccountName();
   const recordTransfer = useRecordTransfer(account.id);
-  // Every attempt from this sheet has the same id, so a retry after a lost response records nothing twice.
-  const [transferId] = useState(randomUUID);
+  // Every attempt from this sheet has the same key, so a retry after a lost response records nothing twice.
+  const [idempotencyKey] = useState(randomUUID);
   const balance = kind === 'payout' ? account.payable : account.cash;
   const form = useApiForm({ schemaName: 'TransferInput', defaultValues: { amount: balance } });
   const typedAmount = parseTypedAmount(useWatch({ control: form.control, name: 'amount' }), account.currency);
 
   async function submitTransfer({ amount }) {
-    await recordTransfer.mutateAsync({ id: transferId, kind, amount });
+    await recordTransfer.mutateAsync({ idempotencyKey, kind, amount });
     onClose();
     showToast({ message: t(`settlement.transfers.${kind}.done`) });
   }

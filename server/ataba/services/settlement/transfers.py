@@ -35,7 +35,9 @@ def record_transfer(admin: User, party_id: UUID, transfer: TransferInput) -> Set
         )
 
     post_settlement_entry(
-        SettlementEntry(id=transfer.id, party_id=party_id, kind=transfer.kind, amount=-transfer.amount)
+        SettlementEntry(
+            id=transfer.idempotency_key, party_id=party_id, kind=transfer.kind, amount=-transfer.amount
+        )
     )
     is_store = account.party is SettlementParty.STORE
     record_admin_action(
@@ -67,7 +69,10 @@ def _lock_balance(party_id: UUID, kind: SettlementKind) -> Decimal:
 
 
 def _is_recorded(party_id: UUID, transfer: TransferInput) -> bool:
-    entry = db_session.get(SettlementEntry, transfer.id)
+    entry = db_session.get(SettlementEntry, transfer.idempotency_key)
     if entry and (entry.party_id, entry.kind, -entry.amount) != (party_id, transfer.kind, transfer.amount):
-        raise RefusalError(ReasonCode.ALREADY_RESOLVED, f"id={transfer.id} belongs to a different transfer")
+        raise RefusalError(
+            ReasonCode.ALREADY_RESOLVED,
+            f"idempotencyKey={transfer.idempotency_key} belongs to a different transfer",
+        )
     return entry is not None
