@@ -33,7 +33,7 @@ function buildDefaultValues(store) {
 }
 
 /** `store` is the earlier application, if there is one. The server derives the city from the pin. */
-export default function ApplicationForm({ store, cities, ...screenProps }) {
+export default function ApplicationForm({ title, store, cities }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getTranslation } = useFormat();
@@ -55,7 +55,7 @@ export default function ApplicationForm({ store, cities, ...screenProps }) {
 
   async function sendApplication({ location, ...details }) {
     await submitApplication.mutateAsync({ ...details, ...location });
-    if (navigation.canGoBack()) navigation.goBack();
+    navigation.goBack();
   }
 
   return (
@@ -64,7 +64,7 @@ export default function ApplicationForm({ store, cities, ...screenProps }) {
       footer={
         <SubmitFooter form={form} label={t('storeProfile.application.submit')} onSubmit={sendApplication} />
       }
-      {...screenProps}
+      title={title}
     >
       {store?.statusReason ? (
         <Notice

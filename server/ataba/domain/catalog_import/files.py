@@ -20,6 +20,7 @@ MAX_FILE_MEGABYTES = 20
 MAX_UNPACKED_MEGABYTES = 200
 MAX_WORKSHEET_ROW_COUNT = 2**20
 ZIP_SIGNATURE = b"PK\x03\x04"
+# Strictest first: any bytes are valid Windows-1256, so it also fits a UTF-8 file.
 ENCODINGS = ["utf_8", "utf_16", "cp1256"]
 DELIMITERS = ",;\t"
 
@@ -36,7 +37,8 @@ def list_sheets(content: bytes) -> list[Sheet]:
     _validate_size(len(content), MAX_FILE_MEGABYTES)
     if content.startswith(ZIP_SIGNATURE):
         return _list_worksheets(content)
-    decoded = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
+    decodings = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1)
+    decoded = min(decodings, key=lambda decoding: ENCODINGS.index(decoding.encoding), default=None)
     if decoded is None:
         raise RefusalError(ReasonCode.FILE_UNREADABLE, f"file must be XLSX, or CSV in one of {ENCODINGS}")
     return [

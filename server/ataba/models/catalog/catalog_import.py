@@ -3,11 +3,12 @@ from uuid import UUID
 
 from sqlalchemy import ForeignKey
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ataba.domain.catalog_import.enums import ImportStatus, RowOutcome
 from ataba.domain.errors import ReasonCode
 from ataba.models.base import Base, CreationTime, PrimaryKey
+from ataba.models.catalog.store import Store
 
 
 class CatalogImport(Base):
@@ -30,6 +31,12 @@ class CatalogImport(Base):
     columns: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
     counts: Mapped[dict[RowOutcome, int]] = mapped_column(JSONB, default=dict)
     applied_count: Mapped[int] = mapped_column(default=0)
+
+    store: Mapped[Store] = relationship()
+
+    @property
+    def currency(self) -> str:
+        return self.store.city.currency
 
 
 class CatalogImportRow(Base):

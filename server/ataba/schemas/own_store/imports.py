@@ -27,6 +27,7 @@ class ImportCounts(ResponseModel):
 class CatalogImportResponse(ResponseModel):
     id: UUID
     file_name: str
+    currency: str
     status: ImportStatus
     error_code: ReasonCode | None = Field(
         description="Why it failed, or columns_missing on a preview that needs a column mapping."

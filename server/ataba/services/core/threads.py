@@ -1,5 +1,5 @@
 from collections.abc import Callable
-from typing import TypeVar, cast
+from typing import TypeVar
 
 from gevent import get_hub
 from gevent.util import wrap_errors
@@ -18,4 +18,4 @@ def run_in_thread(function: Callable[[], ResultT]) -> ResultT:
     result = get_hub().threadpool.apply(wrap_errors((RefusalError,), function))
     if isinstance(result, RefusalError):
         raise result
-    return cast(ResultT, result)
+    return result

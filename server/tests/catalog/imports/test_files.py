@@ -43,6 +43,10 @@ def test_every_saved_form_gives_the_same_items(form_name):
     ]
 
 
+def test_utf_8_symbol_is_not_read_as_windows_1256():
+    assert list_item_values(plan_import("Name,Price\nTea™,5\n"), "name_en") == [("Tea™",)]
+
+
 def test_row_numbers_count_the_title_and_blank_rows():
     plan = plan_import("Menu\n\nName,Price\n\nTea,5\n")
 

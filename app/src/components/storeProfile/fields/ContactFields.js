@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import FormField from '../../forms/FormField';
+import PhoneField from '../../forms/PhoneField';
 
 export default function ContactFields({ form }) {
   const { t } = useTranslation();
@@ -13,15 +14,11 @@ export default function ContactFields({ form }) {
         label={t('storeProfile.fields.addressLine')}
         autoComplete="street-address"
       />
-      <FormField
+      <PhoneField
         form={form}
         name="phone"
-        icon="call-outline"
         label={t('storeProfile.fields.phone')}
         hint={t('storeProfile.fields.phoneHint')}
-        direction="ltr"
-        inputMode="tel"
-        autoComplete="tel"
       />
     </>
   );

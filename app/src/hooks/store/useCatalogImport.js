@@ -1,0 +1,86 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useAdapters, useApi } from '../../context/ServicesContext';
+import { useFileUpload } from '../core/useFileUpload';
+import { usePagedQuery } from '../core/usePagedQuery';
+import { ownCatalogKeys } from './useOwnCatalog';
+
+const POLL_INTERVAL_MS = 700;
+const RUNNING_STATUSES = ['reading', 'applying'];
+
+const importKeys = {
+  detail: (importId) => ['catalogImports', importId],
+  rows: (importId) => ['catalogImportRows', importId],
+};
+
+/** A mutation that picks and uploads a file, then passes the new import's id to `onCreated`. */
+export function useCreateImport(onCreated) {
+  const { filePicker } = useAdapters();
+  const queryClient = useQueryClient();
+  return useFileUpload({
+    path: '/my-store/imports',
+    pickFile: filePicker.pickDocument,
+    maxMegabytes: 20,
+    tooLargeCode: 'file_too_large',
+    onUploaded: (catalogImport) => {
+      queryClient.setQueryData(importKeys.detail(catalogImport.id), catalogImport);
+      onCreated(catalogImport.id);
+    },
+  });
+}
+
+/**
+ * Polls while the worker has the import, and reloads the catalog once it is applied.
+ * @returns {import('@tanstack/react-query').UseQueryResult<import('../../services/generated/api').CatalogImportResponse>}
+ */
+export function useCatalogImport(importId) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const query = useQuery({
+    queryKey: importKeys.detail(importId),
+    queryFn: () => api.get(`/my-store/imports/${importId}`),
+    enabled: importId !== null,
+    refetchInterval: ({ state }) => RUNNING_STATUSES.includes(state.data?.status) && POLL_INTERVAL_MS,
+  });
+  const status = query.data?.status;
+
+  useEffect(() => {
+    if (RUNNING_STATUSES.includes(status)) queryClient.removeQueries({ queryKey: importKeys.rows(importId) });
+    if (status === 'applied') queryClient.invalidateQueries({ queryKey: ownCatalogKeys.all });
+  }, [importId, queryClient, status]);
+
+  return query;
+}
+
+/** `data` is a list of {@link import('../../services/generated/api').ImportRowResponse}. */
+export function useImportRows(importId, outcome) {
+  return usePagedQuery({
+    queryKey: [...importKeys.rows(importId), outcome],
+    path: `/my-store/imports/${importId}/rows`,
+    params: { outcome },
+  });
+}
+
+function useImportRequest(importId, sendRequest) {
+  const queryClient = useQueryClient();
+  const queryKey = importKeys.detail(importId);
+  return useMutation({
+    mutationFn: sendRequest,
+    onSuccess: (catalogImport) => queryClient.setQueryData(queryKey, catalogImport),
+    // A request that timed out may have started the work.
+    onError: () => {
+      queryClient.invalidateQueries({ queryKey });
+    },
+  });
+}
+
+export function useChangeImportMapping(importId) {
+  const api = useApi();
+  return useImportRequest(importId, (fields) => api.put(`/my-store/imports/${importId}/mapping`, { fields }));
+}
+
+export function useApplyImport(importId) {
+  const api = useApi();
+  return useImportRequest(importId, () => api.post(`/my-store/imports/${importId}/apply`));
+}
