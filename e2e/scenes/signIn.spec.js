@@ -18,7 +18,7 @@ async function requestEmailCode(page) {
 
 test('first run', async ({ openApp }) => {
   const page = await openApp();
-  await expect(page.getByText('Cities we serve')).toBeVisible();
+  await expect(page.getByText('Kuwait City')).toBeVisible();
   await captureScreen(page, 'signIn/welcome');
   await captureQueryStates(page, 'signIn/welcome');
 

@@ -35,9 +35,10 @@ export default function AccountCard({ user }) {
       </Column>
     );
   }
+  const identity = isolateLeftToRight(user.phone ?? user.email);
   return (
     <Card
-      aria-label={joinDetails(user.name, t('account.editProfile'))}
+      aria-label={joinDetails(user.name, identity, t('account.editProfile'))}
       onPress={() => navigation.navigate('Profile')}
     >
       <Row gap="md">
@@ -47,7 +48,7 @@ export default function AccountCard({ user }) {
             {user.name}
           </Text>
           <Text color="hint" numberOfLines={1}>
-            {isolateLeftToRight(user.phone ?? user.email)}
+            {identity}
           </Text>
         </Column>
         <Icon name="create-outline" size={22} color="hint" />

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/core/useFormat';
-import { joinDetails } from '../../utils/text';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';
@@ -16,11 +15,7 @@ export default function AddressCard({ address, endIcon, isSelected = false, ...c
   const { getTranslation } = useFormat();
 
   return (
-    <Card
-      aria-label={joinDetails(address.label, address.line)}
-      highlight={isSelected ? 'primaryFill' : undefined}
-      {...cardProps}
-    >
+    <Card highlight={isSelected ? 'primaryFill' : undefined} {...cardProps}>
       <Row gap="md">
         <IconTile name={ICONS_BY_PRESET_LABEL[findPresetLabel(address.label)] ?? 'location'} />
         <Column grow>

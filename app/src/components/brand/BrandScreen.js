@@ -20,6 +20,7 @@ import BrandIllustration from './BrandIllustration';
 
 const MIN_HEIGHT_FOR_FULL_HERO = 760;
 const COMPACT_HERO_SCALE = 0.6;
+const ART_CIRCLE_SIZE = 104;
 
 function LanguageChip() {
   const { t } = useTranslation();
@@ -57,14 +58,15 @@ function Hero() {
 
 /**
  * The frame of the first-run and sign-in screens. It shows `art` above a centered title, or without `art` the
- * brand hero. Either is hidden while the keyboard needs the space.
+ * brand hero. Either is hidden while the keyboard needs the space. `startAction` replaces the back button.
  */
-export default function BrandScreen({ title, message, art, footer, onBack, children }) {
+export default function BrandScreen({ title, message, art, startAction, footer, onBack, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isArtVisible = Boolean(art) && !isKeyboardVisible;
   const align = art ? 'center' : 'start';
 
   return (
@@ -73,28 +75,42 @@ export default function BrandScreen({ title, message, art, footer, onBack, child
       <View style={[styles.brandFill, { height: insets.top }]} />
       <OfflineBanner />
       <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <Row justify={onBack ? 'space-between' : 'flex-end'} style={styles.topBar}>
-          {onBack && (
-            <IconButton icon="chevron-back" color="onFill" label={t('common.back')} onPress={onBack} />
+        <Row justify="space-between" style={styles.topBar}>
+          {startAction ?? (
+            <IconButton
+              icon="chevron-back"
+              color="onFill"
+              label={t('common.back')}
+              style={styles.backButton}
+              onPress={onBack}
+            />
           )}
           <LanguageChip />
         </Row>
         {!art && !isKeyboardVisible && <Hero />}
-        <View style={styles.panel}>
+        <View
+          style={[
+            styles.panel,
+            isArtVisible && styles.panelBelowArt,
+            !footer && { paddingBottom: insets.bottom + spacing.lg },
+          ]}
+        >
+          {isArtVisible && (
+            <View style={styles.artCircle}>
+              <Art name={art} size={56} />
+            </View>
+          )}
           <Column gap="lg" style={styles.panelContent}>
-            {Boolean(art) && !isKeyboardVisible && (
-              <View style={styles.artCircle}>
-                <Art name={art} size={56} />
+            {Boolean(title) && (
+              <View>
+                <Text role="heading" variant="headline" align={align}>
+                  {title}
+                </Text>
+                <Text color="secondary" align={align}>
+                  {message}
+                </Text>
               </View>
             )}
-            <View>
-              <Text role="heading" variant="headline" align={align}>
-                {title}
-              </Text>
-              <Text color="secondary" align={align}>
-                {message}
-              </Text>
-            </View>
             {children}
           </Column>
         </View>
@@ -106,7 +122,8 @@ export default function BrandScreen({ title, message, art, footer, onBack, child
 const useStyles = createStylesHook(({ colors }) => ({
   brandFill: { backgroundColor: colors.primaryFill },
   content: { flexGrow: 1, backgroundColor: colors.primaryFill },
-  topBar: { minHeight: 56, paddingStart: spacing.xs, paddingEnd: spacing.lg },
+  topBar: { minHeight: 56, paddingHorizontal: spacing.lg },
+  backButton: { marginStart: -spacing.md },
   hero: { paddingBottom: spacing.xl },
   panel: {
     flexGrow: 1,
@@ -117,14 +134,19 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopEndRadius: radius.sheet,
     backgroundColor: colors.background,
   },
+  panelBelowArt: { marginTop: spacing.xxl },
+  panelContent: { flexGrow: 1, width: '100%', maxWidth: 568 },
+  // Centered on the panel's top edge.
   artCircle: {
-    width: 92,
-    height: 92,
-    alignSelf: 'center',
+    width: ART_CIRCLE_SIZE,
+    height: ART_CIRCLE_SIZE,
+    marginTop: -spacing.xl - ART_CIRCLE_SIZE / 2,
+    marginBottom: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
+    borderWidth: 6,
+    borderColor: colors.background,
     borderRadius: radius.full,
     backgroundColor: colors.primaryTint,
   },
-  panelContent: { flexGrow: 1, width: '100%', maxWidth: 568 },
 }));

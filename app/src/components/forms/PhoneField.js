@@ -41,7 +41,7 @@ export default function PhoneField({ form, name, ...fieldProps }) {
 
   const countryButton = (
     <Touchable
-      aria-label={joinDetails(t('account.callingCode'), t(`account.countries.${country}`))}
+      aria-label={joinDetails(t('account.callingCode'), isolateLeftToRight(CALLING_CODES[country]))}
       hitSlop={spacing.xs}
       style={styles.countryButton}
       onPress={() => setIsPickerOpen(true)}

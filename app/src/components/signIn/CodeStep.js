@@ -99,7 +99,7 @@ export default function CodeStep({ challenge, onChallenge, onSignIn, onBack }) {
   }
   return (
     <BrandScreen
-      art={challenge.identity.phone ? 'chat' : 'envelope'}
+      art={challenge.identity.phone ? 'phone' : 'envelope'}
       title={t('signIn.code.title')}
       message={t('signIn.code.sentTo', { recipient: isolateLeftToRight(challenge.recipient) })}
       footer={

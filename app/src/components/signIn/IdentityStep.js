@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRequestCode } from '../../hooks/account/useSignIn';
 import { useApiForm } from '../../hooks/core/useApiForm';
+import { useErrorMessage } from '../../hooks/core/useErrorMessage';
 import { useConfig } from '../../hooks/useConfig';
 import SegmentedControl from '../account/SegmentedControl';
 import BrandScreen from '../brand/BrandScreen';
@@ -13,6 +14,7 @@ import PhoneField from '../forms/PhoneField';
 import RequestNotice from './RequestNotice';
 
 const CHANNEL_ICONS = { phone: 'call-outline', email: 'mail-outline' };
+const FIELDS_BY_ERROR_CODE = { invalid_phone: 'phone', invalid_email: 'email' };
 // Every installation can send e-mail, so the form works before the server's configuration has loaded.
 const DEFAULT_CHANNELS = ['email'];
 
@@ -20,6 +22,7 @@ const DEFAULT_CHANNELS = ['email'];
 export default function IdentityStep({ initialIdentity = {}, onChallenge }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const getErrorMessage = useErrorMessage();
   const channels = useConfig().data?.signInChannels ?? DEFAULT_CHANNELS;
   const [chosenChannel, setChosenChannel] = useState(Object.keys(initialIdentity)[0]);
   const channel = channels.includes(chosenChannel) ? chosenChannel : channels[0];
@@ -27,9 +30,9 @@ export default function IdentityStep({ initialIdentity = {}, onChallenge }) {
   const form = useApiForm({
     schemaName: 'CodeRequest',
     defaultValues: { phone: '', email: '', ...initialIdentity },
-    fieldsByErrorCode: { invalid_phone: 'phone', invalid_email: 'email' },
+    fieldsByErrorCode: FIELDS_BY_ERROR_CODE,
   });
-  const { errors } = form.formState;
+  const requestError = requestCode.error?.code in FIELDS_BY_ERROR_CODE ? null : requestCode.error;
   const submitIdentity = form.createSubmitHandler((values) =>
     requestCode.mutateAsync({ [channel]: values[channel] }),
   );
@@ -57,7 +60,7 @@ export default function IdentityStep({ initialIdentity = {}, onChallenge }) {
         <>
           <RequestNotice
             isPending={form.isSubmitting}
-            errorMessage={errors[channel] ? null : errors.root?.message}
+            errorMessage={requestError && getErrorMessage(requestError)}
           />
           <Button
             label={t(requestCode.error?.isTransient ? 'common.retry' : 'signIn.sendCode')}

@@ -58,7 +58,6 @@ export default function OnboardingStep({ user, onBack }) {
       }
       onBack={onBack}
     >
-      <ProfileFields form={form} hasPhoneField={!user.phone} />
       <Section title={t('signIn.onboarding.role')}>
         <ArtSelector
           options={Object.entries(ART_BY_ROLE).map(([value, art]) => ({
@@ -73,6 +72,7 @@ export default function OnboardingStep({ user, onBack }) {
           <Notice tone="info" icon="information-circle" message={t('signIn.onboarding.approvalNote')} />
         )}
       </Section>
+      <ProfileFields form={form} hasPhoneField={!user.phone} />
       {canEnterInviteCode && (
         <FormField
           form={form}

@@ -1,29 +1,36 @@
 import { useTranslation } from 'react-i18next';
 
-import CityChooser from '../../../components/addresses/CityChooser';
+import CityList from '../../../components/addresses/CityList';
+import CityMatchButton from '../../../components/addresses/CityMatchButton';
 import BrandScreen from '../../../components/brand/BrandScreen';
-import Button from '../../../components/controls/Button';
+import Chip from '../../../components/controls/Chip';
 import { useUser } from '../../../hooks/account/useAccount';
+import { useCities } from '../../../hooks/useCities';
 
 /** The first run. It offers sign-in because riders, store operators and admins need no city. */
 export default function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
+  const hasCities = useCities().data?.length > 0;
+
+  const accountChip = user ? (
+    <Chip
+      icon="settings-outline"
+      label={t('settings.title')}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  ) : (
+    <Chip icon="person-outline" label={t('common.signIn')} onPress={() => navigation.navigate('SignIn')} />
+  );
 
   return (
     <BrandScreen
-      title={t('addresses.city.welcomeTitle')}
+      title={hasCities ? t('addresses.city.welcomeTitle') : null}
       message={t('addresses.city.welcomeMessage')}
-      footer={
-        <Button
-          compact
-          variant="text"
-          label={t(user ? 'settings.title' : 'common.signIn')}
-          onPress={() => navigation.navigate(user ? 'Settings' : 'SignIn')}
-        />
-      }
+      startAction={accountChip}
+      footer={hasCities && <CityMatchButton isAutomatic />}
     >
-      <CityChooser matchOnMount />
+      <CityList />
     </BrandScreen>
   );
 }

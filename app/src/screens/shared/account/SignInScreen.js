@@ -14,15 +14,13 @@ export default function SignInScreen({ navigation }) {
   const [step, setStep] = useState(user ? 'onboarding' : 'identity');
   const [challenge, setChallenge] = useState(null);
   const isComplete = Boolean(user?.name);
-  const goBack = () => navigation.goBack();
+  const leaveStep = () => (step === 'code' ? setStep('identity') : confirmSignOut());
 
   useEffect(() => {
     if (isComplete) navigation.goBack();
   }, [isComplete, navigation]);
 
-  usePreventRemove(step !== 'identity' && !isComplete, () =>
-    step === 'code' ? setStep('identity') : confirmSignOut(),
-  );
+  usePreventRemove(step !== 'identity' && !isComplete, leaveStep);
 
   function startChallenge(nextChallenge) {
     setChallenge(nextChallenge);
@@ -36,14 +34,14 @@ export default function SignInScreen({ navigation }) {
   if (step === 'identity') {
     return <IdentityStep initialIdentity={challenge?.identity} onChallenge={startChallenge} />;
   }
-  if (step === 'onboarding') return <OnboardingStep user={user} onBack={goBack} />;
+  if (step === 'onboarding') return <OnboardingStep user={user} onBack={leaveStep} />;
   return (
     <CodeStep
       key={challenge.resendAt}
       challenge={challenge}
       onChallenge={startChallenge}
       onSignIn={handleSignIn}
-      onBack={goBack}
+      onBack={leaveStep}
     />
   );
 }

@@ -8,6 +8,7 @@ import EmptyState from '../../../components/states/EmptyState';
 import Card from '../../../components/ui/Card';
 import Text from '../../../components/ui/Text';
 import { useReloadAccount, useUpdateAccount, useUser } from '../../../hooks/account/useAccount';
+import { usePartnerText } from '../../../hooks/admin/usePartnerText';
 
 const FORM_ROUTES_BY_ROLE = { rider: 'RiderApplication', store_operator: 'StoreApplication' };
 const LAYOUTS_BY_STATUS = {
@@ -21,6 +22,7 @@ const LAYOUTS_BY_STATUS = {
 export default function ApplicationStatusScreen({ navigation }) {
   const { t } = useTranslation();
   const { role, approvalStatus, approvalReason } = useUser();
+  const { getReasonText } = usePartnerText();
   const reloadAccount = useReloadAccount();
   const updateAccount = useUpdateAccount();
   const status = approvalStatus ?? 'new';
@@ -70,7 +72,7 @@ export default function ApplicationStatusScreen({ navigation }) {
           <Text variant="label" color="error">
             {t('account.application.reason')}
           </Text>
-          <Text variant="bodyLarge">{approvalReason}</Text>
+          <Text variant="bodyLarge">{getReasonText(approvalReason)}</Text>
         </Card>
       )}
       {!isSuspended && (

@@ -6,13 +6,12 @@ import { useTranslation } from 'react-i18next';
 import ArtSelector from '../../../components/account/ArtSelector';
 import IntroCard from '../../../components/account/IntroCard';
 import Button from '../../../components/controls/Button';
+import FormCard from '../../../components/editors/FormCard';
 import FormField from '../../../components/forms/FormField';
 import SelectField from '../../../components/forms/SelectField';
 import Screen from '../../../components/layout/Screen';
 import EmptyState from '../../../components/states/EmptyState';
 import QueryView from '../../../components/states/QueryView';
-import Card from '../../../components/ui/Card';
-import Text from '../../../components/ui/Text';
 import { VEHICLE_ART } from '../../../constants/art';
 import { useUser } from '../../../hooks/account/useAccount';
 import { useRiderApplication, useSubmitRiderApplication } from '../../../hooks/account/useRiderApplication';
@@ -64,21 +63,15 @@ function RiderApplicationForm({ application, cities }) {
         title={t('account.riderApplication.introTitle')}
         message={t('account.riderApplication.introMessage')}
       />
-      <Card>
-        <Text role="heading" variant="subtitle">
-          {t('account.riderApplication.where')}
-        </Text>
+      <FormCard icon="location" title={t('account.riderApplication.where')}>
         <SelectField
           label={t('account.city')}
           options={cities.map((city) => ({ value: city.id, label: getTranslation(city) }))}
           value={cityField.value}
           onChange={cityField.onChange}
         />
-      </Card>
-      <Card>
-        <Text role="heading" variant="subtitle">
-          {t('account.riderApplication.vehicle')}
-        </Text>
+      </FormCard>
+      <FormCard icon="bicycle" title={t('account.riderApplication.vehicle')}>
         <ArtSelector
           options={Object.entries(VEHICLE_ART).map(([value, art]) => ({
             value,
@@ -98,7 +91,7 @@ function RiderApplicationForm({ application, cities }) {
             autoCorrect={false}
           />
         )}
-      </Card>
+      </FormCard>
     </Screen>
   );
 }

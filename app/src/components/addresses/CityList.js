@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/core/useFormat';
+import { useCities } from '../../hooks/useCities';
+import { useDestinationStore } from '../../state/destinationStore';
+import ListRow from '../data/ListRow';
+import RowGroup from '../data/RowGroup';
+import EmptyState from '../states/EmptyState';
+import QueryView from '../states/QueryView';
+import RowsSkeleton from '../states/RowsSkeleton';
+import Tag from '../ui/Tag';
+
+/** The served cities. Pressing one makes it the destination and calls `onChoose`. */
+export default function CityList({ onChoose }) {
+  const { t } = useTranslation();
+  const { getTranslation } = useFormat();
+  const { city: selectedCity, selectCity } = useDestinationStore();
+
+  function chooseCity(city) {
+    if (city.id !== selectedCity?.id) selectCity(city);
+    onChoose?.();
+  }
+
+  const renderCity = (city) => (
+    <ListRow
+      key={city.id}
+      icon="business"
+      title={getTranslation(city)}
+      subtitle={t(`account.countries.${city.country}`, { defaultValue: '' })}
+      onPress={() => chooseCity(city)}
+    >
+      {city.id === selectedCity?.id && <Tag tone="success" label={t('addresses.city.current')} />}
+    </ListRow>
+  );
+
+  return (
+    <QueryView query={useCities()} skeleton={<RowsSkeleton rowCount={3} />}>
+      {(cities) =>
+        cities.length > 0 ? (
+          <RowGroup>{cities.map(renderCity)}</RowGroup>
+        ) : (
+          <EmptyState
+            illustration="city"
+            title={t('addresses.city.empty.title')}
+            message={t('addresses.city.empty.message')}
+          />
+        )
+      }
+    </QueryView>
+  );
+}
