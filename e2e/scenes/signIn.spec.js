@@ -1,20 +1,12 @@
-const { generateEmail, getSentCode } = require('../support/api');
+const { generateEmail } = require('../support/api');
 const { expect, test } = require('../support/fixtures');
 const { getCity } = require('../support/scenario');
 const { captureQueryStates, captureScreen } = require('../support/screenshots');
+const { enterCode, requestEmailCode } = require('../support/signInSteps');
 
 const ALEXANDRIA = { lat: 31.2001, lng: 29.9187 };
 
 const clickButton = (page, name) => page.getByRole('button', { name }).click();
-
-async function requestEmailCode(page) {
-  const email = generateEmail();
-  await page.getByRole('radio', { name: 'E-mail' }).click();
-  await page.getByLabel('E-mail address').fill(email);
-  await clickButton(page, 'Send code');
-  await expect(page.getByText('Enter your code')).toBeVisible();
-  return getSentCode(email);
-}
 
 test('first run', async ({ openApp }) => {
   const page = await openApp();
@@ -56,11 +48,11 @@ test('sign-in and onboarding', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreen(page, 'signIn/unreachable');
 
-  const code = await requestEmailCode(page);
-  await page.getByLabel('6-digit code').fill(code.slice(0, 4));
+  const code = await requestEmailCode(page, generateEmail());
+  await enterCode(page, code.slice(0, 4));
   await captureScreen(page, 'signIn/code');
 
-  await page.getByLabel('6-digit code').fill(code);
+  await enterCode(page, code);
   await page.getByLabel('Your name').fill('Mona Adel');
   await captureScreen(page, 'signIn/onboarding');
 });
@@ -68,15 +60,15 @@ test('sign-in and onboarding', async ({ openApp }) => {
 test('wrong codes', async ({ openApp }) => {
   const page = await openApp();
   await clickButton(page, 'Sign in');
-  const wrongCode = (await requestEmailCode(page)) === '000000' ? '111111' : '000000';
+  const wrongCode = (await requestEmailCode(page, generateEmail())) === '000000' ? '111111' : '000000';
 
   for (const remainingAttemptCount of [4, 3, 2, 1]) {
-    await page.getByLabel('6-digit code').fill(wrongCode);
+    await enterCode(page, wrongCode);
     await expect(page.getByText(`You have ${remainingAttemptCount}`)).toBeVisible();
   }
   await captureScreen(page, 'signIn/code-incorrect');
 
-  await page.getByLabel('6-digit code').fill(wrongCode);
+  await enterCode(page, wrongCode);
   await expect(page.getByText('Too many wrong codes')).toBeVisible();
   await captureScreen(page, 'signIn/locked');
 });

@@ -14,6 +14,11 @@ export function isolateLeftToRight(text) {
   return `\u2066${text}\u2069`;
 }
 
+/** Keeps the word order of typed text whose script may differ from the app's language. */
+export function isolateText(text) {
+  return `\u2068${text}\u2069`;
+}
+
 /** Returns `${fieldName}En` or `${fieldName}Ar` of `entity`, or the other one if that is empty. */
 export function selectTranslation(entity, language, fieldName = 'name') {
   const english = entity[`${fieldName}En`];

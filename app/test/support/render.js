@@ -42,7 +42,7 @@ beforeEach(async () => {
   clearUserState();
   useOverlayStore.setState(useOverlayStore.getInitialState());
   useDestinationStore.setState({ city: CAIRO });
-  useSettingsStore.setState({ language: 'en', theme: 'system' });
+  useSettingsStore.setState({ language: 'en', theme: 'system', unsavedChanges: null });
   await AsyncStorage.clear();
 });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { radius, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
-import { isolateLeftToRight, joinDetails } from '../../utils/text';
+import { isolateLeftToRight } from '../../utils/text';
 import BrandIllustration from '../brand/BrandIllustration';
 import Button from '../controls/Button';
 import Avatar from '../ui/Avatar';
@@ -35,12 +35,8 @@ export default function AccountCard({ user }) {
       </Column>
     );
   }
-  const identity = isolateLeftToRight(user.phone ?? user.email);
   return (
-    <Card
-      aria-label={joinDetails(user.name, identity, t('account.editProfile'))}
-      onPress={() => navigation.navigate('Profile')}
-    >
+    <Card onPress={() => navigation.navigate('Profile')}>
       <Row gap="md">
         <Avatar name={user.name} size={60} />
         <Column grow>
@@ -48,10 +44,13 @@ export default function AccountCard({ user }) {
             {user.name}
           </Text>
           <Text color="hint" numberOfLines={1}>
-            {identity}
+            {isolateLeftToRight(user.phone ?? user.email)}
+          </Text>
+          <Text variant="label" color="primary">
+            {t('account.editProfile')}
           </Text>
         </Column>
-        <Icon name="create-outline" size={22} color="hint" />
+        <Icon name="chevron-forward" size={18} color="hint" />
       </Row>
     </Card>
   );

@@ -16,7 +16,14 @@ export default function ArtTile({ art, label, isSelected = false, ...cardProps }
       {...cardProps}
     >
       <Art name={art} size={44} />
-      <Text variant="label" color={isSelected ? 'primary' : 'text'} align="center">
+      {/* With one line per word, a long word shrinks at large font scales instead of breaking. */}
+      <Text
+        adjustsFontSizeToFit
+        numberOfLines={label.split(' ').length}
+        variant="label"
+        color={isSelected ? 'primary' : 'text'}
+        align="center"
+      >
         {label}
       </Text>
     </Card>

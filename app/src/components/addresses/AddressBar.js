@@ -4,9 +4,10 @@ import { View } from 'react-native';
 
 import { MIN_TARGET_SIZE, radius, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
+import { useAddressLabels } from '../../hooks/addresses/useAddressLabels';
 import { useFormat } from '../../hooks/core/useFormat';
 import { useDestinationStore } from '../../state/destinationStore';
-import { joinDetails } from '../../utils/text';
+import { isolateText, joinDetails } from '../../utils/text';
 import Touchable from '../controls/Touchable';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';
@@ -21,14 +22,14 @@ export default function AddressBar() {
   const { getTranslation } = useFormat();
   const { city, point, address } = useDestinationStore();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const destinationText = address
-    ? joinDetails(address.label, address.line)
-    : joinDetails(getTranslation(city), t(point ? 'addresses.nearYou' : 'addresses.cityCenter'));
+  const { describeLabel } = useAddressLabels();
+  const name = address ? describeLabel(address.label).text : getTranslation(city);
+  const detail = address?.line ?? t(point ? 'addresses.nearYou' : 'addresses.cityCenter');
 
   return (
     <>
       <Touchable
-        aria-label={joinDetails(t('addresses.deliverTo'), destinationText)}
+        aria-label={joinDetails(t('addresses.deliverTo'), name, detail)}
         style={styles.bar}
         onPress={() => setIsSheetOpen(true)}
       >
@@ -41,7 +42,7 @@ export default function AddressBar() {
           </Text>
           <Row gap="xs">
             <Text variant="subtitle" numberOfLines={1} style={styles.destination}>
-              {destinationText}
+              {joinDetails(name, isolateText(detail))}
             </Text>
             <Icon name="chevron-down" size={16} />
           </Row>

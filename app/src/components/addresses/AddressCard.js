@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAddressLabels } from '../../hooks/addresses/useAddressLabels';
 import { useFormat } from '../../hooks/core/useFormat';
+import { isolateText } from '../../utils/text';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';
@@ -8,19 +10,19 @@ import IconTile from '../ui/IconTile';
 import Row from '../ui/Row';
 import Tag from '../ui/Tag';
 import Text from '../ui/Text';
-import { findPresetLabel, ICONS_BY_PRESET_LABEL } from './addressLabels';
 
 export default function AddressCard({ address, endIcon, isSelected = false, ...cardProps }) {
   const { t } = useTranslation();
   const { getTranslation } = useFormat();
+  const label = useAddressLabels().describeLabel(address.label);
 
   return (
     <Card highlight={isSelected ? 'primaryFill' : undefined} {...cardProps}>
       <Row gap="md">
-        <IconTile name={ICONS_BY_PRESET_LABEL[findPresetLabel(address.label)] ?? 'location'} />
+        <IconTile name={label.icon} />
         <Column grow>
           <Row wrap>
-            <Text variant="subtitle">{address.label}</Text>
+            <Text variant="subtitle">{label.text}</Text>
             {address.city.active ? (
               <Tag label={getTranslation(address.city)} />
             ) : (
@@ -28,11 +30,11 @@ export default function AddressCard({ address, endIcon, isSelected = false, ...c
             )}
           </Row>
           <Text color="secondary" numberOfLines={2}>
-            {address.line}
+            {isolateText(address.line)}
           </Text>
           {Boolean(address.notes) && (
             <Text variant="caption" color="hint" numberOfLines={1}>
-              {address.notes}
+              {isolateText(address.notes)}
             </Text>
           )}
         </Column>

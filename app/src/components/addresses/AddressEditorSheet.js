@@ -1,7 +1,8 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteAddress, useSaveAddress } from '../../hooks/addresses/useAddresses';
+import { useAddresses, useDeleteAddress, useSaveAddress } from '../../hooks/addresses/useAddresses';
+import { useAddressLabels } from '../../hooks/addresses/useAddressLabels';
 import { useDestination } from '../../hooks/addresses/useDestination';
 import { useApiForm } from '../../hooks/core/useApiForm';
 import { requestConfirmation } from '../../state/overlayStore';
@@ -12,22 +13,19 @@ import FormField from '../forms/FormField';
 import PinField from '../maps/PinField';
 import Sheet from '../overlays/Sheet';
 import Row from '../ui/Row';
-import { findPresetLabel, ICONS_BY_PRESET_LABEL } from './addressLabels';
 
 function PresetLabelChips({ form }) {
-  const { t } = useTranslation();
-  const selectedKey = findPresetLabel(useWatch({ control: form.control, name: 'label' }));
+  const { presets, describeLabel } = useAddressLabels();
+  const selectedKey = describeLabel(useWatch({ control: form.control, name: 'label' })).key;
   return (
     <Row wrap>
-      {Object.entries(ICONS_BY_PRESET_LABEL).map(([key, icon]) => (
+      {presets.map(({ key, icon, text }) => (
         <Chip
           key={key}
           icon={icon}
-          label={t(`addresses.labels.${key}`)}
+          label={text}
           selected={key === selectedKey}
-          onPress={() =>
-            form.setValue('label', t(`addresses.labels.${key}`), { shouldDirty: true, shouldValidate: true })
-          }
+          onPress={() => form.setValue('label', text, { shouldDirty: true, shouldValidate: true })}
         />
       ))}
     </Row>
@@ -40,7 +38,7 @@ function DeleteAddressButton({ address, onDelete }) {
 
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
-      title: t('addresses.delete.title', { label: address.label }),
+      title: t('addresses.delete.title'),
       message: t('addresses.delete.message'),
       confirmLabel: t('addresses.delete.confirm'),
       isDestructive: true,
@@ -64,13 +62,16 @@ export default function AddressEditorSheet({ address, onSave, onClose }) {
   const { t } = useTranslation();
   const destination = useDestination();
   const saveAddress = useSaveAddress(address?.id);
+  const { presets, describeLabel } = useAddressLabels();
+  const usedKeys = (useAddresses().data ?? []).map(({ label }) => describeLabel(label).key);
+  const unusedPreset = presets.find(({ key }) => !usedKeys.includes(key));
   const form = useApiForm({
     schemaName: 'AddressInput',
     defaultValues: {
       point: address ? { lat: address.lat, lng: address.lng } : null,
       line: address?.line ?? '',
       notes: address?.notes ?? '',
-      label: address?.label ?? '',
+      label: address ? describeLabel(address.label).text : (unusedPreset?.text ?? ''),
     },
     fieldsByErrorCode: { city_not_served: 'point' },
   });

@@ -3,21 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/core/useFormat';
 import { useCities } from '../../hooks/useCities';
 import { useDestinationStore } from '../../state/destinationStore';
+import { joinDetails } from '../../utils/text';
 import ListRow from '../data/ListRow';
 import RowGroup from '../data/RowGroup';
 import EmptyState from '../states/EmptyState';
 import QueryView from '../states/QueryView';
 import RowsSkeleton from '../states/RowsSkeleton';
-import Tag from '../ui/Tag';
+import Icon from '../ui/Icon';
 
 /** The served cities. Pressing one makes it the destination and calls `onChoose`. */
 export default function CityList({ onChoose }) {
   const { t } = useTranslation();
   const { getTranslation } = useFormat();
   const { city: selectedCity, selectCity } = useDestinationStore();
+  const isSelected = (city) => city.id === selectedCity?.id;
 
   function chooseCity(city) {
-    if (city.id !== selectedCity?.id) selectCity(city);
+    if (!isSelected(city)) selectCity(city);
     onChoose?.();
   }
 
@@ -26,10 +28,13 @@ export default function CityList({ onChoose }) {
       key={city.id}
       icon="business"
       title={getTranslation(city)}
-      subtitle={t(`account.countries.${city.country}`, { defaultValue: '' })}
+      subtitle={joinDetails(
+        t(`account.countries.${city.country}`, { defaultValue: '' }),
+        isSelected(city) && t('addresses.city.current'),
+      )}
       onPress={() => chooseCity(city)}
     >
-      {city.id === selectedCity?.id && <Tag tone="success" label={t('addresses.city.current')} />}
+      {isSelected(city) && <Icon name="checkmark-circle" size={22} color="success" />}
     </ListRow>
   );
 

@@ -29,6 +29,7 @@ export function useAccountSync() {
   }, [user]);
 
   useSocketEvent('account.changed', () => refetch());
+  useSocketEvent('connect', () => refetch());
 }
 
 export function useReloadAccount() {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import AddressCard from '../../../components/addresses/AddressCard';
 import AddressEditorSheet from '../../../components/addresses/AddressEditorSheet';
+import AddressMap from '../../../components/addresses/AddressMap';
 import Button from '../../../components/controls/Button';
 import Screen from '../../../components/layout/Screen';
 import EmptyState from '../../../components/states/EmptyState';
@@ -33,6 +34,7 @@ export default function AddressesScreen() {
     >
       <QueryList
         query={addressesQuery}
+        header={addressesQuery.data?.length > 0 ? <AddressMap addresses={addressesQuery.data} /> : null}
         skeleton={<RowsSkeleton rowCount={3} />}
         emptyState={
           <EmptyState

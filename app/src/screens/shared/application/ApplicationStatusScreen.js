@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import ProgressSteps from '../../../components/account/ProgressSteps';
 import Button from '../../../components/controls/Button';
 import IconButton from '../../../components/controls/IconButton';
+import FormCard from '../../../components/editors/FormCard';
 import Screen from '../../../components/layout/Screen';
 import EmptyState from '../../../components/states/EmptyState';
-import Card from '../../../components/ui/Card';
 import Text from '../../../components/ui/Text';
 import { useReloadAccount, useUpdateAccount, useUser } from '../../../hooks/account/useAccount';
 import { usePartnerText } from '../../../hooks/admin/usePartnerText';
+import { isolateText } from '../../../utils/text';
 
 const FORM_ROUTES_BY_ROLE = { rider: 'RiderApplication', store_operator: 'StoreApplication' };
 const LAYOUTS_BY_STATUS = {
@@ -62,19 +64,20 @@ export default function ApplicationStatusScreen({ navigation }) {
       footer={footer}
       onRefresh={reloadAccount}
     >
-      <EmptyState
-        illustration={illustration}
-        title={t(`account.application.${status}.title`)}
-        message={t(`account.application.${status}.message`)}
-      />
-      {Boolean(approvalReason) && (
-        <Card gap="xs" highlight="error">
-          <Text variant="label" color="error">
-            {t('account.application.reason')}
-          </Text>
-          <Text variant="bodyLarge">{getReasonText(approvalReason)}</Text>
-        </Card>
-      )}
+      <View style={styles.summary}>
+        <View>
+          <EmptyState
+            illustration={illustration}
+            title={t(`account.application.${status}.title`)}
+            message={t(`account.application.${status}.message`)}
+          />
+        </View>
+        {Boolean(approvalReason) && (
+          <FormCard icon="chatbox-ellipses" tone="error" title={t('account.application.reason')}>
+            <Text variant="bodyLarge">{isolateText(getReasonText(approvalReason))}</Text>
+          </FormCard>
+        )}
+      </View>
       {!isSuspended && (
         <ProgressSteps
           steps={[
@@ -87,3 +90,5 @@ export default function ApplicationStatusScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ summary: { flexGrow: 1, justifyContent: 'center' } });
