@@ -16,7 +16,17 @@ import Tag from '../ui/Tag';
 import Text from '../ui/Text';
 
 /** Takes the fields of describeCartLine as props, so that a change to one line renders no other. */
-function CartLine({ store, line, problem, total, regularTotal, flashQty, isFlashPartial, changedUnitPrice }) {
+function CartLine({
+  store,
+  line,
+  photoUrl,
+  problem,
+  total,
+  regularTotal,
+  flashQty,
+  isFlashPartial,
+  changedUnitPrice,
+}) {
   const { t } = useTranslation();
   const { formatPrice, getTranslation } = useFormat();
   const addLine = useCartStore((state) => state.addLine);
@@ -34,7 +44,7 @@ function CartLine({ store, line, problem, total, regularTotal, flashQty, isFlash
 
   return (
     <Row gap="md" align="flex-start" style={styles.line}>
-      <Photo url={line.photoUrl} storeType={store.type} style={[styles.photo, problem && styles.faded]} />
+      <Photo url={photoUrl} storeType={store.type} style={[styles.photo, problem && styles.faded]} />
       <Column gap="xs" align="flex-start" grow>
         <Column>
           <Text variant="subtitle" color={problem ? 'hint' : 'text'}>

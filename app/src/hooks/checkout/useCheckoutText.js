@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { calculateSlotEnd } from '../../utils/checkout/slots';
+import { useStoreLabels } from '../browse/useStoreLabels';
 import { useErrorMessage } from '../core/useErrorMessage';
 import { useFormat } from '../core/useFormat';
 
 export function useCheckoutText() {
   const { t } = useTranslation();
-  const { formatDay, formatMinutes, formatPrice, formatTime } = useFormat();
+  const { formatDay, formatPrice, formatTime } = useFormat();
+  const { formatEta } = useStoreLabels();
   const getErrorMessage = useErrorMessage();
 
   /** Like useErrorMessage, but uses the details of the refusals that have a more specific message. */
@@ -28,7 +30,7 @@ export function useCheckoutText() {
       }),
     formatArrival: (quote) =>
       quote?.etaMinutes
-        ? t('checkout.time.arrivesIn', { duration: formatMinutes(quote.etaMinutes) })
+        ? t('checkout.time.arrivesIn', { duration: formatEta(quote) })
         : t('checkout.time.soonest'),
   };
 }

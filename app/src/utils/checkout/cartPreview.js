@@ -25,6 +25,7 @@ export function describeCartLine(line, previewLine) {
   const unitPrice = price?.flashUnitPrice ?? price?.unitPrice ?? line.unitPrice;
   const currentPrice = previewLine?.qty === line.qty ? price : null;
   return {
+    photoUrl: previewLine?.photoUrl ?? line.photoUrl,
     problem: previewLine?.problem ?? null,
     total: currentPrice?.lineTotal ?? multiplyAmount(unitPrice, line.qty),
     regularTotal: currentPrice?.flashQty ? currentPrice.regularTotal : null,

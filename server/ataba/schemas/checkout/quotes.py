@@ -41,6 +41,7 @@ class CartLineResponse(ResponseModel):
     """Exactly one of `price` and `problem` is set."""
 
     item_id: UUID
+    photo_url: str | None
     price: CartLinePriceResponse | None
     problem: ReasonCode | None
 

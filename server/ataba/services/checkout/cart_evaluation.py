@@ -23,7 +23,7 @@ from ataba.models.city import City
 from ataba.models.database import db_session
 from ataba.models.deals.rewards import RewardBalance
 from ataba.schemas.checkout.inputs import CartInput
-from ataba.services.checkout.cart_lines import MatchedLine, build_line_terms, match_cart_lines
+from ataba.services.checkout.cart_lines import MatchedLine, RefusedLine, build_line_terms, match_cart_lines
 from ataba.services.checkout.coupons import build_coupon_terms, explain_missing_discount, list_usable_coupons
 from ataba.services.checkout.quotes import Quote, get_available_rewards
 
@@ -49,7 +49,7 @@ class EvaluatedCart:
     address: Address | None
     lines: dict[int, MatchedLine]
     line_prices: dict[int, LinePrice]
-    line_problems: dict[int, ReasonCode]
+    refused_lines: dict[int, RefusedLine]
     coupon_problem: RefusalError | None
     problems: list[RefusalError]
 
@@ -58,7 +58,7 @@ def evaluate_cart(cart: CartInput, customer_id: UUID | None) -> EvaluatedCart:
     now = get_current_time()
     store, address, balance = _load_store_address_and_balance(cart, customer_id)
     city = store.city
-    lines, line_problems = match_cart_lines(cart.lines, store.id, now)
+    lines, refused_lines = match_cart_lines(cart.lines, store.id, now)
     try:
         coupons, coupon_problem = list_usable_coupons(cart.coupon_code, store, customer_id, now), None
     except RefusalError as error:
@@ -90,12 +90,12 @@ def evaluate_cart(cart: CartInput, customer_id: UUID | None) -> EvaluatedCart:
     problems = [
         *_find_timing_problems(store, cart.scheduled_for, now),
         *_find_area_problems(store, address),
-        *_find_line_problems(cart, line_problems),
+        *_find_line_problems(cart, refused_lines),
         *_find_amount_problems(store, quote),
         *([coupon_problem] if coupon_problem else []),
     ]
     line_prices = dict(zip(lines, price.lines, strict=True))
-    return EvaluatedCart(quote, store, address, lines, line_prices, line_problems, coupon_problem, problems)
+    return EvaluatedCart(quote, store, address, lines, line_prices, refused_lines, coupon_problem, problems)
 
 
 def _load_store_address_and_balance(
@@ -135,9 +135,9 @@ def _find_area_problems(store: Store, address: Address | None) -> Iterator[Refus
         )
 
 
-def _find_line_problems(cart: CartInput, line_problems: dict[int, ReasonCode]) -> Iterator[RefusalError]:
-    for code in sorted(set(line_problems.values())):
-        indexes = [index for index, line_code in line_problems.items() if line_code is code]
+def _find_line_problems(cart: CartInput, refused_lines: dict[int, RefusedLine]) -> Iterator[RefusalError]:
+    for code in sorted({line.problem for line in refused_lines.values()}):
+        indexes = [index for index, line in refused_lines.items() if line.problem is code]
         details = {"lineIndexes": indexes, "itemIds": [str(cart.lines[index].item_id) for index in indexes]}
         yield RefusalError(code, f"lines at indexes {indexes} cannot be ordered: {code}", details)
 

@@ -24,9 +24,7 @@ SELECT_ITEMS = (
     .outerjoin(
         FlashSale, and_(FlashSale.item_id == Item.id, build_live_flash_sale_condition(bindparam("now")))
     )
-    .where(
-        Item.id == any_(bindparam("item_ids", type_=ARRAY(Uuid))), Item.in_stock, Item.archived_at.is_(None)
-    )
+    .where(Item.id == any_(bindparam("item_ids", type_=ARRAY(Uuid))))
 )
 
 
@@ -38,25 +36,29 @@ class MatchedLine:
     sale: FlashSale | None
 
 
+@dataclass(frozen=True)
+class RefusedLine:
+    problem: ReasonCode
+    item: Item | None
+
+
 def match_cart_lines(
     line_inputs: Sequence[CartLineInput], store_id: UUID, now: datetime
-) -> tuple[dict[int, MatchedLine], dict[int, ReasonCode]]:
-    """Return the lines that can be ordered and the problem of each other line, both by line index."""
+) -> tuple[dict[int, MatchedLine], dict[int, RefusedLine]]:
+    """Return the lines that can be ordered and those that cannot, both by line index."""
     parameters = {"item_ids": [line_input.item_id for line_input in line_inputs], "now": now}
     rows = db_session.execute(SELECT_ITEMS, parameters)
     rows_by_item_id = {item.id: (item, sale) for item, sale in rows if item.store_id == store_id}
-    lines, problems = {}, {}
+    lines, refused_lines = {}, {}
     for index, line_input in enumerate(line_inputs):
-        if line_input.item_id not in rows_by_item_id:
-            problems[index] = ReasonCode.ITEM_UNAVAILABLE
-            continue
-        item, sale = rows_by_item_id[line_input.item_id]
-        options = select_addon_options(item.addon_groups, line_input.addons)
-        if options is None:
-            problems[index] = ReasonCode.INVALID_ADDONS
+        item, sale = rows_by_item_id.get(line_input.item_id, (None, None))
+        if item is None or not item.in_stock or item.archived_at is not None:
+            refused_lines[index] = RefusedLine(ReasonCode.ITEM_UNAVAILABLE, item)
+        elif (options := select_addon_options(item.addon_groups, line_input.addons)) is None:
+            refused_lines[index] = RefusedLine(ReasonCode.INVALID_ADDONS, item)
         else:
             lines[index] = MatchedLine(line_input, item, options, sale)
-    return lines, problems
+    return lines, refused_lines
 
 
 def build_line_terms(line: MatchedLine) -> LineTerms:

@@ -9,7 +9,7 @@ from ataba.domain.clock import get_current_time
 from ataba.domain.money import format_money
 from ataba.models.catalog.store import Store
 from ataba.schemas.base import Refusal
-from ataba.schemas.checkout.inputs import CartInput, CouponApplication
+from ataba.schemas.checkout.inputs import CartInput, CartLineInput, CouponApplication
 from ataba.schemas.checkout.quotes import (
     AppliedDealResponse,
     CartLinePriceResponse,
@@ -18,9 +18,10 @@ from ataba.schemas.checkout.quotes import (
     SlotPage,
     SlotResponse,
 )
-from ataba.services.checkout.cart_evaluation import evaluate_cart
+from ataba.services.checkout.cart_evaluation import EvaluatedCart, evaluate_cart
 from ataba.services.checkout.quotes import Quote, build_quote_response
 from ataba.services.core.transactions import get_row
+from ataba.services.photos.urls import build_photo_url
 
 
 def build_cart_preview(cart_input: CartInput, customer_id: UUID | None) -> CartPreviewResponse:
@@ -29,14 +30,7 @@ def build_cart_preview(cart_input: CartInput, customer_id: UUID | None) -> CartP
     currency, coupon = cart.quote.city.currency, cart.quote.coupon
     return CartPreviewResponse(
         quote=build_quote_response(cart.quote),
-        lines=[
-            CartLineResponse(
-                item_id=line_input.item_id,
-                price=_build_price_response(cart.line_prices.get(index), line_input.qty, currency),
-                problem=cart.line_problems.get(index),
-            )
-            for index, line_input in enumerate(cart_input.lines)
-        ],
+        lines=[_build_line_response(cart, index, line) for index, line in enumerate(cart_input.lines)],
         min_order=format_money(cart.store.min_order, currency),
         deal=AppliedDealResponse.model_validate(coupon) if coupon else None,
         coupon_problem=Refusal.model_validate(cart.coupon_problem) if cart.coupon_problem else None,
@@ -63,9 +57,18 @@ def build_slot_page(store_id: UUID) -> SlotPage:
     )
 
 
-def _build_price_response(price: LinePrice | None, qty: int, currency: str) -> CartLinePriceResponse | None:
-    if price is None:
-        return None
+def _build_line_response(cart: EvaluatedCart, index: int, line_input: CartLineInput) -> CartLineResponse:
+    refused_line, price = cart.refused_lines.get(index), cart.line_prices.get(index)
+    item = (refused_line or cart.lines[index]).item
+    return CartLineResponse(
+        item_id=line_input.item_id,
+        photo_url=build_photo_url(item.photo_id) if item else None,
+        price=_build_price_response(price, line_input.qty, cart.quote.city.currency) if price else None,
+        problem=refused_line.problem if refused_line else None,
+    )
+
+
+def _build_price_response(price: LinePrice, qty: int, currency: str) -> CartLinePriceResponse:
     flash_unit_price = price.flash_unit_price
     return CartLinePriceResponse(
         unit_price=format_money(price.unit_price, currency),

@@ -1,0 +1,110 @@
+const { buildSavedLine, completePaymentSetup, openCart } = require('../support/checkout');
+const { expect, test } = require('../support/fixtures');
+const { getButton } = require('../support/orders');
+const { createCustomer, getCity, signInAsSeedUser, signInAsStore } = require('../support/scenario');
+const { captureQueryStates, captureScreen } = require('../support/screenshots');
+
+async function scrollToEnd(page) {
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 2000);
+}
+
+async function openDinnerCart(page) {
+  const { store } = await signInAsStore();
+  await openCart(page, store, [
+    await buildSavedLine(store, 'Chicken shawarma', { qty: 2, note: 'No pickles' }),
+    await buildSavedLine(store, 'Falafel plate'),
+  ]);
+  await expect(page.getByRole('group', { name: /^Total/ })).toBeVisible();
+}
+
+test('cart', async ({ openApp }) => {
+  const page = await openApp({ account: await signInAsSeedUser('customer') });
+  await openDinnerCart(page);
+  await captureScreen(page, 'checkout/cart');
+
+  await page.getByRole('textbox', { name: 'Coupon code' }).fill('winter40');
+  await getButton(page, 'Apply').click();
+  await page.getByRole('switch', { name: 'Use my points' }).click();
+  await expect(page.getByRole('group', { name: /points/ })).toBeVisible();
+  await page.getByRole('radio', { name: /^Schedule/ }).click();
+  await page.getByRole('radio', { name: /Tomorrow/ }).click();
+  await page.getByRole('radio', { name: /^2:00\sAM/ }).click();
+  await captureScreen(page, 'checkout/slots');
+  await captureQueryStates(page, 'checkout/slots');
+  await getButton(page, /^Tomorrow/).click();
+  await scrollToEnd(page);
+  await captureScreen(page, 'checkout/cart-scrolled');
+  await captureQueryStates(page, 'checkout/cart');
+
+  await getButton(page, 'Clear cart').click();
+  await getButton(page, 'Clear').click();
+  await captureScreen(page, 'checkout/cart-empty');
+});
+
+test('cart problems', async ({ openApp }) => {
+  const { store } = await signInAsStore('green-basket');
+  const page = await openApp({ city: await getCity() });
+  const flashLine = await buildSavedLine(store, 'Strawberries 500 g');
+  // An item of another store is unavailable in this one.
+  const unavailableLine = await buildSavedLine((await signInAsStore()).store, 'Falafel plate');
+  await openCart(page, store, [{ ...flashLine, unitPrice: '30.00' }, unavailableLine]);
+  await expect(page.getByText('Out of stock')).toBeVisible();
+  await captureScreen(page, 'checkout/cart-flagged');
+
+  await getButton(page, 'Remove Falafel plate').click();
+  await expect(getButton(page, 'Add items')).toBeVisible();
+  await captureScreen(page, 'checkout/cart-below-minimum');
+});
+
+test('checkout', async ({ openApp }) => {
+  const page = await openApp({ account: await createCustomer() });
+  await openDinnerCart(page);
+  await getButton(page, /^Go to checkout/).click();
+  await completePaymentSetup(page, page.getByRole('radio', { name: 'Card' }), '9995');
+  await expect(getButton(page, 'Change card')).toBeVisible();
+  await captureScreen(page, 'checkout/checkout');
+  await captureQueryStates(page, 'checkout/checkout');
+
+  await getButton(page, /^Place order/).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await scrollToEnd(page);
+  await captureScreen(page, 'checkout/checkout-declined');
+
+  await getButton(page, /^If an item is missing/).click();
+  await captureScreen(page, 'checkout/missing-item-policy');
+  await page.getByRole('radio', { name: /^Remove it/ }).click();
+  await getButton(page, 'Change card').click();
+  await captureScreen(page, 'checkout/saved-cards');
+});
+
+test('payment methods', async ({ openApp }) => {
+  const page = await openApp({ account: await createCustomer() });
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await getButton(page, /^Payment methods/).click();
+  await expect(page.getByText('No saved cards yet')).toBeVisible();
+  await captureScreen(page, 'checkout/payment-methods-empty');
+
+  await completePaymentSetup(page, getButton(page, 'Link a wallet'), '4567');
+  await completePaymentSetup(page, getButton(page, 'Add a card'), '4242');
+  await expect(page.getByText('•••• 4242')).toBeVisible();
+  await captureScreen(page, 'checkout/payment-methods');
+  await captureQueryStates(page, 'checkout/payment-methods');
+});
+
+test('parcel', async ({ openApp }) => {
+  const page = await openApp({ account: await signInAsSeedUser('customer') });
+  await getButton(page, 'Parcel').click();
+  await captureScreen(page, 'checkout/parcel');
+  await getButton(page, /^Continue/).click();
+  await captureScreen(page, 'checkout/parcel-errors');
+
+  await getButton(page, /^Drop-off/).click();
+  await page.getByRole('dialog').getByRole('radio').last().click();
+  await page.getByRole('textbox', { name: 'What’s inside' }).fill('House keys');
+  await page.getByRole('textbox', { name: 'Recipient’s name' }).fill('Omar Said');
+  await page.getByRole('textbox', { name: 'Recipient’s phone' }).fill('01223456789');
+  await getButton(page, /^Continue · EGP/).click();
+  await expect(getButton(page, /^Place order · EGP/)).toBeEnabled();
+  await captureScreen(page, 'checkout/parcel-checkout');
+});

@@ -1,0 +1,106 @@
+const { buildSavedLine, completePaymentSetup, openCart } = require('../support/checkout');
+const { expect, test } = require('../support/fixtures');
+const { getButton } = require('../support/orders');
+const { createCustomer, createRider, createStore, signInAsStore } = require('../support/scenario');
+
+const HOUR_MS = 60 * 60_000;
+
+async function openShawarmaCart(page) {
+  const { store } = await signInAsStore();
+  await openCart(page, store, [await buildSavedLine(store, 'Chicken shawarma')]);
+}
+
+async function getActiveOrder(customer) {
+  const listOrders = async () => (await customer.api.get('/orders?scope=active')).items;
+  await expect.poll(listOrders).toHaveLength(1);
+  return (await listOrders())[0];
+}
+
+test('acceptance 4: a 10% coupon on a subtotal of 100 with a fee of 10 gives a total of 100', async ({
+  openApp,
+}) => {
+  const { api, store } = await createStore({ nameEn: 'Round Numbers' });
+  await api.patch('/my-store', { deliveryFee: '10' });
+  const section = await api.post('/my-store/sections', { nameEn: 'Pies' });
+  await api.post('/my-store/items', { sectionId: section.id, nameEn: 'Cheese feteer', price: '100' });
+  const page = await openApp({ account: await createCustomer() });
+  await openCart(page, store, [await buildSavedLine(store, 'Cheese feteer')]);
+  await expect(page.getByRole('group', { name: /^Total EGP\s110\.00/ })).toBeVisible();
+
+  await page.getByRole('textbox', { name: 'Coupon code' }).fill('ahlan10');
+  await getButton(page, 'Apply').click();
+
+  await expect(page.getByRole('group', { name: /^Total EGP\s100\.00/ })).toBeVisible();
+});
+
+test('acceptance 5: the earliest slot is at least an hour ahead', async ({ openApp }) => {
+  const customer = await createCustomer();
+  const page = await openApp({ account: customer });
+  await openShawarmaCart(page);
+  const openedAt = Date.now();
+
+  await page.getByRole('radio', { name: /^Schedule/ }).click();
+  await page.getByRole('radiogroup', { name: 'Choose a time' }).getByRole('radio').first().click();
+  const [previewRequest] = await Promise.all([
+    page.waitForRequest(
+      (request) => request.url().endsWith('/cart/preview') && request.postDataJSON()?.scheduledFor,
+    ),
+    getButton(page, /^(Today|Tomorrow),/).click(),
+  ]);
+
+  expect(Date.parse(previewRequest.postDataJSON().scheduledFor) - openedAt).toBeGreaterThanOrEqual(HOUR_MS);
+});
+
+test('a declined card keeps the cart, and another card places the order', async ({ openApp }) => {
+  const customer = await createCustomer();
+  const page = await openApp({ account: customer });
+  await openShawarmaCart(page);
+  await getButton(page, /^Go to checkout/).click();
+  await completePaymentSetup(page, page.getByRole('radio', { name: 'Card' }), '9995');
+  await expect(page.getByRole('radio', { name: /9995/ })).toBeChecked();
+
+  await getButton(page, /^Place order/).click();
+  await expect(page.getByRole('alert')).toContainText('not enough funds');
+
+  await getButton(page, 'Change card').click();
+  await completePaymentSetup(page, getButton(page, 'Add a card'), '4242');
+  await expect(page.getByRole('radio', { name: /^Card.*4242/ })).toBeChecked();
+  await getButton(page, /^Place order/).click();
+
+  expect(await getActiveOrder(customer)).toMatchObject({ payMethod: 'card', paymentStatus: 'authorized' });
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  await expect(getButton(page, /^View cart/)).toBeHidden();
+});
+
+test('a parcel goes from the form to its recipient and is paid from a wallet', async ({ openApp }) => {
+  const [customer, rider] = [await createCustomer(), await createRider()];
+  await customer.api.post('/addresses', { label: 'Office', line: '9 Tahrir St', lat: 30.0385, lng: 31.2119 });
+  const page = await openApp({ account: customer });
+  const riderPage = await openApp({ account: rider, point: rider.point });
+
+  await getButton(page, 'Parcel').click();
+  await getButton(page, /^Drop-off/).click();
+  await page.getByRole('radio', { name: /^Office/ }).click();
+  await page.getByRole('radio', { name: /^Medium/ }).click();
+  await page.getByRole('textbox', { name: 'What’s inside' }).fill('Birthday gift');
+  await page.getByRole('textbox', { name: 'Recipient’s name' }).fill('Omar Said');
+  await page.getByRole('textbox', { name: 'Recipient’s phone' }).fill('01223456789');
+  await getButton(page, /^Continue · EGP/).click();
+  await completePaymentSetup(page, page.getByRole('radio', { name: 'Wallet' }), '4567');
+  await expect(page.getByRole('radio', { name: /4567/ })).toBeChecked();
+  await getButton(page, /^Place order/).click();
+  const order = await getActiveOrder(customer);
+
+  for (const label of ['Accept', 'Picked up', 'Confirm pickup']) await getButton(riderPage, label).click();
+  await expect(riderPage.getByText('Omar Said').first()).toBeVisible();
+  for (const label of ['Delivered', 'Confirm delivery']) await getButton(riderPage, label).click();
+
+  await getButton(page, /^Rate/).click();
+  await expect(page.getByRole('radiogroup')).toHaveCount(1);
+  await page.getByRole('radio').last().click();
+  await getButton(page, /^(Send|Submit)/).click();
+  await expect
+    .poll(() => customer.api.get(`/orders/${order.id}`))
+    .toMatchObject({ status: 'delivered', paymentStatus: 'captured', review: { deliveryStars: 5 } });
+});
