@@ -5,11 +5,11 @@ import pytest
 
 from ataba.domain.clock import get_current_time
 from ataba.domain.enums import ApprovalStatus, OrderStatus, PaymentStatus, PayMethod
-from ataba.models.delivery.offer import Offer
+from ataba.models.delivery.offer import Offer, OfferStatus
 from ataba.services.delivery.cycle_requests import RUN_CYCLE_TASK
 from tests.concurrency import run_concurrently
 from tests.factories.core import CityFactory, RiderFactory
-from tests.factories.delivery import JobFactory, ReadyOrderFactory, calculate_latitude
+from tests.factories.delivery import JobFactory, OfferFactory, ReadyOrderFactory, calculate_latitude
 from tests.factories.orders import OrderFactory
 
 
@@ -99,6 +99,21 @@ def test_rider_with_a_job_gets_no_offer(run_dispatch, count_offers, status):
     run_dispatch()
 
     assert count_offers(job.rider) == [0]
+
+
+@pytest.mark.parametrize(("job_age_minutes", "expected_count"), [(5, 0), (30, 1)], ids=["on time", "overdue"])
+def test_order_waits_for_a_nearer_busy_rider_unless_that_job_is_overdue(
+    run_dispatch, count_offers, job_age_minutes, expected_count
+):
+    accepted_at = get_current_time() - timedelta(minutes=job_age_minutes)
+    job = JobFactory(status=OrderStatus.PICKED_UP, ready_at=accepted_at, rider__lat=calculate_latitude(2))
+    OfferFactory(order=job, rider=job.rider, status=OfferStatus.ACCEPTED, closed_at=accepted_at)
+    far_rider = RiderFactory(lat=calculate_latitude(-5))
+    ReadyOrderFactory(pickup_lat=calculate_latitude(2))
+
+    run_dispatch()
+
+    assert count_offers(far_rider) == [expected_count]
 
 
 def test_rider_over_the_cash_limit_gets_only_prepaid_orders(run_dispatch, list_offers):

@@ -1,7 +1,7 @@
 import ActiveJobScreen from './ActiveJobScreen';
 import EarningsScreen from './EarningsScreen';
-import OffersScreen from './OffersScreen';
 import JobDetailsScreen from './JobDetailsScreen';
+import OffersScreen from './OffersScreen';
 
 export const riderScreens = {
   Offers: OffersScreen,

@@ -3,6 +3,7 @@
 from datetime import timedelta
 from decimal import Decimal
 
+from ataba.domain.enums import PaymentStatus
 from ataba.domain.money import round_money
 
 OFFER_LIFETIME = timedelta(seconds=45)
@@ -22,6 +23,10 @@ def calculate_rider_pay(
 ) -> Decimal:
     paid_km = Decimal(f"{min(pickup_km, MAX_PAID_PICKUP_KM) + dropoff_km:.3f}")
     return round_money(base_pay + pay_per_km * paid_km, currency)
+
+
+def has_cash_to_collect(payment_status: PaymentStatus, total: Decimal) -> bool:
+    return payment_status is PaymentStatus.CASH_DUE and total > 0
 
 
 def is_over_cash_limit(cash_balance: Decimal, cash_limit: Decimal) -> bool:

@@ -6,8 +6,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, bindparam, or_, select
 
 from ataba.domain.clock import get_current_time
-from ataba.domain.delivery.rules import MAX_LOCATION_AGE, is_over_cash_limit
-from ataba.domain.enums import ApprovalStatus, OrderKind, OrderStatus, PaymentStatus
+from ataba.domain.delivery.rules import MAX_LOCATION_AGE, has_cash_to_collect, is_over_cash_limit
+from ataba.domain.enums import ApprovalStatus, OrderKind, OrderStatus
 from ataba.domain.errors import ReasonCode, RefusalError
 from ataba.domain.geo import Point
 from ataba.models.accounts.user import User
@@ -81,7 +81,7 @@ def validate_rider_for_order(rider: Rider, order: Order) -> None:
         )
     if find_active_job(rider.user_id) is not None:
         raise RefusalError(ReasonCode.RIDER_BUSY, f"rider {rider.user_id} already has a job")
-    is_cash_due = order.payment_status is PaymentStatus.CASH_DUE
+    is_cash_due = has_cash_to_collect(order.payment_status, order.total)
     if is_cash_due and is_over_cash_limit(rider.cash_balance, rider.city.rider_cash_limit):
         raise RefusalError(
             ReasonCode.CASH_LIMIT_REACHED,

@@ -6,7 +6,8 @@ from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from ataba.domain.clock import get_current_time
-from ataba.domain.enums import OrderKind, OrderStatus, PaymentStatus
+from ataba.domain.delivery.rules import has_cash_to_collect
+from ataba.domain.enums import OrderKind, OrderStatus
 from ataba.domain.errors import NotFoundError, ReasonCode, RefusalError
 from ataba.domain.money import format_money
 from ataba.domain.orders.transitions import Actor
@@ -76,7 +77,7 @@ def _get_own_offer(user: User, offer_id: UUID) -> Offer:
 
 def _build_offer_response(offer: Offer) -> OfferResponse:
     order = offer.order
-    is_cash_due = order.payment_status is PaymentStatus.CASH_DUE
+    is_cash_due = has_cash_to_collect(order.payment_status, order.total)
     return OfferResponse(
         id=offer.id,
         order_id=order.id,

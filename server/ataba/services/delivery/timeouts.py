@@ -18,6 +18,7 @@ from ataba.services.delivery.cycle_requests import request_dispatch_cycle
 from ataba.services.delivery.eligibility import NEEDS_RIDER
 from ataba.services.delivery.offers import close_offers, set_rider_unavailable
 from ataba.services.orders.lifecycle import apply_transition
+from ataba.services.orders.sweeps import sweep_orders
 
 NO_RIDER_REASON = "no_rider"
 
@@ -35,15 +36,12 @@ def advance_dispatch() -> None:
 
 
 def cancel_orders_without_rider() -> None:
-    statement = (
-        select(Order)
-        .where(NEEDS_RIDER, Order.ready_at <= get_current_time() - NO_RIDER_TIMEOUT)
-        .limit(1)
-        .with_for_update(key_share=True, skip_locked=True)
+    sweep_orders(
+        NEEDS_RIDER & (Order.ready_at <= get_current_time() - NO_RIDER_TIMEOUT),
+        lambda order: apply_transition(
+            order, OrderStatus.CANCELLED, actor=Actor.SYSTEM, reason=NO_RIDER_REASON
+        ),
     )
-    while order := db_session.scalar(statement):
-        apply_transition(order, OrderStatus.CANCELLED, actor=Actor.SYSTEM, reason=NO_RIDER_REASON)
-        commit_transaction()
 
 
 def _expire_rider_offers(rider_id: UUID, now: datetime) -> None:
