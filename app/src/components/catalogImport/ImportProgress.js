@@ -16,6 +16,7 @@ const ILLUSTRATIONS = { uploading: 'document', reading: 'magnifier', applying: '
 export default function ImportProgress({ step, fraction, error }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const getErrorMessage = useErrorMessage();
   const title = t(`catalogImport.steps.${step}.title`);
 
   return (

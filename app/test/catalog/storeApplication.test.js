@@ -1,0 +1,55 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import StoreApplicationScreen from '../../src/screens/store/profile/StoreApplicationScreen';
+import { CAIRO } from '../support/fixtures';
+import { buildPage } from '../support/inMemoryServer';
+import { server } from '../support/render';
+import { listRequestBodies, pressControl, renderOperatorScreen, STORE } from './fixtures';
+
+const APPLICATION_ROUTE = 'PUT /my-store/application';
+
+const renderApplication = (approvalStatus) =>
+  renderOperatorScreen(StoreApplicationScreen, {}, { approvalStatus });
+
+beforeEach(() => server.setRoutes({ [APPLICATION_ROUTE]: STORE }));
+
+test('an application sends its type, names and pin', async () => {
+  await renderApplication(null);
+  await pressControl('Grocery', 'radio');
+  await userEvent.paste(screen.getByLabelText('Name in English'), 'Corner Market');
+  await userEvent.paste(screen.getByLabelText('Name in Arabic'), 'ماركت الناصية');
+  await userEvent.paste(screen.getByLabelText('Street address'), '9 Tahrir St');
+  await pressControl(/^Store location/);
+  await pressControl('Confirm location');
+
+  await pressControl('Send application');
+
+  expect(listRequestBodies(APPLICATION_ROUTE)).toMatchObject([
+    { type: 'grocery', nameEn: 'Corner Market', ...CAIRO.center },
+  ]);
+});
+
+test('an application needs a pin', async () => {
+  await renderApplication(null);
+
+  await pressControl('Send application');
+
+  expect(await screen.findByText('Set the pin on your store’s door')).toBeOnTheScreen();
+});
+
+test('a declined application opens filled in, with the reason', async () => {
+  server.setRoutes({ 'GET /my-store': { ...STORE, status: 'declined', statusReason: 'Wrong pin' } });
+
+  await renderApplication('declined');
+
+  expect(await screen.findByText('What to fix: Wrong pin')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name in English')).toHaveDisplayValue(STORE.nameEn);
+});
+
+test('without an active city there is nothing to apply to', async () => {
+  server.setRoutes({ 'GET /cities': buildPage([]) });
+
+  await renderApplication(null);
+
+  expect(await screen.findByText('No city is open yet')).toBeOnTheScreen();
+});

@@ -1,0 +1,120 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import StoreOpenToggle from '../../src/components/storeProfile/StoreOpenToggle';
+import { storeProfileScreens } from '../../src/screens/store/profile';
+import { buildRefusal } from '../support/inMemoryServer';
+import { server } from '../support/render';
+import { listRequestBodies, pressControl, renderOperatorScreen, STORE } from './fixtures';
+
+const { StoreDelivery, StoreDetails, StoreHours, StoreProfile } = storeProfileScreens;
+
+const listUpdates = () => listRequestBodies('PATCH /my-store');
+
+beforeEach(() => server.setRoutes({ 'GET /my-store': STORE, 'PATCH /my-store': STORE }));
+
+describe('availability', () => {
+  test('switching off pauses for the chosen time', async () => {
+    server.setRoutes({ 'PATCH /my-store': { ...STORE, open: false, pausedUntil: '2027-01-14T10:30:00Z' } });
+    await renderOperatorScreen(StoreProfile);
+
+    await pressControl('Taking orders', 'switch');
+    await pressControl(/^30 min/);
+
+    expect(listUpdates()).toEqual([{ pauseMinutes: 30 }]);
+    expect(await screen.findByText(/Back on: Today, 12:30/)).toBeOnTheScreen();
+  });
+
+  test('switching on takes one tap', async () => {
+    server.setRoutes({ 'GET /my-store': { ...STORE, isAcceptingOrders: false, open: false } });
+    await renderOperatorScreen(StoreOpenToggle);
+
+    await pressControl('Taking orders', 'switch');
+
+    expect(await screen.findByText('Open')).toBeOnTheScreen();
+  });
+
+  test('busy mode starts with its defaults in two taps', async () => {
+    await renderOperatorScreen(StoreProfile);
+
+    await pressControl('Busy mode', 'switch');
+    await pressControl('Start busy mode');
+
+    expect(listUpdates()).toEqual([{ busyMode: { extraMinutes: 15, durationMinutes: 60 } }]);
+  });
+});
+
+describe('editors', () => {
+  test('a cuisine is added', async () => {
+    await renderOperatorScreen(StoreDetails, { store: STORE });
+
+    await pressControl('Bakery', 'checkbox');
+    await pressControl('Save');
+
+    expect(listUpdates()).toMatchObject([{ cuisines: ['bakery'] }]);
+  });
+
+  test('delivery settings are sent in the types of the API', async () => {
+    await renderOperatorScreen(StoreDelivery, { store: STORE });
+    await userEvent.paste(screen.getByLabelText('Delivery fee'), '12.5');
+
+    await pressControl('Save');
+
+    expect(listUpdates()).toMatchObject([{ deliveryFee: '12.5', prepMinutes: 20, deliveryRadiusKm: 7 }]);
+  });
+});
+
+describe('opening hours', () => {
+  beforeEach(() => renderOperatorScreen(StoreHours, { store: STORE }));
+
+  async function saveSheet() {
+    await pressControl('Use these hours');
+    await pressControl('Save');
+  }
+
+  test('a second shift starts after the first', async () => {
+    await pressControl(/^Monday/);
+    await pressControl('Add another shift');
+
+    await saveSheet();
+
+    expect(listUpdates()[0].hours).toEqual([...STORE.hours, { day: 1, open: '18:00', close: '21:00' }]);
+  });
+
+  test('one day is copied to the whole week', async () => {
+    await pressControl(/^Monday/);
+    await pressControl('Use for every day', 'checkbox');
+
+    await saveSheet();
+
+    expect(listUpdates()[0].hours).toHaveLength(7);
+  });
+
+  test('a week with no open day is not saved', async () => {
+    await pressControl(/^Monday/);
+    await pressControl('Closed', 'radio');
+
+    await saveSheet();
+
+    expect(await screen.findByText('Open on at least one day')).toBeOnTheScreen();
+  });
+
+  test('a special date closes the store for a day', async () => {
+    await pressControl(/^Add special dates/);
+    await userEvent.paste(screen.getByLabelText('Occasion'), 'Eid');
+    await pressControl('Closed', 'radio');
+
+    await saveSheet();
+
+    expect(listUpdates()[0].hoursOverrides).toEqual([
+      { label: 'Eid', startsOn: '2027-01-14', endsOn: '2027-01-14', intervals: [] },
+    ]);
+  });
+
+  test('overlapping hours are explained', async () => {
+    server.setRoutes({ 'PATCH /my-store': buildRefusal('hours_overlap') });
+
+    await pressControl('Save');
+
+    expect(await screen.findByText(/Some opening hours overlap/)).toBeOnTheScreen();
+  });
+});
