@@ -1,3 +1,4 @@
+const { signUp } = require('../support/api');
 const { buildSavedLine, completePaymentSetup, openCart } = require('../support/checkout');
 const { expect, test } = require('../support/fixtures');
 const { getButton } = require('../support/orders');
@@ -29,10 +30,10 @@ test('cart', async ({ openApp }) => {
   await expect(page.getByRole('group', { name: /points/ })).toBeVisible();
   await page.getByRole('radio', { name: /^Schedule/ }).click();
   await page.getByRole('radio', { name: /Tomorrow/ }).click();
-  await page.getByRole('radio', { name: /^2:00\sAM/ }).click();
+  await page.getByRole('radio', { name: /^7:30\sAM/ }).click();
   await captureScreen(page, 'checkout/slots');
   await captureQueryStates(page, 'checkout/slots');
-  await getButton(page, /^Tomorrow/).click();
+  await getButton(page, /^Confirm/).click();
   await scrollToEnd(page);
   await captureScreen(page, 'checkout/cart-scrolled');
   await captureQueryStates(page, 'checkout/cart');
@@ -78,6 +79,16 @@ test('checkout', async ({ openApp }) => {
   await captureScreen(page, 'checkout/saved-cards');
 });
 
+test('checkout without an address', async ({ openApp }) => {
+  const { store } = await signInAsStore('dar-al-machboos');
+  const page = await openApp({ account: await signUp({ name: 'Dana' }), city: await getCity('Kuwait City') });
+  await openCart(page, store, [await buildSavedLine(store, 'Chicken machboos', { qty: 3 })]);
+  await expect(page.getByRole('group', { name: /^Total KWD/ })).toBeVisible();
+  await captureScreen(page, 'checkout/cart-three-digit-currency');
+  await getButton(page, /^Go to checkout/).click();
+  await captureScreen(page, 'checkout/checkout-no-address');
+});
+
 test('payment methods', async ({ openApp }) => {
   const page = await openApp({ account: await createCustomer() });
   await page.getByRole('tab', { name: 'Account' }).click();
@@ -93,14 +104,16 @@ test('payment methods', async ({ openApp }) => {
 });
 
 test('parcel', async ({ openApp }) => {
-  const page = await openApp({ account: await signInAsSeedUser('customer') });
+  const customer = await createCustomer();
+  await customer.api.post('/addresses', { label: 'Office', line: '9 Tahrir St', lat: 30.0385, lng: 31.2119 });
+  const page = await openApp({ account: customer });
   await getButton(page, 'Parcel').click();
   await captureScreen(page, 'checkout/parcel');
   await getButton(page, /^Continue/).click();
   await captureScreen(page, 'checkout/parcel-errors');
 
   await getButton(page, /^Drop-off/).click();
-  await page.getByRole('dialog').getByRole('radio').last().click();
+  await page.getByRole('radio', { name: /^Office/ }).click();
   await page.getByRole('textbox', { name: 'What’s inside' }).fill('House keys');
   await page.getByRole('textbox', { name: 'Recipient’s name' }).fill('Omar Said');
   await page.getByRole('textbox', { name: 'Recipient’s phone' }).fill('01223456789');

@@ -40,12 +40,12 @@ test('acceptance 5: the earliest slot is at least an hour ahead', async ({ openA
   const openedAt = Date.now();
 
   await page.getByRole('radio', { name: /^Schedule/ }).click();
-  await page.getByRole('radiogroup', { name: 'Choose a time' }).getByRole('radio').first().click();
+  await page.getByRole('dialog').getByRole('radiogroup').getByRole('radio').first().click();
   const [previewRequest] = await Promise.all([
     page.waitForRequest(
       (request) => request.url().endsWith('/cart/preview') && request.postDataJSON()?.scheduledFor,
     ),
-    getButton(page, /^(Today|Tomorrow),/).click(),
+    getButton(page, /^Confirm/).click(),
   ]);
 
   expect(Date.parse(previewRequest.postDataJSON().scheduledFor) - openedAt).toBeGreaterThanOrEqual(HOUR_MS);
@@ -99,7 +99,7 @@ test('a parcel goes from the form to its recipient and is paid from a wallet', a
   await getButton(page, /^Rate/).click();
   await expect(page.getByRole('radiogroup')).toHaveCount(1);
   await page.getByRole('radio').last().click();
-  await getButton(page, /^(Send|Submit)/).click();
+  await getButton(page, 'Send review').click();
   await expect
     .poll(() => customer.api.get(`/orders/${order.id}`))
     .toMatchObject({ status: 'delivered', paymentStatus: 'captured', review: { deliveryStars: 5 } });

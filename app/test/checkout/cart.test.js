@@ -143,8 +143,18 @@ describe('coupon', () => {
 
 describe('slot picker', () => {
   const SLOTS = [
-    { startsAt: '2027-01-14T21:30:00Z', endsAt: '2027-01-14T22:00:00Z' },
-    { startsAt: '2027-01-14T22:00:00Z', endsAt: '2027-01-14T22:30:00Z' },
+    {
+      startsAt: '2027-01-14T21:30:00Z',
+      endsAt: '2027-01-14T22:00:00Z',
+      localDate: '2027-01-14',
+      localHour: 23,
+    },
+    {
+      startsAt: '2027-01-14T22:00:00Z',
+      endsAt: '2027-01-14T22:30:00Z',
+      localDate: '2027-01-15',
+      localHour: 0,
+    },
   ];
 
   async function openPickerOfClosedStore(slots) {
@@ -160,7 +170,7 @@ describe('slot picker', () => {
 
     await pressControl('radio', /Tomorrow/);
     await pressControl('radio', /^12:00\sAM/);
-    await pressControl('button', /^Tomorrow, 12:00\sAM – 12:30\sAM/);
+    await pressControl('button', /^Confirm · Tomorrow, 12:00\sAM/);
 
     expect(getLastPreviewInput().scheduledFor).toBe('2027-01-14T22:00:00Z');
   });

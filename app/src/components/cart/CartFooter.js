@@ -7,8 +7,8 @@ import { useUser } from '../../hooks/account/useAccount';
 import { useCheckoutText } from '../../hooks/checkout/useCheckoutText';
 import { useFormat } from '../../hooks/core/useFormat';
 import { useIsOnline } from '../../hooks/core/useIsOnline';
+import inputRules from '../../services/generated/inputRules.json';
 import { useCartStore } from '../../state/cartStore';
-import { calculateSubtotal } from '../../utils/cart';
 import { LINE_PROBLEMS, TIME_PROBLEMS } from '../../utils/checkout/cartPreview';
 import { subtractAmounts } from '../../utils/money';
 import Button from '../controls/Button';
@@ -29,18 +29,18 @@ export default function CartFooter({ preview, refusal, onAddItems, onSchedule })
   const findProblem = (codes) => preview?.problems.find((code) => codes.includes(code));
   const checkoutAction = {
     label: t(user ? 'cart.checkout' : 'cart.signIn'),
-    value: formatMoney(preview?.quote.total ?? calculateSubtotal(lines), store.currency),
+    value: preview && formatMoney(preview.quote.total, store.currency),
     onPress: () => navigation.navigate(user ? 'Checkout' : 'SignIn'),
   };
   const blockedAction = { ...checkoutAction, disabled: true };
 
   function getNextStep() {
     if (!isOnline) return { message: t('checkout.offline'), action: blockedAction };
+    if (lines.length > inputRules.CartInput.lines.maxItems || findProblem(['order_too_large']))
+      return { message: t('errors.order_too_large'), action: blockedAction };
     if (refusal) return { message: getRefusalMessage(refusal), action: blockedAction };
     if (findProblem(LINE_PROBLEMS))
       return { message: t(`errors.${findProblem(LINE_PROBLEMS)}`), action: blockedAction };
-    if (findProblem(['order_too_large']))
-      return { message: t('errors.order_too_large'), action: blockedAction };
     if (findProblem(['below_minimum_order']))
       return {
         isBelowMinimum: true,

@@ -18,6 +18,7 @@ export default function ChoiceTile({
   selected,
   loading = false,
   onPress,
+  style,
   ...pressableProps
 }) {
   const styles = useStyles();
@@ -34,7 +35,7 @@ export default function ChoiceTile({
       role="radio"
       aria-label={joinDetails(label, description)}
       aria-checked={selected}
-      style={[styles.tile, selected && styles.selected]}
+      style={[styles.tile, selected && styles.selected, style]}
       onPress={handlePress}
       {...pressableProps}
     >
@@ -55,7 +56,8 @@ export default function ChoiceTile({
 
 const useStyles = createStylesHook(({ colors }) => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: spacing.xs + 1,

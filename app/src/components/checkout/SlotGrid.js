@@ -1,49 +1,39 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/core/useFormat';
-import { groupSlotsByDate } from '../../utils/checkout/slots';
-import { getLocalDate } from '../../utils/format';
-import { joinDetails } from '../../utils/text';
-import ChipSelector from '../controls/ChipSelector';
-import Notice from '../ui/Notice';
+import { groupSlotsByDayPart, listFirstSlotsOfDays } from '../../utils/checkout/slots';
+import HorizontalScroll from '../layout/HorizontalScroll';
+import Art from '../ui/Art';
+import Column from '../ui/Column';
+import Divider from '../ui/Divider';
 import Row from '../ui/Row';
+import Text from '../ui/Text';
 import ChoiceTile from './ChoiceTile';
+
+const ART_BY_DAY_PART = { night: 'star', morning: 'alarmClock', afternoon: 'sun', evening: 'crescent' };
 
 /** A row of days above the start times of the chosen day. */
 export default function SlotGrid({ slots, timeZone, selectedStart, onSelect }) {
   const { t } = useTranslation();
   const { formatDay, formatLocalDate, formatTime } = useFormat();
-  const slotsByDate = useMemo(() => groupSlotsByDate(slots, timeZone), [slots, timeZone]);
-  const [chosenDate, setChosenDate] = useState(selectedStart && getLocalDate(selectedStart, timeZone));
-  const dates = Object.keys(slotsByDate);
-  const shownDate = dates.includes(chosenDate) ? chosenDate : dates[0];
-  const dateOptions = dates.map((date) => ({
-    value: date,
-    label: joinDetails(
-      formatLocalDate(date, { weekday: 'short' }),
-      formatDay(slotsByDate[date][0].startsAt, timeZone),
-    ),
-  }));
+  const [chosenDate, setChosenDate] = useState(
+    slots.find((slot) => slot.startsAt === selectedStart)?.localDate,
+  );
+  const shownDate = (slots.find((slot) => slot.localDate === chosenDate) ?? slots[0]).localDate;
 
-  return (
-    <>
-      <View style={styles.dates}>
-        <ChipSelector options={dateOptions} value={shownDate} onChange={setChosenDate} />
-      </View>
-      <ScrollView key={shownDate} contentContainerStyle={styles.content}>
-        <Notice tone="secondary" art="alarmClock" message={t('checkout.time.hint')} />
-        <Row
-          role="radiogroup"
-          aria-label={t('checkout.time.choose')}
-          gap={null}
-          align="stretch"
-          wrap
-          style={styles.grid}
-        >
-          {slotsByDate[shownDate].map(({ startsAt }) => (
+  function renderDayPart({ dayPart, slots: dayPartSlots }) {
+    const title = t(`checkout.time.dayParts.${dayPart}`);
+    return (
+      <Column key={dayPart} gap="sm">
+        <Row>
+          <Art name={ART_BY_DAY_PART[dayPart]} size={24} />
+          <Text variant="subtitle">{title}</Text>
+        </Row>
+        <Row role="radiogroup" aria-label={title} gap={null} align="stretch" wrap style={styles.grid}>
+          {dayPartSlots.map(({ startsAt }) => (
             <Row key={startsAt} align="stretch" style={styles.cell}>
               <ChoiceTile
                 label={formatTime(startsAt, timeZone)}
@@ -53,14 +43,37 @@ export default function SlotGrid({ slots, timeZone, selectedStart, onSelect }) {
             </Row>
           ))}
         </Row>
+      </Column>
+    );
+  }
+
+  return (
+    <>
+      <HorizontalScroll style={styles.days}>
+        {listFirstSlotsOfDays(slots).map(({ localDate, startsAt }) => (
+          <ChoiceTile
+            key={localDate}
+            label={formatDay(startsAt, timeZone)}
+            description={formatLocalDate(localDate, { weekday: 'long' })}
+            selected={localDate === shownDate}
+            style={styles.day}
+            onPress={() => setChosenDate(localDate)}
+          />
+        ))}
+      </HorizontalScroll>
+      <Divider />
+      <ScrollView key={shownDate} contentContainerStyle={styles.content}>
+        <Text color="hint">{t('checkout.time.hint')}</Text>
+        {groupSlotsByDayPart(slots, shownDate).map(renderDayPart)}
       </ScrollView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  dates: { paddingVertical: spacing.sm },
-  content: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
+  days: { marginVertical: spacing.sm },
+  day: { flexBasis: 'auto', minWidth: 96 },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.md },
   grid: { margin: -spacing.xs },
   cell: { width: '33.3%', padding: spacing.xs },
 });

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useCheckoutText } from '../../hooks/checkout/useCheckoutText';
 import { useSlots } from '../../hooks/checkout/useQuotes';
+import { useFormat } from '../../hooks/core/useFormat';
 import { useCartStore } from '../../state/cartStore';
 import Button from '../controls/Button';
 import Sheet from '../overlays/Sheet';
@@ -19,7 +19,7 @@ const SKELETON_SLOT_COUNT = 15;
 /** Sets the cart's delivery time to one of the store's slots, or back to now. */
 export default function SlotSheet({ onClose }) {
   const { t } = useTranslation();
-  const { formatSlot } = useCheckoutText();
+  const { formatDayAndTime } = useFormat();
   const { store, scheduledFor, setOptions } = useCartStore();
   const slotsQuery = useSlots(store.id);
   const [selectedStart, setSelectedStart] = useState(scheduledFor);
@@ -36,8 +36,8 @@ export default function SlotSheet({ onClose }) {
     <>
       {slots.length > 0 && (
         <Button
-          icon={isSelectionOffered ? 'checkmark-circle' : undefined}
-          label={isSelectionOffered ? formatSlot(selectedStart, timeZone) : t('checkout.time.choose')}
+          label={t(isSelectionOffered ? 'checkout.time.confirm' : 'checkout.time.choose')}
+          value={isSelectionOffered ? formatDayAndTime(selectedStart, timeZone) : undefined}
           disabled={!isSelectionOffered}
           onPress={() => saveTime(selectedStart)}
         />

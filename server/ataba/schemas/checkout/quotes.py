@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from pydantic import Field
@@ -63,6 +63,8 @@ class CartPreviewResponse(ResponseModel):
 class SlotResponse(ResponseModel):
     starts_at: datetime
     ends_at: datetime
+    local_date: date
+    local_hour: int
 
 
 class SlotPage(Page[SlotResponse]):

@@ -7,6 +7,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, select
+from sqlalchemy.orm import load_only
 
 from ataba.domain.catalog.addons import AddonOption
 from ataba.domain.checkout.addon_selection import select_addon_options
@@ -23,6 +24,21 @@ SELECT_ITEMS = (
     select(Item, FlashSale)
     .outerjoin(
         FlashSale, and_(FlashSale.item_id == Item.id, build_live_flash_sale_condition(bindparam("now")))
+    )
+    .options(
+        load_only(
+            Item.store_id,
+            Item.name_en,
+            Item.name_ar,
+            Item.photo_id,
+            Item.price,
+            Item.addon_groups,
+            Item.in_stock,
+            Item.archived_at,
+        ),
+        load_only(
+            FlashSale.sale_price, FlashSale.reimbursed_price, FlashSale.stock_cap, FlashSale.sold_count
+        ),
     )
     .where(Item.id == any_(bindparam("item_ids", type_=ARRAY(Uuid))))
 )

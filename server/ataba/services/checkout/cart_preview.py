@@ -1,8 +1,9 @@
 """What the cart screen shows before there is an order."""
 
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
-from ataba.domain.catalog.hours import is_open_at
+from ataba.domain.catalog.hours import Period, is_open_at
 from ataba.domain.checkout.pricing import LinePrice
 from ataba.domain.checkout.slots import list_slots
 from ataba.domain.clock import get_current_time
@@ -51,9 +52,19 @@ def build_slot_page(store_id: UUID) -> SlotPage:
     now = get_current_time()
     slots = list_slots(store.schedule, store.get_prep_minutes, now)
     return SlotPage(
-        items=[SlotResponse(starts_at=starts_at, ends_at=ends_at) for starts_at, ends_at in slots],
+        items=[_build_slot_response(slot, store.city.time_zone) for slot in slots],
         time_zone=store.city.time_zone,
         open=is_open_at(store.schedule, now),
+    )
+
+
+def _build_slot_response(slot: Period, time_zone: str) -> SlotResponse:
+    local_start = slot.starts_at.astimezone(ZoneInfo(time_zone))
+    return SlotResponse(
+        starts_at=slot.starts_at,
+        ends_at=slot.ends_at,
+        local_date=local_start.date(),
+        local_hour=local_start.hour,
     )
 
 

@@ -26,6 +26,9 @@ SELECT_PAYMENT_METHODS = (
     .where(PaymentMethod.user_id == bindparam("user_id"))
     .order_by(PaymentMethod.created_at.desc(), PaymentMethod.id)
 )
+SELECT_TOKENS = SELECT_PAYMENT_METHODS.with_only_columns(PaymentMethod.id, PaymentMethod.token).where(
+    PaymentMethod.type == bindparam("type")
+)
 
 
 def list_saved_methods(customer: User) -> Sequence[PaymentMethod]:
@@ -36,9 +39,11 @@ def list_saved_methods(customer: User) -> Sequence[PaymentMethod]:
 def get_saved_token(customer: User, pay_method: PayMethod, payment_method_id: UUID | None) -> str:
     """Return the token of `payment_method_id`, or of the newest method of that type if it is None."""
     if pay_method in list_pay_methods():
-        for method in list_saved_methods(customer):
-            if method.type is pay_method and payment_method_id in (None, method.id):
-                return method.token
+        for method_id, token in db_session.execute(
+            SELECT_TOKENS, {"user_id": customer.id, "type": pay_method}
+        ):
+            if payment_method_id in (None, method_id):
+                return token
     raise RefusalError(
         ReasonCode.PAY_METHOD_UNAVAILABLE, f"no usable {pay_method} with paymentMethodId={payment_method_id}"
     )
