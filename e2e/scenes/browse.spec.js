@@ -1,3 +1,4 @@
+const { getButton, getSearchField, openStore } = require('../support/browsing');
 const { expect, test } = require('../support/fixtures');
 const {
   createCustomer,
@@ -8,19 +9,9 @@ const {
 } = require('../support/scenario');
 const { captureQueryStates, captureScreen } = require('../support/screenshots');
 
-const getButton = (page, name) => page.getByRole('button', { name }).first();
-const getSearchField = (page) => page.getByRole('textbox', { name: 'Stores, dishes, products' });
-
 async function scrollDown(page, distance) {
   await page.mouse.move(200, 600);
   await page.mouse.wheel(0, distance);
-}
-
-async function openStore(page, name) {
-  await page.getByRole('tab', { name: 'Search' }).click();
-  await getSearchField(page).fill(name);
-  await expect(page.getByRole('heading', { name: 'Stores' })).toBeVisible();
-  await getButton(page, new RegExp(`^${name} ·`)).click();
 }
 
 test('home', async ({ openApp }) => {

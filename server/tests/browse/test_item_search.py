@@ -29,6 +29,7 @@ def store(app):
         pytest.param("tu", "Turkish coffee", id="two letters"),
         pytest.param("shawarma CHICKEN", "Chicken shawarma", id="word order and case"),
         pytest.param("chiken shawerma", "Chicken shawarma", id="typos"),
+        pytest.param("chikcen", "Chicken shawarma", id="swapped letters"),
         pytest.param("creme brulee", "Crème brûlée", id="accents"),
         pytest.param("قهوه تركيه", "Turkish coffee", id="teh marbuta"),
         pytest.param("قَهْـــوَة", "Turkish coffee", id="diacritics and tatweel"),

@@ -42,7 +42,7 @@ function StoreCard({ store, subtitle, onOpen }) {
           <Text color="hint" numberOfLines={1}>
             {subtitle ?? formatCuisines(store)}
           </Text>
-          <Row gap="md" wrap style={styles.facts}>
+          <Row gap={null} wrap style={styles.facts}>
             <IconLabel icon="time-outline" label={formatEta(store)} />
             <IconLabel icon="bicycle-outline" label={formatDeliveryFee(store)} />
             <IconLabel icon="navigate-outline" label={formatDistance(store.distanceKm)} />
@@ -71,6 +71,6 @@ export function StoreCardSkeleton() {
 
 const styles = StyleSheet.create({
   details: { paddingHorizontal: 14, paddingTop: 10, paddingBottom: spacing.md },
-  facts: { marginTop: spacing.xs, rowGap: 0 },
+  facts: { marginTop: spacing.xs, columnGap: spacing.md },
   favoriteButton: { position: 'absolute', top: spacing.sm, end: spacing.sm },
 });

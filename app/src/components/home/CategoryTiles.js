@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PARCEL_ART, STORE_TYPE_ART } from '../../constants/art';
 import { radius, spacing } from '../../constants/theme';
@@ -10,16 +10,19 @@ import Art from '../ui/Art';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
+const TILE_COUNT = 5;
+
 export default function CategoryTiles() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const tileWidth = (useWindowDimensions().width - 2 * spacing.lg + spacing.md) / TILE_COUNT - spacing.md;
 
   function renderTile(category, { art, tint }, onPress) {
     const label = t(`browse.categories.${category}`);
     return (
       <Touchable key={category} aria-label={label} style={styles.category} onPress={onPress}>
-        <View style={[styles.tile, { backgroundColor: colors[tint] }]}>
+        <View style={[styles.tile, { width: tileWidth, height: tileWidth, backgroundColor: colors[tint] }]}>
           <Art name={art} size={42} />
         </View>
         <Text variant="caption" weight="semibold" align="center" numberOfLines={1} adjustsFontSizeToFit>
@@ -30,7 +33,7 @@ export default function CategoryTiles() {
   }
 
   return (
-    <Row gap={null} align="flex-start" style={styles.row}>
+    <Row gap={null} align="flex-start" justify="space-between" style={styles.row}>
       {Object.entries(STORE_TYPE_ART).map(([category, art]) =>
         renderTile(category, art, () => navigation.navigate('Search', { category })),
       )}
@@ -40,11 +43,10 @@ export default function CategoryTiles() {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: 10 },
-  category: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  row: { paddingHorizontal: spacing.lg },
+  category: { flexShrink: 1, alignItems: 'center', gap: spacing.xs },
   tile: {
-    width: '86%',
-    height: 64,
+    maxHeight: 72,
     borderRadius: radius.card,
     alignItems: 'center',
     justifyContent: 'center',

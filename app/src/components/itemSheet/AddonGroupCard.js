@@ -47,7 +47,7 @@ export default function AddonGroupCard({ group, currency, optionIds, hasError, o
     <Card
       role="group"
       aria-label={getTranslation(group)}
-      gap={null}
+      padded={false}
       highlight={hasError ? 'error' : undefined}
       style={styles.card}
       onLayout={onLayout}
@@ -67,4 +67,6 @@ export default function AddonGroupCard({ group, currency, optionIds, hasError, o
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingTop: spacing.md, paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+});

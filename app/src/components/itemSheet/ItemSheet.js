@@ -1,7 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { useAddToCart } from '../../hooks/browse/useAddToCart';
 import { useIsKeyboardVisible } from '../../hooks/browse/useIsKeyboardVisible';
@@ -11,6 +11,7 @@ import { buildCartLine, calculateSubtotal } from '../../utils/cart';
 import ItemPrice from '../browse/ItemPrice';
 import Button from '../controls/Button';
 import QuantityStepper from '../controls/QuantityStepper';
+import SaleCountdown from '../deals/SaleCountdown';
 import TextField from '../forms/TextField';
 import Sheet from '../overlays/Sheet';
 import Column from '../ui/Column';
@@ -21,12 +22,14 @@ import Text from '../ui/Text';
 import AddonGroupCard from './AddonGroupCard';
 
 const MAX_NOTE_LENGTH = 200;
-const PHOTO_HEIGHT_RATIO = 0.22;
+const PHOTO_HEIGHT_RATIOS = { withAddons: 0.27, withoutAddons: 0.34 };
+const SCROLL_MARGIN = 100;
+const MIN_WIDTH_FOR_FULL_LABEL = 360;
 
 export default function ItemSheet({ store, item, onClose }) {
   const { t } = useTranslation();
-  const { formatDayAndTime, formatPrice, getTranslation } = useFormat();
-  const { height: windowHeight } = useWindowDimensions();
+  const { formatPrice, getTranslation } = useFormat();
+  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
   const addToCart = useAddToCart();
   const [optionIds, setOptionIds] = useState([]);
@@ -39,6 +42,9 @@ export default function ItemSheet({ store, item, onClose }) {
   const { addonGroups, currency, flashSale } = item;
   const options = addonGroups.flatMap((group) => listSelectedOptions(group, optionIds));
   const line = buildCartLine({ item, options, note, qty });
+  const photoHeight =
+    windowHeight * PHOTO_HEIGHT_RATIOS[addonGroups.length > 0 ? 'withAddons' : 'withoutAddons'];
+  const isNarrow = windowWidth / fontScale < MIN_WIDTH_FOR_FULL_LABEL;
   const description = getTranslation(item, 'description');
 
   async function submitLine() {
@@ -46,7 +52,9 @@ export default function ItemSheet({ store, item, onClose }) {
     const incompleteGroup = addonGroups.find((group) => isGroupIncomplete(group, optionIds));
     if (incompleteGroup) {
       notificationAsync(NotificationFeedbackType.Error);
-      scrollRef.current.scrollTo({ y: groupOffsets.current.get(incompleteGroup.id) });
+      scrollRef.current.scrollTo({
+        y: Math.max(0, groupOffsets.current.get(incompleteGroup.id) - SCROLL_MARGIN),
+      });
     } else if (await addToCart(store, line)) {
       onClose();
     }
@@ -58,7 +66,7 @@ export default function ItemSheet({ store, item, onClose }) {
       size="detail"
       storeType={store.type}
       artSize={85}
-      style={{ height: windowHeight * PHOTO_HEIGHT_RATIO }}
+      style={{ height: photoHeight }}
     />
   );
   const footer = item.inStock ? (
@@ -66,7 +74,7 @@ export default function ItemSheet({ store, item, onClose }) {
       <QuantityStepper name={getTranslation(item)} value={qty} min={1} onChange={setQty} />
       <Button
         grow
-        label={t('storePage.item.addToCart')}
+        label={t(isNarrow ? 'common.add' : 'storePage.item.addToCart')}
         value={formatPrice(calculateSubtotal([line]), currency)}
         onPress={submitLine}
       />
@@ -86,7 +94,7 @@ export default function ItemSheet({ store, item, onClose }) {
       onClose={onClose}
     >
       <Column>
-        <Row justify="space-between" wrap style={styles.titleRow}>
+        <Row gap="xs" justify="space-between" wrap>
           <Text role="heading" variant="title">
             {getTranslation(item)}
           </Text>
@@ -98,11 +106,10 @@ export default function ItemSheet({ store, item, onClose }) {
         <Notice
           tone="primary"
           art="lightning"
-          message={t('storePage.item.flashSale', {
-            remaining: flashSale.remainingCount,
-            end: formatDayAndTime(flashSale.endsAt, store.timeZone),
-          })}
-        />
+          message={t('storePage.item.flashSale', { remaining: flashSale.remainingCount })}
+        >
+          <SaleCountdown endsAt={flashSale.endsAt} />
+        </Notice>
       )}
       {item.inStock &&
         addonGroups.map((group) => (
@@ -132,5 +139,3 @@ export default function ItemSheet({ store, item, onClose }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ titleRow: { rowGap: 0 } });

@@ -2,36 +2,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFilterOptions } from '../../hooks/browse/useFilterOptions';
+import { updateFilter } from '../../utils/browse/filters';
 import Chip from '../controls/Chip';
 import OptionSheet from '../forms/OptionSheet';
 import HorizontalScroll from '../layout/HorizontalScroll';
 
 const SORTS = ['distance', 'rating'];
 
-function OptionChip({ title, options, value, onChange, ...chipProps }) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  return (
-    <>
-      <Chip label={title} onPress={() => setIsSheetOpen(true)} {...chipProps} />
-      {isSheetOpen && (
-        <OptionSheet
-          title={title}
-          options={options}
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
-  );
-}
-
 /** The sort, then a removable chip for each filter that is set, then a chip that sets each of the others. */
 export default function FilterChips({ sort, filters, onChangeSort, onChangeFilters }) {
   const { t } = useTranslation();
   const optionsByFilter = useFilterOptions(filters.category);
+  const [openSheetName, setOpenSheetName] = useState(null);
+  const closeSheet = () => setOpenSheetName(null);
   const filterNames = Object.keys(optionsByFilter);
-  const setFilter = (name, value) => onChangeFilters({ ...filters, [name]: value });
+  const setFilter = (name, value) => onChangeFilters(updateFilter(filters, name, value));
 
   function renderActiveFilter(name) {
     const { label, icon } = optionsByFilter[name].find((option) => option.value === filters[name]);
@@ -50,28 +35,43 @@ export default function FilterChips({ sort, filters, onChangeSort, onChangeFilte
 
   function renderUnsetFilter(name) {
     return (
-      <OptionChip
+      <Chip
         key={name}
-        title={t(`search.filters.${name}`)}
+        label={t(`search.filters.${name}`)}
         endIcon="chevron-down"
-        options={optionsByFilter[name]}
-        onChange={(value) => setFilter(name, value)}
+        onPress={() => setOpenSheetName(name)}
       />
     );
   }
 
   return (
-    <HorizontalScroll>
-      <OptionChip
-        title={t('search.sortTitle')}
-        label={t(`search.sorts.${sort}`)}
-        icon="swap-vertical"
-        options={SORTS.map((value) => ({ value, label: t(`search.sorts.${value}`) }))}
-        value={sort}
-        onChange={onChangeSort}
-      />
-      {filterNames.filter((name) => filters[name]).map(renderActiveFilter)}
-      {filterNames.filter((name) => !filters[name]).map(renderUnsetFilter)}
-    </HorizontalScroll>
+    <>
+      <HorizontalScroll>
+        <Chip
+          label={t(`search.sorts.${sort}`)}
+          icon="swap-vertical"
+          onPress={() => setOpenSheetName('sort')}
+        />
+        {filterNames.filter((name) => filters[name]).map(renderActiveFilter)}
+        {filterNames.filter((name) => !filters[name]).map(renderUnsetFilter)}
+      </HorizontalScroll>
+      {openSheetName === 'sort' && (
+        <OptionSheet
+          title={t('search.sortTitle')}
+          options={SORTS.map((value) => ({ value, label: t(`search.sorts.${value}`) }))}
+          value={sort}
+          onChange={onChangeSort}
+          onClose={closeSheet}
+        />
+      )}
+      {filterNames.includes(openSheetName) && (
+        <OptionSheet
+          title={t(`search.filters.${openSheetName}`)}
+          options={optionsByFilter[openSheetName]}
+          onChange={(value) => setFilter(openSheetName, value)}
+          onClose={closeSheet}
+        />
+      )}
+    </>
   );
 }

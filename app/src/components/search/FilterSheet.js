@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFilterOptions } from '../../hooks/browse/useFilterOptions';
+import { updateFilter } from '../../utils/browse/filters';
 import Button from '../controls/Button';
 import ChipSelector from '../controls/ChipSelector';
 import Sheet from '../overlays/Sheet';
-import Card from '../ui/Card';
+import Column from '../ui/Column';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
@@ -13,12 +14,6 @@ export default function FilterSheet({ filters, onChange, onClose }) {
   const { t } = useTranslation();
   const [draftFilters, setDraftFilters] = useState(filters);
   const optionsByFilter = useFilterOptions(draftFilters.category);
-
-  function setFilter(name, value) {
-    // Each category has its own cuisines.
-    const cuisine = name === 'category' ? undefined : draftFilters.cuisine;
-    setDraftFilters({ ...draftFilters, cuisine, [name]: value });
-  }
 
   function applyFilters(newFilters) {
     onClose();
@@ -34,19 +29,21 @@ export default function FilterSheet({ filters, onChange, onClose }) {
 
   return (
     <Sheet title={t('search.filtersTitle')} footer={footer} onClose={onClose}>
-      {Object.entries(optionsByFilter).map(([name, options]) => (
-        <Card key={name}>
-          <Text role="heading" variant="subtitle">
-            {t(`search.filters.${name}`)}
-          </Text>
-          <ChipSelector
-            wrap
-            options={[{ value: undefined, label: t('common.all') }, ...options]}
-            value={draftFilters[name]}
-            onChange={(value) => setFilter(name, value)}
-          />
-        </Card>
-      ))}
+      <Column gap="lg">
+        {Object.entries(optionsByFilter).map(([name, options]) => (
+          <Column key={name} gap="sm">
+            <Text role="heading" variant="subtitle">
+              {t(`search.filters.${name}`)}
+            </Text>
+            <ChipSelector
+              wrap
+              options={[{ value: undefined, label: t('common.all') }, ...options]}
+              value={draftFilters[name]}
+              onChange={(value) => setDraftFilters(updateFilter(draftFilters, name, value))}
+            />
+          </Column>
+        ))}
+      </Column>
     </Sheet>
   );
 }

@@ -31,6 +31,7 @@ export default function ItemResultCard({ item, onOpen }) {
   return (
     <Card
       aria-label={joinDetails(formatItemSummary(item), storeDetails)}
+      padded={false}
       style={styles.card}
       onPress={openItem}
     >
@@ -52,6 +53,6 @@ export default function ItemResultCard({ item, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  priceRow: { marginTop: spacing.xs, rowGap: 0 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  priceRow: { marginTop: spacing.xs },
 });

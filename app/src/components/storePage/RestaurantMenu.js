@@ -2,7 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../../constants/theme';
+import { radius, spacing } from '../../constants/theme';
 import { useMenuScroll } from '../../hooks/browse/useMenuScroll';
 import { MENU_PAGE_SIZE, useStoreItems } from '../../hooks/browse/useStores';
 import { useFormat } from '../../hooks/core/useFormat';
@@ -101,7 +101,10 @@ export default function RestaurantMenu({ store, onOpenItem, onOpenInformation })
         onScroll={handleScroll}
       />
       <MenuTopBar store={store} isSolid={isCoverHidden}>
-        <View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
+        <View
+          style={!isCoverHidden && styles.floatingBanner}
+          onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
+        >
           <OfflineBanner />
         </View>
         {isSectionBarPinned && <View style={styles.sectionBar}>{sectionBar}</View>}
@@ -113,6 +116,7 @@ export default function RestaurantMenu({ store, onOpenItem, onOpenInformation })
 const styles = StyleSheet.create({
   content: { gap: 0, padding: 0, paddingTop: 0 },
   summary: { marginTop: -spacing.xl, marginBottom: spacing.xs, paddingHorizontal: spacing.lg },
+  floatingBanner: { marginHorizontal: spacing.lg, borderRadius: radius.control, overflow: 'hidden' },
   sectionBar: { height: SECTION_BAR_HEIGHT, justifyContent: 'center' },
   sectionTitle: { justifyContent: 'flex-end', paddingHorizontal: spacing.lg },
 });

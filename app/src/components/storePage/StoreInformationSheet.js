@@ -10,7 +10,7 @@ import { useHoursFormat } from '../../hooks/store/useHoursFormat';
 import { getServerTime } from '../../services/serverClock';
 import { getLocalDate } from '../../utils/format';
 import { getDayIntervals, WEEKDAYS } from '../../utils/storeProfile/hours';
-import { isolateLeftToRight, joinDetails } from '../../utils/text';
+import { isolateLeftToRight, isolateText, joinDetails } from '../../utils/text';
 import ListRow from '../data/ListRow';
 import RowGroup from '../data/RowGroup';
 import Sheet from '../overlays/Sheet';
@@ -93,7 +93,7 @@ export default function StoreInformationSheet({ store, onClose }) {
       <RowGroup>
         <ListRow
           icon="location"
-          title={store.addressLine}
+          title={isolateText(store.addressLine)}
           subtitle={t('browse.reasons.nearby', { distance: formatDistance(store.distanceKm) })}
         />
         <ListRow

@@ -17,6 +17,8 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 import StoreStatusTag from './StoreStatusTag';
 
+const MAX_CUISINE_COUNT = 2;
+
 function Statistic({ value, label }) {
   return (
     <Column style={styles.statistic}>
@@ -40,13 +42,16 @@ export default function StoreSummaryCard({ store, onOpenInformation }) {
   return (
     <Card gap="sm" style={styles.card}>
       <Touchable accessibilityHint={t('storePage.information')} onPress={onOpenInformation}>
-        <Row justify="space-between" wrap style={styles.titleRow}>
+        <Row gap="xs" justify="space-between" wrap style={styles.titleRow}>
           <Text variant="headline">{getTranslation(store)}</Text>
           <StoreStatusTag store={store} />
         </Row>
         <Row>
           <Text color="hint" grow>
-            {joinDetails(formatCuisines(store), !isZeroAmount(store.minOrder) && minimumText)}
+            {joinDetails(
+              formatCuisines({ ...store, cuisines: store.cuisines.slice(0, MAX_CUISINE_COUNT) }),
+              !isZeroAmount(store.minOrder) && minimumText,
+            )}
           </Text>
           <Icon name="information-circle-outline" color="hint" />
         </Row>
@@ -74,7 +79,7 @@ export default function StoreSummaryCard({ store, onOpenInformation }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
-  titleRow: { rowGap: 0, marginBottom: 2 },
+  titleRow: { marginBottom: 2 },
   statistic: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
   divider: { marginVertical: 6 },
   link: { textDecorationLine: 'underline' },

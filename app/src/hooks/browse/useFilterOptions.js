@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { CUISINES_BY_STORE_TYPE } from '../../constants/storeCuisines';
+import { listCuisines } from '../../utils/browse/filters';
 import { useFormat } from '../core/useFormat';
 
-const ALL_CUISINES = [...new Set(Object.values(CUISINES_BY_STORE_TYPE).flat())];
 const MIN_RATINGS = [4.5, 4, 3.5];
 const MAX_DISTANCES_KM = [1, 3, 5, 10];
 
@@ -11,7 +11,6 @@ const MAX_DISTANCES_KM = [1, 3, 5, 10];
 export function useFilterOptions(category) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
-  const cuisines = CUISINES_BY_STORE_TYPE[category] ?? ALL_CUISINES;
 
   return {
     category: Object.keys(CUISINES_BY_STORE_TYPE).map((value) => ({
@@ -27,6 +26,6 @@ export function useFilterOptions(category) {
       value,
       label: t('search.within', { distance: formatDistance(value) }),
     })),
-    cuisine: cuisines.map((value) => ({ value, label: t(`common.cuisines.${value}`) })),
+    cuisine: listCuisines(category).map((value) => ({ value, label: t(`common.cuisines.${value}`) })),
   };
 }

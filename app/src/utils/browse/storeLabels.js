@@ -81,7 +81,10 @@ export function createStoreLabels({ t, formatters, getCurrentTime }) {
         !item.inStock && t('browse.soldOut'),
       ),
     formatReviewCount: ({ ratingCount }) =>
-      t('storePage.reviewCount', { count: ratingCount, amount: formatNumber(ratingCount) }),
+      t(ratingCount > 0 ? 'storePage.reviewCount' : 'storePage.noReviews', {
+        count: ratingCount,
+        amount: formatNumber(ratingCount),
+      }),
     formatDeliveryFee: ({ deliveryFee, currency }) =>
       isZeroAmount(deliveryFee) ? t('browse.free') : formatPrice(deliveryFee, currency),
     formatCuisines: ({ cuisines, type }) =>

@@ -13,8 +13,12 @@ MAX_STATISTICS_ORDER_COUNT = 100_000
 MAX_HISTORY_ORDER_COUNT = 100
 MAX_SIMILAR_STORE_COUNT = 50
 
-# An order counts half as much toward popularity once this share of the orders is newer than it.
-POPULARITY_HALF_LIFE = 0.1
+# An order counts half as much toward popularity once this many orders per store are newer than it.
+POPULARITY_HALF_LIFE_PER_STORE = 20
+# 0.5 would be the plain cosine. A higher value discounts stores that share customers with every other.
+SIMILARITY_ASYMMETRY = 0.7
+# Similarity is multiplied by this power of popularity, which discounts stores that customers have left.
+SIMILARITY_POPULARITY_EXPONENT = 0.1
 # Each of a customer's orders counts this much relative to their next one.
 HISTORY_DECAY = 0.9
 # A rating is averaged with this many neutral ones, so that a single five-star review ranks low.
@@ -29,7 +33,7 @@ ORDERED_WEIGHT = 1.0
 FAVORITE_WEIGHT = 1.0
 SIMILARITY_WEIGHT = 1.0
 CUISINE_WEIGHT = 0.6
-POPULARITY_WEIGHT = 0.3
+POPULARITY_WEIGHT = 0.5
 RATING_WEIGHT = 0.2
 
 
@@ -75,12 +79,13 @@ class Recommendation(NamedTuple):
 def calculate_order_statistics(orders: Sequence[tuple[Hashable, str]]) -> dict[str, OrderStatistics]:
     """Return statistics by store id. `orders` holds (customer id, store id) pairs, newest first.
 
-    The similarity of two stores is the cosine of their sets of customers.
+    The similarity of two stores is the asymmetric cosine of their sets of customers.
     """
+    half_life = POPULARITY_HALF_LIFE_PER_STORE * len({store_id for _, store_id in orders})
     weighted_order_counts: defaultdict[str, float] = defaultdict(float)
     store_ids_by_customer: defaultdict[Hashable, set[str]] = defaultdict(set)
     for index, (customer_id, store_id) in enumerate(orders):
-        weighted_order_counts[store_id] += 0.5 ** (index / len(orders) / POPULARITY_HALF_LIFE)
+        weighted_order_counts[store_id] += 0.5 ** (index / half_life)
         store_ids_by_customer[customer_id].add(store_id)
 
     shared_customer_counts: defaultdict[str, Counter[str]] = defaultdict(Counter)
@@ -92,8 +97,8 @@ def calculate_order_statistics(orders: Sequence[tuple[Hashable, str]]) -> dict[s
     statistics = {}
     for store_id, popularity in _scale_to_maximum(weighted_order_counts).items():
         similarities = [
-            (other_id, shared_count / sqrt(customer_counts[store_id] * customer_counts[other_id]))
-            for other_id, shared_count in shared_customer_counts[store_id].items()
+            (other_id, _calculate_similarity(count, customer_counts[store_id], customer_counts[other_id]))
+            for other_id, count in shared_customer_counts[store_id].items()
         ]
         most_similar = nlargest(MAX_SIMILAR_STORE_COUNT, similarities, key=itemgetter(1, 0))
         statistics[store_id] = OrderStatistics(popularity, dict(most_similar))
@@ -117,12 +122,13 @@ def rank_stores(
     similarity_scores = _calculate_similarity_scores(interest_weights, similarities)
 
     def calculate_score(candidate: Candidate) -> float:
+        recency_factor: float = candidate.popularity**SIMILARITY_POPULARITY_EXPONENT
         return (
             ORDERED_WEIGHT * sqrt(history_weights.get(candidate.store_id, 0))
             + FAVORITE_WEIGHT * (candidate.store_id in profile.favorite_store_ids)
-            + SIMILARITY_WEIGHT * similarity_scores.get(candidate.store_id, 0)
+            + SIMILARITY_WEIGHT * similarity_scores.get(candidate.store_id, 0) * recency_factor
             + CUISINE_WEIGHT * (_find_preferred_cuisine(candidate, profile) is not None)
-            + POPULARITY_WEIGHT * candidate.popularity
+            + POPULARITY_WEIGHT * sqrt(candidate.popularity)
             + RATING_WEIGHT * _calculate_smoothed_rating(candidate) / MAX_RATING
         )
 
@@ -130,6 +136,11 @@ def rank_stores(
         _explain_recommendation(candidate, profile, similarity_scores.get(candidate.store_id, 0))
         for candidate in nlargest(limit, candidates, key=calculate_score)
     ]
+
+
+def _calculate_similarity(shared_count: int, customer_count: int, other_customer_count: int) -> float:
+    norm: float = customer_count ** (1 - SIMILARITY_ASYMMETRY) * other_customer_count**SIMILARITY_ASYMMETRY
+    return shared_count / norm
 
 
 def _calculate_similarity_scores(

@@ -1,5 +1,8 @@
 """Item search across the stores of a city."""
 
+from collections.abc import Sequence
+from uuid import UUID
+
 from sqlalchemy import and_, bindparam, select
 
 from ataba.domain.clock import get_current_time
@@ -28,11 +31,15 @@ SELECT_LIVE_FLASH_SALES = select(FlashSale).where(
 def search_city_items(query: ItemSearchQuery) -> ItemSearchPage:
     items, next_cursor = search_items(IS_ORDERABLE_IN_CITY, query.model_dump(), query.q, query)
     stores = fetch_store_responses({item.store_id for item in items}, query)
-    sale_parameters = {"item_ids": [item.id for item in items], "now": get_current_time()}
-    sales = {sale.item_id: sale for sale in db_session.scalars(SELECT_LIVE_FLASH_SALES, sale_parameters)}
+    sales = _fetch_flash_sales(items) if any(store.has_flash_sale for store in stores.values()) else {}
     results = [
         ItemSearchResult(**vars(build_item_response(item, store.currency, sales.get(item.id))), store=store)
         for item in items
         if (store := stores.get(item.store_id))
     ]
     return ItemSearchPage(items=results, next_cursor=next_cursor)
+
+
+def _fetch_flash_sales(items: Sequence[Item]) -> dict[UUID, FlashSale]:
+    parameters = {"item_ids": [item.id for item in items], "now": get_current_time()}
+    return {sale.item_id: sale for sale in db_session.scalars(SELECT_LIVE_FLASH_SALES, parameters)}

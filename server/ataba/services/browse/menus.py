@@ -18,6 +18,7 @@ from ataba.models.database import db_session
 from ataba.models.deals.flash_sale import FlashSale
 from ataba.schemas.catalog.items import ItemPage, ItemResponse, StoreItemsQuery
 from ataba.services.browse.items import build_item_response
+from ataba.services.core.autocommit import enable_autocommit
 from ataba.services.core.pagination import decode_cursor, encode_cursor
 from ataba.services.deals.live_deals import build_live_flash_sale_condition
 from ataba.services.search.items import search_store_items
@@ -54,9 +55,11 @@ class MenuState(NamedTuple):
 
 def get_item_page_json(store_id: UUID, query: StoreItemsQuery) -> bytes:
     """Return an ItemPage as JSON: the best matches of `query.q`, or else the items in menu order."""
-    menu = _fetch_menu_state(store_id)
     if query.q:
+        menu = _fetch_menu_state(store_id)
         return _serialize_page(menu, *search_store_items(store_id, query.q, query, query.section_id))
+    enable_autocommit()
+    menu = _fetch_menu_state(store_id)
     flash_sale_states = frozenset(
         (sale.item_id, sale.sale_price, sale.ends_at, sale.stock_cap - sale.sold_count)
         for sale in menu.flash_sales_by_item_id.values()

@@ -5,7 +5,7 @@ from functools import cache, lru_cache
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Integer, Select, bindparam, func, select
+from sqlalchemy import ARRAY, Integer, Select, Uuid, any_, bindparam, func, select
 
 from ataba.domain.clock import get_current_time
 from ataba.domain.errors import NotFoundError
@@ -26,16 +26,20 @@ from ataba.services.browse.store_responses import (
     build_store_response,
     fetch_cached_stores,
 )
+from ataba.services.core.autocommit import enable_autocommit
 from ataba.services.core.transactions import get_row
 from ataba.services.search.paging import OffsetPage
 from ataba.services.search.stores import DISTANCE_KM, IS_LISTED, MATCHES_FILTERS, MATCHES_TEXT, RATING
 
 MAX_CACHED_SECTION_LIST_COUNT = 500
 
-SELECT_STORES_BY_ID = SELECT_STORE_VERSIONS.where(IS_LISTED, Store.id.in_(bindparam("store_ids")))
+SELECT_STORES_BY_ID = SELECT_STORE_VERSIONS.where(
+    IS_LISTED, Store.id == any_(bindparam("store_ids", type_=ARRAY(Uuid)))
+)
 
 
 def list_stores(query: StoreListQuery) -> StorePage:
+    enable_autocommit()
     page = OffsetPage.from_query(query)
     # Opening hours are evaluated in Python, so ordering by them needs every matching store.
     row_count = None if query.open_first else page.row_count

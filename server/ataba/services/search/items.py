@@ -5,7 +5,18 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Text, and_, bindparam, func, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Subquery,
+    Text,
+    and_,
+    bindparam,
+    func,
+    select,
+    union,
+)
 
 from ataba.models.catalog.item import Item
 from ataba.models.catalog.search_text import LANGUAGE_SEPARATOR
@@ -16,17 +27,25 @@ from ataba.services.search.text import MIN_WORD_SIMILARITY, normalize_search_tex
 
 # Ranking costs tens of microseconds a row, so a search ranks and returns at most this many items.
 MAX_RESULT_COUNT = 200
+MAX_FUZZY_MATCH_COUNT = 500
 MAX_WORD_COUNT = 8
 TRIGRAM_LENGTH = 3
 ARABIC_DEFINITE_ARTICLE = "ال"
+THRESHOLD_SETTING = "pg_trgm.word_similarity_threshold"
+# The last resort tolerates swapped letters or two typos. A shorter word would match unrelated names.
+RELAXED_WORD_SIMILARITY = 0.3
+MIN_RELAXED_WORD_LENGTH = 6
 
 QUERY_TEXT = bindparam("query_text", type_=Text)
 FIRST_WORD = bindparam("first_word", type_=Text)
 
 PREPARE_SEARCH = select(
     normalize_search_text(QUERY_TEXT),
-    func.set_config("pg_trgm.word_similarity_threshold", str(MIN_WORD_SIMILARITY), True),
+    func.set_config(THRESHOLD_SETTING, str(MIN_WORD_SIMILARITY), True),
+    # pg_trgm declares its operators as cheap as an addition, so the planner would not use their index.
+    func.set_config("cpu_operator_cost", "0.25", True),
 )
+RELAX_THRESHOLD = select(func.set_config(THRESHOLD_SETTING, str(RELAXED_WORD_SIMILARITY), True))
 IS_IN_STORE = Item.store_id == bindparam("store_id")
 IS_IN_SECTION = and_(IS_IN_STORE, Item.section_id == bindparam("section_id"))
 
@@ -48,17 +67,21 @@ def search_items(
     words = normalized_text.split()[:MAX_WORD_COUNT]
     if not words:
         return [], None
+    first_word = next((word for word in words if len(word) >= TRIGRAM_LENGTH), words[0])
     parameters = {
         **scope_parameters,
         **{f"pattern_{index}": _build_like_pattern(word) for index, word in enumerate(words)},
         "query_text": normalized_text,
-        "first_word": next((word for word in words if len(word) >= TRIGRAM_LENGTH), normalized_text),
+        "first_word": first_word,
         "row_count": page.row_count,
     }
     items = (
         db_session.scalars(_build_exact_search(scope, len(words)), parameters).all()
         or db_session.scalars(_build_fuzzy_search(scope), parameters).all()
     )
+    if not items and len(first_word) >= MIN_RELAXED_WORD_LENGTH:
+        db_session.execute(RELAX_THRESHOLD)
+        items = db_session.scalars(_build_fuzzy_search(scope), parameters).all()
     return page.slice_rows(items)
 
 
@@ -73,26 +96,30 @@ def _build_like_pattern(word: str) -> str:
     return f"%{stem if len(stem) >= TRIGRAM_LENGTH else word}%"
 
 
+def _select_matches(*conditions: ColumnElement[bool]) -> Select[UUID, str]:
+    return select(Item.id, Item.search_text).where(Item.archived_at.is_(None), *conditions)
+
+
 @cache
 def _build_exact_search(scope: ColumnElement[bool], word_count: int) -> Select[Item]:
     patterns = [Item.search_text.like(bindparam(f"pattern_{index}")) for index in range(word_count)]
-    return _build_ranked_search(and_(scope, *patterns), func.length(Item.search_text))
+    matches = _select_matches(scope, *patterns).subquery()
+    return _rank_matches(matches, preselection_order=func.length(matches.c.search_text))
 
 
 @cache
 def _build_fuzzy_search(scope: ColumnElement[bool]) -> Select[Item]:
-    is_similar = or_(*(Item.search_text.bool_op("%>")(text) for text in (FIRST_WORD, QUERY_TEXT)))
-    return _build_ranked_search(and_(scope, is_similar), -func.word_similarity(QUERY_TEXT, Item.search_text))
+    """Match the whole text, and also its first word alone, which usually names the dish or the brand."""
+    statements = [
+        _select_matches(scope, Item.search_text.bool_op("%>")(text)).limit(MAX_FUZZY_MATCH_COUNT)
+        for text in (FIRST_WORD, QUERY_TEXT)
+    ]
+    matches = union(*statements).subquery()
+    return _rank_matches(matches, preselection_order=-func.word_similarity(QUERY_TEXT, matches.c.search_text))
 
 
-def _build_ranked_search(condition: ColumnElement[bool], candidate_order: ColumnElement[Any]) -> Select[Item]:
-    candidates = (
-        select(Item.id, Item.search_text)
-        .where(Item.archived_at.is_(None), condition)
-        .order_by(candidate_order, Item.id)
-        .limit(MAX_RESULT_COUNT)
-        .subquery()
-    )
+def _rank_matches(matches: Subquery, preselection_order: ColumnElement[Any]) -> Select[Item]:
+    candidates = select(matches).order_by(preselection_order, matches.c.id).limit(MAX_RESULT_COUNT).subquery()
     return (
         select(Item)
         .join(candidates, candidates.c.id == Item.id)
@@ -103,6 +130,5 @@ def _build_ranked_search(condition: ColumnElement[bool], candidate_order: Column
 
 def _build_relevance(search_text: SQLColumnExpression[str]) -> ColumnElement[Any]:
     names = [func.split_part(search_text, LANGUAGE_SEPARATOR, position) for position in (1, 2)]
-    return func.greatest(*(func.similarity(QUERY_TEXT, name) for name in names)) + func.word_similarity(
-        FIRST_WORD, search_text
-    )
+    name_similarity = func.greatest(*(func.similarity(QUERY_TEXT, name) for name in names))
+    return name_similarity + func.word_similarity(FIRST_WORD, search_text)

@@ -7,12 +7,12 @@ from sqlalchemy import (
     Text,
     and_,
     bindparam,
-    column,
     func,
+    literal,
     or_,
     select,
-    values,
 )
+from sqlalchemy.dialects.postgresql import JSONB
 
 from ataba.domain.browse.cuisine_keywords import CUISINE_KEYWORDS
 from ataba.domain.enums import ApprovalStatus
@@ -37,11 +37,10 @@ def _build_distance_km() -> ColumnElement[float]:
 
 def _build_name_or_cuisine_match() -> ColumnElement[bool]:
     query_text = bindparam("q", type_=Text)
-    cuisines = values(column("name", Text), column("keywords", Text), name="cuisine_keywords").data(
-        [(cuisine.value, keywords) for cuisine, keywords in CUISINE_KEYWORDS.items()]
-    )
-    matching_cuisines = select(func.array_agg(cuisines.c.name.cast(Text))).where(
-        build_text_match(normalize_search_text(cuisines.c.keywords), query_text)
+    keywords_by_cuisine = literal(CUISINE_KEYWORDS, JSONB)
+    cuisines = func.jsonb_each_text(keywords_by_cuisine).table_valued("key", "value")
+    matching_cuisines = select(func.array_agg(cuisines.c.key)).where(
+        build_text_match(normalize_search_text(cuisines.c.value), query_text)
     )
     return or_(
         Store.cuisines.overlap(matching_cuisines.scalar_subquery()),

@@ -80,6 +80,6 @@ export default function HomeScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   inset: { marginHorizontal: spacing.lg },
 });
