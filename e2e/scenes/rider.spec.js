@@ -107,7 +107,7 @@ test('rider parcel job', async ({ openApp }) => {
 test('rider earnings', async ({ openApp }) => {
   const rider = await signInAsSeedUser('rider');
   const page = await openApp({ account: rider, point: rider.point });
-  const firstJob = page.getByRole('button', { name: / km$/ }).first();
+  const firstJob = page.getByRole('button', { name: /\d km/ }).first();
   await openTab(page, 'Earnings');
   await expect(firstJob).toBeVisible();
   await captureScreen(page, 'rider/earnings');

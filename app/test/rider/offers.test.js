@@ -29,7 +29,7 @@ test('an offer and its alert end at expiry even while offline', async () => {
 
   await advanceTime(45_000);
 
-  expect(screen.getByText('Looking for jobs near you')).toBeVisible();
+  expect(screen.getByText('Offers are paused')).toBeVisible();
   expect(stopSound).toHaveBeenCalled();
 });
 

@@ -5,7 +5,7 @@ import Skeleton from '../states/Skeleton';
 import Column from '../ui/Column';
 import Row from '../ui/Row';
 
-/** The shape that Offers and Earnings share: a header card, a row of figures, then a list. */
+/** The shape that the rider's tabs share: a header card, a row of figures, then a list. */
 export default function RiderSkeleton({ headerHeight }) {
   return (
     <Column gap="md">

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import StatTiles from '../../components/data/StatTiles';
 import Screen from '../../components/layout/Screen';
@@ -17,6 +18,9 @@ import { useLocationPermission } from '../../hooks/rider/useLocationPermission';
 import { useOffers } from '../../hooks/rider/useOffers';
 import { useRiderStatus, useUpdateAvailability } from '../../hooks/rider/useRider';
 
+// On a shorter screen, the day's figures would push an offer's buttons out of view.
+const MIN_HEIGHT_FOR_FIGURES = 740;
+
 export default function OffersScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
@@ -26,6 +30,8 @@ export default function OffersScreen({ navigation }) {
   const hasPermission = useLocationPermission().data === 'granted';
   const updateAvailability = useUpdateAvailability();
   const [isExplainingLocation, setIsExplainingLocation] = useState(false);
+  const { height: windowHeight } = useWindowDimensions();
+  const hasRoomForFigures = !offersQuery.data?.length || windowHeight >= MIN_HEIGHT_FOR_FIGURES;
   const openJob = () => navigation.navigate('ActiveJob');
 
   function changeAvailability(isAvailable) {
@@ -44,7 +50,8 @@ export default function OffersScreen({ navigation }) {
         />
       );
     }
-    if (isAvailable) return <OfferList query={offersQuery} canAccept={hasPermission} onAccepted={openJob} />;
+    if (isAvailable)
+      return <OfferList query={offersQuery} hasPermission={hasPermission} onAccepted={openJob} />;
     return (
       <EmptyState
         illustration="sleep"
@@ -75,13 +82,18 @@ export default function OffersScreen({ navigation }) {
               isSaving={updateAvailability.isPending}
               onChange={changeAvailability}
             />
-            <StatTiles
-              stats={[
-                { label: t('rider.earnedToday'), value: formatPrice(status.todayEarnings, status.currency) },
-                { label: t('rider.deliveries'), value: status.todayDeliveryCount },
-                { label: t('rider.cashInHand'), value: formatPrice(status.cashBalance, status.currency) },
-              ]}
-            />
+            {hasRoomForFigures && (
+              <StatTiles
+                stats={[
+                  {
+                    label: t('rider.earnedToday'),
+                    value: formatPrice(status.todayEarnings, status.currency),
+                  },
+                  { label: t('rider.deliveries'), value: status.todayDeliveryCount },
+                  { label: t('rider.cashInHand'), value: formatPrice(status.cashBalance, status.currency) },
+                ]}
+              />
+            )}
             {status.isAvailable && <LocationNotice />}
             {status.isOverCashLimit && (
               <Notice

@@ -1,3 +1,5 @@
+import { isZeroAmount } from '../money';
+
 const PARTIES = { goods: ['store', 'customer'], parcel: ['sender', 'recipient'] };
 
 /** Returns the pickup or drop-off of `job` with its `party`: store, customer, sender or recipient. */
@@ -14,4 +16,8 @@ export function listCarriedLines(job) {
 
 export function countCarriedItems(job) {
   return listCarriedLines(job).reduce((itemCount, line) => itemCount + line.qty, 0);
+}
+
+export function hasCashToCollect(job) {
+  return job.paymentStatus === 'cash_due' && !isZeroAmount(job.total);
 }

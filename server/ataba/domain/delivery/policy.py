@@ -14,14 +14,14 @@ from ataba.domain.delivery.rules import MAX_OPEN_OFFERS_PER_RIDER
 Minutes = NDArray[np.float64]
 
 # Travel to a pickup uses rider time even when it delays nothing.
-APPROACH_WEIGHT = 0.2
+APPROACH_WEIGHT = 0.1
 # When orders outnumber riders, a short delivery frees its rider sooner.
 DELIVERY_WEIGHT = 0.3
 # Each minute that a ready order waits beyond this lowers its cost by a minute, so that no order starves.
 AGING_THRESHOLD_MINUTES = 15
 # Credits that keep idle, central riders available for future orders with a short preparation time.
 BUSY_CREDIT = 0.05
-REMOTENESS_CREDIT = 0.4
+REMOTENESS_CREDIT = 0.2
 # Limits how far a rider is sent for the sake of that credit.
 MAX_CREDITED_REMOTENESS_MINUTES = 20
 # The pickups of this many of the latest orders predict where future orders will be.

@@ -18,13 +18,12 @@ export default function EarningRow({ entry, timeZone, onPress }) {
   const amount = formatMoney(entry.amount.replace('-', ''), entry.currency);
 
   return (
-    <Card padded={false}>
+    <Card padded={false} onPress={onPress}>
       <ListRow
         icon={isParcel ? 'cube' : 'storefront'}
         tone={isCharge ? 'error' : 'primary'}
         title={isParcel ? t('common.parcel') : getTranslation(entry, 'storeName')}
         subtitle={joinDetails(formatDayAndTime(entry.createdAt, timeZone), detail)}
-        onPress={onPress}
       >
         <Text variant="label" color={isCharge ? 'error' : 'success'}>
           {isCharge ? `− ${amount}` : amount}

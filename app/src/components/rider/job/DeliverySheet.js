@@ -7,9 +7,10 @@ import { useErrorMessage } from '../../../hooks/core/useErrorMessage';
 import { useFormat } from '../../../hooks/core/useFormat';
 import { INLINE_ERROR } from '../../../hooks/core/useMutationErrorToast';
 import { useTransitionOrder } from '../../../hooks/orders/useOrders';
-import { normalizeDigits } from '../../../utils/text';
+import { hasCashToCollect } from '../../../utils/rider/job';
 import Button from '../../controls/Button';
-import TextField from '../../forms/TextField';
+import CodeInput from '../../forms/CodeInput';
+import FieldError from '../../forms/FieldError';
 import Sheet from '../../overlays/Sheet';
 import Art from '../../ui/Art';
 import Column from '../../ui/Column';
@@ -27,18 +28,23 @@ export default function DeliverySheet({ job, onClose }) {
   const getErrorMessage = useErrorMessage();
   const { mutate: transitionOrder, isPending, error } = useTransitionOrder(INLINE_ERROR);
   const [pin, setPin] = useState('');
-  const isCashDue = job.paymentStatus === 'cash_due';
+  const isCashDue = hasCashToCollect(job);
   const isPinLocked = job.isPinRequired && job.remainingPinAttempts === 0;
   const isPinError = ['pin_incorrect', 'pin_locked'].includes(error?.code);
   const paymentTone = isCashDue ? 'warning' : 'success';
 
+  function clearIncorrectPin({ code }) {
+    if (code === 'pin_incorrect') setPin('');
+  }
+
   function confirmDelivery() {
-    transitionOrder({
+    const delivery = {
       orderId: job.id,
       status: 'delivered',
-      cashCollected: isCashDue,
+      cashCollected: job.paymentStatus === 'cash_due',
       pin: job.isPinRequired ? pin : undefined,
-    });
+    };
+    transitionOrder(delivery, { onError: clearIncorrectPin });
   }
 
   return (
@@ -68,21 +74,22 @@ export default function DeliverySheet({ job, onClose }) {
       </Row>
       {isPinLocked && <Notice tone="error" icon="lock-closed" message={t('errors.pin_locked')} />}
       {job.isPinRequired && !isPinLocked && (
-        <TextField
-          label={t('rider.delivery.pin')}
-          hint={t('rider.delivery.pinHint')}
-          error={
-            isPinError
-              ? t('rider.delivery.pinIncorrect', { count: error.details.remainingAttempts })
-              : undefined
-          }
-          icon="keypad-outline"
-          direction="ltr"
-          inputMode="numeric"
-          maxLength={PIN_LENGTH}
-          value={pin}
-          onChangeText={(text) => setPin(normalizeDigits(text).replace(/\D/g, ''))}
-        />
+        <Column gap="sm">
+          <Text color="secondary">{t('rider.delivery.pinHint')}</Text>
+          <CodeInput
+            label={t('rider.delivery.pin')}
+            length={PIN_LENGTH}
+            value={pin}
+            isInvalid={isPinError && pin === ''}
+            autoComplete="off"
+            onChange={setPin}
+          />
+          {isPinError && (
+            <FieldError
+              message={t('rider.delivery.pinIncorrect', { count: error.details.remainingAttempts })}
+            />
+          )}
+        </Column>
       )}
       {error && !isPinError && (
         <Notice

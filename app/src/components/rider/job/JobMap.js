@@ -8,7 +8,7 @@ import { useFormat } from '../../../hooks/core/useFormat';
 import { useRiderLocationStore } from '../../../state/riderLocationStore';
 import { getNextStop } from '../../../utils/rider/job';
 import { calculateDistanceKm, calculateTravelMinutes } from '../../../utils/rider/travel';
-import { joinDetails } from '../../../utils/text';
+import { isolateText, joinDetails } from '../../../utils/text';
 import GeoMap from '../../maps/GeoMap';
 import OfflineBanner from '../../states/OfflineBanner';
 import Column from '../../ui/Column';
@@ -50,16 +50,18 @@ export default function JobMap({ job }) {
         markers={markers}
         route={report ? [report, stop] : undefined}
         insets={{ top: safeAreaInsets.top + MIN_TARGET_SIZE + spacing.sm, bottom: radius.sheet }}
-        fallback={{ title: remainingTravel, message: stop.line }}
+        fallback={{ title: remainingTravel, message: isolateText(stop.line) }}
         style={StyleSheet.absoluteFill}
       />
       <Column gap="sm" style={[styles.overlay, { paddingTop: safeAreaInsets.top + spacing.sm }]}>
         <Row style={styles.instruction}>
           <Icon name="navigate" color="primary" />
-          <Text role="heading" variant="subtitle" grow>
-            {instruction}
-          </Text>
-          <Text color="secondary">{remainingTravel}</Text>
+          <Row grow wrap gap={null} justify="space-between" style={styles.instructionText}>
+            <Text role="heading" variant="subtitle">
+              {instruction}
+            </Text>
+            <Text color="secondary">{remainingTravel}</Text>
+          </Row>
         </Row>
         <OfflineBanner />
       </Column>
@@ -75,8 +77,10 @@ const useStyles = createStylesHook(({ colors }) => ({
     minHeight: MIN_TARGET_SIZE,
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
     ...floatingShadow,
   },
+  instructionText: { columnGap: spacing.sm },
 }));

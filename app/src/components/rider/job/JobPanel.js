@@ -8,15 +8,15 @@ import { useFormat } from '../../../hooks/core/useFormat';
 import { usePhoneCall } from '../../../hooks/core/usePhoneCall';
 import { useLeaveJob } from '../../../hooks/rider/useJob';
 import { requestConfirmation } from '../../../state/overlayStore';
-import { countCarriedItems, getNextStop } from '../../../utils/rider/job';
+import { countCarriedItems, getNextStop, hasCashToCollect } from '../../../utils/rider/job';
 import Button from '../../controls/Button';
 import Chip from '../../controls/Chip';
+import HorizontalScroll from '../../layout/HorizontalScroll';
 import OrderLines from '../../orders/OrderLines';
 import Sheet from '../../overlays/Sheet';
 import ProblemOutcomes from '../../problems/ProblemOutcomes';
 import ReportProblemSheet from '../../problems/ReportProblemSheet';
 import Notice from '../../ui/Notice';
-import Row from '../../ui/Row';
 import Text from '../../ui/Text';
 import LocationNotice from '../LocationNotice';
 import DeliverySheet from './DeliverySheet';
@@ -52,7 +52,7 @@ export default function JobPanel({ job }) {
       <ScrollView contentContainerStyle={styles.details}>
         <LocationNotice />
         <StopDetails job={job} />
-        <Row wrap>
+        <HorizontalScroll style={styles.actions}>
           <Chip
             icon={job.parcel ? 'cube-outline' : 'bag-handle-outline'}
             label={job.parcel ? t('common.parcel') : t('common.itemCount', { count: countCarriedItems(job) })}
@@ -72,20 +72,18 @@ export default function JobPanel({ job }) {
               icon="close-circle-outline"
               label={t('rider.job.leave.action')}
               disabled={leaveJob.isPending}
-              onPress={() => {
-                confirmLeaving();
-              }}
+              onPress={confirmLeaving}
             />
           )}
-        </Row>
-        {isPickedUp && job.paymentStatus === 'cash_due' && (
+        </HorizontalScroll>
+        {isPickedUp && hasCashToCollect(job) && (
           <Notice icon="cash" message={t('rider.job.cashToCollect')}>
             <Text variant="title" color="warning">
               {formatMoney(job.total, job.currency)}
             </Text>
           </Notice>
         )}
-        {isPickedUp && job.paymentStatus !== 'cash_due' && (
+        {isPickedUp && !hasCashToCollect(job) && (
           <Notice tone="success" icon="card" message={t('rider.job.prepaid')} />
         )}
         {isPickedUp && <ProblemOutcomes orderId={job.id} timeZone={job.timeZone} />}
@@ -128,5 +126,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     ...floatingShadow,
   },
   details: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 6 },
+  actions: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   footer: { padding: spacing.lg, paddingTop: spacing.sm },
 }));

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../../hooks/core/useFormat';
 import { getNextStop } from '../../../utils/rider/job';
+import { isolateText } from '../../../utils/text';
 import ChatButton from '../../chat/ChatButton';
 import Column from '../../ui/Column';
 import Row from '../../ui/Row';
@@ -21,8 +22,8 @@ export default function StopDetails({ job }) {
     <Column gap="sm">
       <Row gap="md" align="flex-start">
         <Column grow>
-          <Text variant="title">{title}</Text>
-          {Boolean(details) && <Text color="secondary">{details}</Text>}
+          <Text variant="title">{isolateText(title)}</Text>
+          {Boolean(details) && <Text color="secondary">{isolateText(details)}</Text>}
         </Column>
         <ChatButton order={job} />
       </Row>

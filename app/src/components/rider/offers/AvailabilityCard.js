@@ -1,29 +1,35 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { radius, spacing } from '../../../constants/theme';
-import { createStylesHook } from '../../../context/ThemeContext';
+import { useTheme } from '../../../context/ThemeContext';
+import { useIsOnline } from '../../../hooks/core/useIsOnline';
 import Toggle from '../../controls/Toggle';
 import Column from '../../ui/Column';
 import Row from '../../ui/Row';
 import Text from '../../ui/Text';
 
-function getSharingState({ isAvailable, hasJob, hasPermission }) {
-  if (hasPermission && hasJob) return 'sharingForJob';
-  return hasPermission && isAvailable ? 'sharingForOffers' : 'notSharing';
+function getSharingState({ isAvailable, hasJob, hasPermission, isOnline }) {
+  if (!hasPermission || !(isAvailable || hasJob)) return 'notSharing';
+  if (!isOnline) return 'reconnecting';
+  return hasJob ? 'sharingForJob' : 'sharingForOffers';
 }
 
 export default function AvailabilityCard({ isAvailable, hasJob, hasPermission, isSaving, onChange }) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  const availableTone = isOnline && hasPermission ? 'success' : 'warning';
+  const tone = isAvailable ? availableTone : 'secondary';
 
   return (
-    <Row gap="md" style={[styles.card, isAvailable && styles.available]}>
+    <Row gap="md" style={[styles.card, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Column grow>
-        <Text role="heading" variant="title" color={isAvailable ? 'success' : 'text'}>
+        <Text role="heading" variant="title" color={isAvailable ? tone : 'text'}>
           {t(isAvailable ? 'rider.availability.on' : 'rider.availability.off')}
         </Text>
-        <Text color={isAvailable ? 'success' : 'secondary'}>
-          {t(`rider.availability.${getSharingState({ isAvailable, hasJob, hasPermission })}`)}
+        <Text color={tone}>
+          {t(`rider.availability.${getSharingState({ isAvailable, hasJob, hasPermission, isOnline })}`)}
         </Text>
       </Column>
       <Toggle
@@ -36,7 +42,4 @@ export default function AvailabilityCard({ isAvailable, hasJob, hasPermission, i
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  card: { padding: spacing.lg, borderRadius: radius.card, backgroundColor: colors.muted },
-  available: { backgroundColor: colors.successTint },
-}));
+const styles = StyleSheet.create({ card: { padding: spacing.lg, borderRadius: radius.card } });

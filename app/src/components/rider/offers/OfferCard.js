@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../../hooks/core/useFormat';
 import { calculateTravelMinutes } from '../../../utils/rider/travel';
+import { isolateText } from '../../../utils/text';
 import Card from '../../ui/Card';
 import Column from '../../ui/Column';
 import Divider from '../../ui/Divider';
@@ -23,7 +24,7 @@ function OfferStop({ icon, title, address, distanceKm }) {
       <Column grow>
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="hint" numberOfLines={2}>
-          {address ?? t('rider.offers.addressHidden')}
+          {address ? isolateText(address) : t('rider.offers.addressHidden')}
         </Text>
       </Column>
       <Text variant="label">{formatDistance(distanceKm)}</Text>

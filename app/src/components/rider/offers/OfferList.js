@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useIsOnline } from '../../../hooks/core/useIsOnline';
 import { useAcceptOffer, useDeclineOffer } from '../../../hooks/rider/useOffers';
 import Button from '../../controls/Button';
 import EmptyState from '../../states/EmptyState';
@@ -9,10 +10,11 @@ import Skeleton from '../../states/Skeleton';
 import SectionTitle from '../../ui/SectionTitle';
 import OfferCard from './OfferCard';
 
-export default function OfferList({ query, canAccept, onAccepted }) {
+export default function OfferList({ query, hasPermission, onAccepted }) {
   const { t } = useTranslation();
   const acceptOffer = useAcceptOffer(onAccepted);
   const declineOffer = useDeclineOffer();
+  const emptyState = useIsOnline() && hasPermission ? 'empty' : 'paused';
 
   function renderOffer(offer) {
     const isAccepting = acceptOffer.isPending && acceptOffer.variables === offer.id;
@@ -31,7 +33,7 @@ export default function OfferList({ query, canAccept, onAccepted }) {
           grow
           label={t('rider.offers.accept')}
           loading={isAccepting}
-          disabled={!canAccept || isDeclining || (acceptOffer.isPending && !isAccepting)}
+          disabled={!hasPermission || isDeclining || (acceptOffer.isPending && !isAccepting)}
           onPress={() => acceptOffer.mutate(offer.id)}
         />
       </OfferCard>
@@ -43,9 +45,9 @@ export default function OfferList({ query, canAccept, onAccepted }) {
       {(offers) =>
         offers.length === 0 ? (
           <EmptyState
-            illustration="bell"
-            title={t('rider.offers.empty.title')}
-            message={t('rider.offers.empty.message')}
+            illustration={emptyState === 'paused' ? 'hourglass' : 'bell'}
+            title={t(`rider.offers.${emptyState}.title`)}
+            message={t(`rider.offers.${emptyState}.message`)}
           />
         ) : (
           <>
