@@ -105,7 +105,7 @@ test('grocery', async ({ openApp }) => {
   await getButton(page, 'Back').click();
   await openStore(page, 'Koi Kitchen');
   await captureScreen(page, 'browse/restaurant-coupon');
-  await getButton(page, /^(?!View cart).* · EGP/).click();
+  await getButton(page, /^Salmon nigiri/).click();
   await getButton(page, 'Add to cart').click();
   await captureScreen(page, 'browse/replace-cart');
 });
@@ -121,7 +121,7 @@ test('closed store without items', async ({ openApp }) => {
   await getSearchField(page).fill(store.nameEn);
   await expect(page.getByRole('heading', { name: 'Stores' })).toBeVisible();
   await captureScreen(page, 'browse/search-closed-store');
-  await getButton(page, /^Feteer Night ·/).click();
+  await getButton(page, /^Feteer Night/).click();
   await expect(page.getByText('This store is still adding its items.')).toBeVisible();
   await captureScreen(page, 'browse/restaurant-closed');
 

@@ -10,7 +10,7 @@ async function openStore(page, nameEn) {
   await page.getByRole('tab', { name: 'Search' }).click();
   await getSearchField(page).fill(nameEn);
   await expect(page.getByRole('heading', { name: 'Stores' })).toBeVisible();
-  await getButton(page, new RegExp(`^${nameEn} ·`)).click();
+  await getButton(page, new RegExp(`^${nameEn}`)).click();
 }
 
 module.exports = { getButton, getSearchField, openStore };

@@ -67,11 +67,10 @@ test('a cold start with no network shows saved stores, menus and orders, then re
   const customer = await createCustomer();
   const order = await placeOrder(customer, (await signInAsStore('bayt-al-sham')).store);
   const page = await openApp({ account: customer });
-  await getButton(page, /^Forno Nile ·/).click();
-  const itemLabel = await getButton(page, /^[^·]+ · EGP/).getAttribute('aria-label');
+  await getButton(page, /^Forno Nile/).click();
   await page.waitForFunction(
     ([key, texts]) => texts.every((text) => localStorage.getItem(key)?.includes(text)),
-    [STORAGE_KEYS.queryCache, [order.id, 'hoursOverrides', itemLabel.split(' · ')[0]]],
+    [STORAGE_KEYS.queryCache, [order.id, 'hoursOverrides', 'Margherita']],
   );
 
   await restartOffline(page);
@@ -80,9 +79,40 @@ test('a cold start with no network shows saved stores, menus and orders, then re
   await page.getByRole('tab', { name: 'Orders' }).click();
   await expect(getButton(page, /Bayt Al Sham/)).toBeVisible();
   await page.getByRole('tab', { name: 'Home' }).click();
-  await getButton(page, /^Forno Nile ·/).click();
-  await expect(getButton(page, itemLabel)).toBeVisible();
+  await getButton(page, /^Forno Nile/).click();
+  await expect(getButton(page, /^Margherita/)).toBeVisible();
 
   await page.context().setOffline(false);
   await expect(page.getByText(OFFLINE_TEXT)).toHaveCount(0);
+});
+
+test('scrolling a 25,000-item catalog keeps a bounded number of tiles mounted', async ({ openApp }) => {
+  const page = await openApp({ city: await getCity() });
+  let loadedItemCount = 0;
+  await page.route(/\/stores\/[^/]+\/items\?/, async (route) => {
+    const url = new URL(route.request().url());
+    const startIndex = Number(url.searchParams.get('cursor'));
+    const response = await route.fetch({ url: `${url.origin}${url.pathname}?limit=1` });
+    const [template] = (await response.json()).items;
+    const items = Array.from({ length: 200 }, (_, index) => ({
+      ...template,
+      id: `item-${startIndex + index}`,
+      nameEn: `Product ${startIndex + index}`,
+    }));
+    loadedItemCount = startIndex + items.length;
+    await route.fulfill({
+      response,
+      json: { items, nextCursor: loadedItemCount < 25_000 ? `${loadedItemCount}` : null },
+    });
+  });
+  await openStore(page, 'Al Shifa Pharmacy');
+  await page.getByText('Product 0', { exact: true }).hover();
+
+  const mountedCounts = [];
+  while (loadedItemCount < 1000) {
+    await page.mouse.wheel(0, 3000);
+    mountedCounts.push(await page.getByText(/^Product \d+$/).count());
+  }
+
+  expect(Math.max(...mountedCounts)).toBeLessThan(150);
 });

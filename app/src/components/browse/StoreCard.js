@@ -21,7 +21,7 @@ const COVER_HEIGHT = 140;
 function StoreCard({ store, subtitle, onOpen }) {
   const navigation = useNavigation();
   const { formatDistance, getTranslation } = useFormat();
-  const { formatCuisines, formatDeliveryFee, formatEta, formatSummary } = useStoreLabels();
+  const { formatCuisines, formatDeliveryFee, formatEta } = useStoreLabels();
 
   function openStore() {
     onOpen?.();
@@ -30,8 +30,7 @@ function StoreCard({ store, subtitle, onOpen }) {
 
   return (
     <View>
-      <Card padded={false} aria-label={formatSummary(store, subtitle)} onPress={openStore}>
-        <StoreCover store={store} height={COVER_HEIGHT} />
+      <Card padded={false} style={styles.card} onPress={openStore}>
         <Column style={styles.details}>
           <Row>
             <Text variant="subtitle" numberOfLines={1} grow>
@@ -48,6 +47,7 @@ function StoreCard({ store, subtitle, onOpen }) {
             <IconLabel icon="navigate-outline" label={formatDistance(store.distanceKm)} />
           </Row>
         </Column>
+        <StoreCover store={store} height={COVER_HEIGHT} />
       </Card>
       <FavoriteButton store={store} style={styles.favoriteButton} />
     </View>
@@ -70,6 +70,8 @@ export function StoreCardSkeleton() {
 }
 
 const styles = StyleSheet.create({
+  // Reversed, so that screen readers start with the name.
+  card: { flexDirection: 'column-reverse' },
   details: { paddingHorizontal: 14, paddingTop: 10, paddingBottom: spacing.md },
   facts: { marginTop: spacing.xs, columnGap: spacing.md },
   favoriteButton: { position: 'absolute', top: spacing.sm, end: spacing.sm },

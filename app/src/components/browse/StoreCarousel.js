@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useStoreLabels } from '../../hooks/browse/useStoreLabels';
 import { useFormat } from '../../hooks/core/useFormat';
 import Button from '../controls/Button';
 import HorizontalScroll from '../layout/HorizontalScroll';
@@ -24,21 +23,18 @@ export default function StoreCarousel({ title, stores, getSubtitle, onOpenStore,
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getTranslation } = useFormat();
-  const { formatSummary } = useStoreLabels();
 
   function renderTile(store) {
     return (
       <Card
         key={store.id}
         padded={false}
-        aria-label={formatSummary(store, getSubtitle(store))}
         style={styles.tile}
         onPress={() => {
           onOpenStore?.();
           navigation.navigate('Store', { storeId: store.id });
         }}
       >
-        <StoreCover store={store} height={112} />
         <Column style={styles.details}>
           <Row>
             <Text variant="label" numberOfLines={1} grow>
@@ -50,6 +46,7 @@ export default function StoreCarousel({ title, stores, getSubtitle, onOpenStore,
             {getSubtitle(store)}
           </Text>
         </Column>
+        <StoreCover store={store} height={112} />
       </Card>
     );
   }
@@ -70,6 +67,7 @@ export default function StoreCarousel({ title, stores, getSubtitle, onOpenStore,
 
 const styles = StyleSheet.create({
   title: { paddingStart: spacing.lg, paddingEnd: spacing.xs },
-  tile: { width: TILE_WIDTH },
+  // Reversed, so that screen readers start with the name.
+  tile: { flexDirection: 'column-reverse', width: TILE_WIDTH },
   details: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: 10 },
 });

@@ -19,7 +19,7 @@ export const RESULT_PHOTO_SIZE = 76;
 export default function ItemResultCard({ item, onOpen }) {
   const navigation = useNavigation();
   const { getTranslation } = useFormat();
-  const { formatEta, formatItemSummary, formatUnavailability } = useStoreLabels();
+  const { formatEta, formatUnavailability } = useStoreLabels();
   const { store } = item;
   const storeDetails = joinDetails(getTranslation(store), formatUnavailability(store) ?? formatEta(store));
 
@@ -29,13 +29,7 @@ export default function ItemResultCard({ item, onOpen }) {
   }
 
   return (
-    <Card
-      aria-label={joinDetails(formatItemSummary(item), storeDetails)}
-      padded={false}
-      style={styles.card}
-      onPress={openItem}
-    >
-      <ItemPhoto item={item} storeType={store.type} size={RESULT_PHOTO_SIZE} />
+    <Card padded={false} style={styles.card} onPress={openItem}>
       <Column grow>
         <Text variant="subtitle" numberOfLines={2}>
           {getTranslation(item)}
@@ -48,11 +42,13 @@ export default function ItemResultCard({ item, onOpen }) {
           <StoreRating store={store} />
         </Row>
       </Column>
+      <ItemPhoto item={item} storeType={store.type} size={RESULT_PHOTO_SIZE} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  // Reversed, so that screen readers start with the name.
+  card: { flexDirection: 'row-reverse', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   priceRow: { marginTop: spacing.xs },
 });

@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useStoreLabels } from '../../hooks/browse/useStoreLabels';
 import { useFormat } from '../../hooks/core/useFormat';
 import ItemPhoto from '../browse/ItemPhoto';
 import ItemPrice from '../browse/ItemPrice';
@@ -14,16 +13,15 @@ import QuickAdd from './QuickAdd';
 
 function ItemTile({ store, item, size, onOpen }) {
   const { getTranslation } = useFormat();
-  const { formatItemSummary } = useStoreLabels();
 
   return (
     <View style={{ width: size }}>
-      <Touchable aria-label={formatItemSummary(item)} onPress={() => onOpen(item)}>
-        <ItemPhoto item={item} storeType={store.type} size={size} />
-        <Column style={styles.details}>
+      <Touchable style={styles.tile} onPress={() => onOpen(item)}>
+        <Text numberOfLines={3}>{getTranslation(item)}</Text>
+        <Column style={styles.price}>
           <ItemPrice item={item} variant="label" />
-          <Text numberOfLines={3}>{getTranslation(item)}</Text>
         </Column>
+        <ItemPhoto item={item} storeType={store.type} size={size} />
       </Touchable>
       <QuickAdd store={store} item={item} style={{ width: size, height: size }} onOpen={onOpen} />
     </View>
@@ -42,4 +40,8 @@ export function ItemTileSkeleton({ size }) {
   );
 }
 
-const styles = StyleSheet.create({ details: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({
+  // Reversed, so that screen readers start with the name.
+  tile: { flexDirection: 'column-reverse' },
+  price: { marginTop: spacing.xs },
+});

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
-import { useStoreLabels } from '../../hooks/browse/useStoreLabels';
 import { useFormat } from '../../hooks/core/useFormat';
 import ItemPhoto from '../browse/ItemPhoto';
 import ItemPrice from '../browse/ItemPrice';
@@ -24,14 +23,13 @@ export const MENU_ROW_HEIGHT = PHOTO_SIZE + 2 * spacing.md;
 function MenuItemRow({ store, item, height, onOpen }) {
   const styles = useStyles();
   const { getTranslation } = useFormat();
-  const { formatItemSummary } = useStoreLabels();
   const name = getTranslation(item);
   const description = getTranslation(item, 'description');
   const nameLineCount = name.length > MAX_SINGLE_LINE_NAME_LENGTH || description === '' ? 2 : 1;
 
   return (
     <View style={[styles.container, { height }]}>
-      <Touchable aria-label={formatItemSummary(item)} style={styles.row} onPress={() => onOpen(item)}>
+      <Touchable style={styles.row} onPress={() => onOpen(item)}>
         <Column grow>
           <Text variant="subtitle" numberOfLines={nameLineCount}>
             {name}

@@ -5,10 +5,9 @@ import { joinDetails } from '../text';
 const ETA_STEP_MINUTES = 5;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** Returns the functions that describe stores and their items. `formatters` is the result of createFormatters. */
+/** Returns the functions that describe a store in words. `formatters` is the result of createFormatters. */
 export function createStoreLabels({ t, formatters, getCurrentTime }) {
-  const { formatDistance, formatLocalDate, formatMinutes, formatPrice, formatTime, getTranslation } =
-    formatters;
+  const { formatDistance, formatLocalDate, formatMinutes, formatPrice, formatTime } = formatters;
   const formatShortTime = (instant, timeZone) => formatTime(instant, timeZone).replace(':00', '');
 
   function formatOpening({ opensAt, timeZone }) {
@@ -63,23 +62,6 @@ export function createStoreLabels({ t, formatters, getCurrentTime }) {
     formatBadge,
     /** Why the store cannot deliver now, or null. */
     formatUnavailability,
-    /** What a screen reader says for a store's card. */
-    formatSummary: (store, subtitle) =>
-      joinDetails(
-        getTranslation(store),
-        subtitle,
-        formatRating(store),
-        formatUnavailability(store) ?? formatEta(store),
-        formatBadge(store),
-      ),
-    /** What a screen reader says for an item in a list. */
-    formatItemSummary: (item) =>
-      joinDetails(
-        getTranslation(item),
-        formatPrice(item.flashSale?.salePrice ?? item.price, item.currency),
-        item.flashSale && t('browse.flashSale'),
-        !item.inStock && t('browse.soldOut'),
-      ),
     formatReviewCount: ({ ratingCount }) =>
       t(ratingCount > 0 ? 'storePage.reviewCount' : 'storePage.noReviews', {
         count: ratingCount,
