@@ -25,28 +25,27 @@ export default function TabBar({ tabs, banner, state, navigation, insets }) {
           const isSelected = index === state.index;
           const color = isSelected ? 'primary' : 'hint';
           return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-label={t(labelKey)}
-              aria-selected={isSelected}
-              style={styles.tab}
-              onPress={() => selectTab(state.routes[index])}
-            >
-              <View>
-                <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-                <CountBadge count={badgeCount} style={styles.badge} />
-              </View>
-              <Text
-                variant="caption"
-                weight={isSelected ? 'semibold' : 'medium'}
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.15}
+            <View key={name} style={styles.slot}>
+              <Touchable
+                role="tab"
+                aria-label={t(labelKey)}
+                aria-selected={isSelected}
+                style={styles.tab}
+                onPress={() => selectTab(state.routes[index])}
               >
-                {t(labelKey)}
-              </Text>
-            </Touchable>
+                <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+                <Text
+                  variant="caption"
+                  weight={isSelected ? 'semibold' : 'medium'}
+                  color={color}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.15}
+                >
+                  {t(labelKey)}
+                </Text>
+              </Touchable>
+              <CountBadge count={badgeCount} style={styles.badge} />
+            </View>
           );
         })}
       </View>
@@ -61,6 +60,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', paddingTop: spacing.sm, paddingBottom: 6 },
-  badge: { position: 'absolute', top: -spacing.xs, start: spacing.lg },
+  slot: { flex: 1 },
+  tab: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: 6 },
+  badge: { position: 'absolute', top: spacing.xs, start: '55%', pointerEvents: 'none' },
 }));

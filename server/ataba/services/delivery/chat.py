@@ -42,7 +42,7 @@ def list_messages(user: User, order_id: UUID, page_query: PageQuery) -> MessageP
 
 
 def send_message(user: User, message_input: MessageInput) -> MessageResponse:
-    """Store and deliver the message. A repeated `client_id` returns the stored message and delivers nothing."""
+    """Store and deliver the message. A repeated `client_id` only returns the stored message."""
     # The order's lock also makes sequence numbers commit in ascending order.
     order = get_order_for_viewer(message_input.order_id, user, lock=True)
     message = db_session.scalar(

@@ -16,7 +16,7 @@ UNASSIGNMENT_PUSH_TASK = "notifications.send_unassignment_push"
 
 
 def notify_order_change(order: Order, actor: Actor) -> None:
-    """Notify the parties to `order`, other than `actor`, of its current status. Also call it for a new order."""
+    """Notify the parties to `order`, other than `actor`, of its new or initial status."""
     _enqueue_push(ORDER_PUSH_TASK, str(order.id), order.status.value, actor.value)
 
 
