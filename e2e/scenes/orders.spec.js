@@ -106,7 +106,7 @@ test('orders: list, parcel, scheduled and rejected', async ({ openApp }) => {
 
   await getButton(page, /delivering your parcel/).click();
   await page.clock.setFixedTime(Date.now() + 120_000);
-  await expect(page.getByText(/location was last updated/)).toBeVisible();
+  await expect(page.getByText(/Location last updated/)).toBeVisible();
   await captureScreen(page, 'orders/tracking-parcel-stale');
 });
 

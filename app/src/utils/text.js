@@ -1,5 +1,8 @@
 const ARABIC_INDIC_ZERO = 0x0660;
 const PERSIAN_ZERO = 0x06f0;
+const LATIN_LETTER_PATTERN = /[a-z]/i;
+const ARABIC_LETTER_PATTERN = /[ء-ي]/;
+const NEUTRAL_EDGE_PATTERN = /^[^a-zء-ي]|[^a-zء-ي]$/i;
 
 /** Replaces Arabic-Indic and Persian digits and the Arabic decimal separator with ASCII. */
 export function normalizeDigits(text) {
@@ -17,6 +20,16 @@ export function isolateLeftToRight(text) {
 /** Keeps the word order of typed text whose script may differ from the app's language. */
 export function isolateText(text) {
   return `\u2068${text}\u2069`;
+}
+
+/**
+ * Gives `text` its own direction if it is wholly in the other language's script, such as an English review on an
+ * Arabic screen. Otherwise a leading number or a final period would be drawn at the opposite end.
+ */
+export function isolateForeignText(text, isRtl) {
+  const [hasLatin, hasArabic] = [LATIN_LETTER_PATTERN.test(text), ARABIC_LETTER_PATTERN.test(text)];
+  const isForeign = isRtl ? hasLatin && !hasArabic : hasArabic && !hasLatin;
+  return isForeign && NEUTRAL_EDGE_PATTERN.test(text) ? isolateText(text) : text;
 }
 
 /** Returns `${fieldName}En` or `${fieldName}Ar` of `entity`, or the other one if that is empty. */

@@ -92,3 +92,14 @@ export const DELIVERED_FIELDS = {
   etaAt: null,
   finishedAt: '2027-01-14T09:30:00Z',
 };
+
+export const buildOwnReview = (fields) =>
+  buildFixture('OwnReviewResponse', {
+    id: 'review-1',
+    storeStars: 4,
+    qualityStars: 5,
+    deliveryStars: 3,
+    text: 'Still hot',
+    editableUntil: '2027-01-21T10:00:00Z',
+    ...fields,
+  });

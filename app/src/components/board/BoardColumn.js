@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { selectColumnOrders } from '../../utils/orders/board';
+import OrderSkeleton from '../orders/OrderSkeleton';
 import EmptyState from '../states/EmptyState';
 import QueryList from '../states/QueryList';
-import Skeleton from '../states/Skeleton';
-import Card from '../ui/Card';
-import Column from '../ui/Column';
-import Divider from '../ui/Divider';
 import BoardOrderCard from './BoardOrderCard';
 
 const EMPTY_STATE_ART = {
@@ -17,19 +14,6 @@ const EMPTY_STATE_ART = {
   scheduled: 'calendar',
 };
 
-function CardSkeleton() {
-  return (
-    <Card>
-      <Skeleton width="30%" height={22} />
-      <Skeleton width="55%" />
-      <Divider />
-      <Skeleton width="70%" height={18} />
-      <Skeleton width="50%" height={18} />
-      <Skeleton height={52} shape="control" />
-    </Card>
-  );
-}
-
 /** Lists the orders of `query` that belong to `columns`, one column after the other. */
 export default function BoardColumn({ query, columns, ...listProps }) {
   const { t } = useTranslation();
@@ -39,12 +23,7 @@ export default function BoardColumn({ query, columns, ...listProps }) {
   return (
     <QueryList
       query={{ ...query, data: orders }}
-      skeleton={
-        <Column gap="md">
-          <CardSkeleton />
-          <CardSkeleton />
-        </Column>
-      }
+      skeleton={<OrderSkeleton />}
       emptyState={
         <EmptyState
           illustration={EMPTY_STATE_ART[firstColumn]}

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { createStylesHook } from '../../context/ThemeContext';
 import Button from '../controls/Button';
 
 export default function NewOrderBanner({ count }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   return (
     <View aria-live="assertive">
@@ -20,4 +22,6 @@ export default function NewOrderBanner({ count }) {
   );
 }
 
-const styles = StyleSheet.create({ banner: { borderRadius: 0 } });
+const useStyles = createStylesHook(({ colors }) => ({
+  banner: { borderRadius: 0, backgroundColor: colors.primaryFillDeep },
+}));

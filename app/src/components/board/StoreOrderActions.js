@@ -24,6 +24,7 @@ export default function StoreOrderActions({ order, children }) {
       <Button
         label={t(`board.advance.${nextStatus}`, { duration: formatMinutes(order.prepMinutes) })}
         loading={transition.isPending}
+        disabled={nextStatus === 'ready' && order.replacements.length > 0}
         style={styles.primary}
         onPress={() => transition.mutate({ orderId: order.id, status: nextStatus })}
       />

@@ -31,10 +31,11 @@ export default function ActiveOrderCard({ order, style }) {
     ? t('orders.scheduledFor', { time: formatDayAndTime(order.scheduledFor, order.timeZone) })
     : getHeadline(order);
   const eta = !isScheduled && formatMinutes(remainingMinutes);
+  const warning = order.replacements.length > 0 && t('orders.answerNeeded');
 
   return (
     <Card
-      aria-label={joinDetails(t('orders.track'), getTitle(order), status, eta)}
+      aria-label={joinDetails(t('orders.track'), getTitle(order), eta, status, warning)}
       highlight={isScheduled ? undefined : 'primaryFill'}
       style={style}
       onPress={() => navigation.navigate('Tracking', { orderId: order.id })}
@@ -61,7 +62,7 @@ export default function ActiveOrderCard({ order, style }) {
           ))}
         </Row>
       )}
-      {order.replacements.length > 0 && <Notice icon="swap-horizontal" message={t('orders.answerNeeded')} />}
+      {Boolean(warning) && <Notice icon="swap-horizontal" message={warning} />}
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { requestConfirmation } from '../../state/overlayStore';
 import Button from '../controls/Button';
 
 /** The customer's cancellation. It renders nothing once the order can no longer be cancelled. */
-export default function CancelOrderButton({ order }) {
+export default function CancelOrderButton({ order, compact }) {
   const { t } = useTranslation();
   const transition = useTransitionOrder();
 
@@ -23,6 +23,7 @@ export default function CancelOrderButton({ order }) {
   if (!order.allowedTransitions.includes('cancelled')) return null;
   return (
     <Button
+      compact={compact}
       variant="destructiveText"
       label={t('orders.cancel.action')}
       loading={transition.isPending}

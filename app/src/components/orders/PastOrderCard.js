@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/core/useFormat';
-import { useOrderText } from '../../hooks/orders/useOrderText';
 import { joinDetails } from '../../utils/text';
 import Button from '../controls/Button';
 import Touchable from '../controls/Touchable';
@@ -17,30 +16,19 @@ import ReorderButton from './ReorderButton';
 export default function PastOrderCard({ order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDay, formatMoney, getTranslation } = useFormat();
-  const { getTitle, getStatusLabel } = useOrderText();
-  const total = formatMoney(order.total, order.currency);
+  const { formatMoney, getTranslation } = useFormat();
   const lineNames = order.lines.filter((line) => !line.isRemoved).map((line) => getTranslation(line));
 
   return (
     <Card>
-      <Touchable
-        aria-label={joinDetails(
-          t('common.orderNumber', { number: order.number }),
-          getTitle(order),
-          getStatusLabel(order),
-          formatDay(order.createdAt, order.timeZone),
-          total,
-        )}
-        onPress={() => navigation.navigate('OrderDetails', { orderId: order.id })}
-      >
+      <Touchable onPress={() => navigation.navigate('OrderDetails', { orderId: order.id })}>
         <Column gap="md">
           <OrderHeading order={order} />
           <Row gap="lg">
             <Text color="secondary" numberOfLines={1} grow>
               {joinDetails(order.parcel?.description, ...lineNames)}
             </Text>
-            <Text variant="label">{total}</Text>
+            <Text variant="label">{formatMoney(order.total, order.currency)}</Text>
           </Row>
         </Column>
       </Touchable>

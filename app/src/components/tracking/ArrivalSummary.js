@@ -18,28 +18,28 @@ export default function ArrivalSummary({ order }) {
   const { etaAt, remainingMinutes, locationAgeMinutes } = useLiveDelivery(order);
   const isScheduled = order.status === 'scheduled';
 
-  const { overline, headline, detail } = order.finishedAt
-    ? {
-        overline: getTitle(order),
-        headline: getHeadline(order),
-        detail: isAborted(order)
-          ? t('tracking.notCharged')
-          : formatDayAndTime(order.finishedAt, order.timeZone),
-      }
-    : {
-        overline: getHeadline(order),
-        headline: isScheduled
-          ? formatDayAndTime(order.scheduledFor, order.timeZone)
-          : formatMinutes(remainingMinutes),
-        detail: t('tracking.arrivingBy', { time: formatTime(etaAt, order.timeZone) }),
-      };
+  function describeArrival() {
+    const { timeZone, finishedAt } = order;
+    if (finishedAt) {
+      const detail = isAborted(order) ? t('tracking.notCharged') : formatDayAndTime(finishedAt, timeZone);
+      return { headline: getHeadline(order), detail };
+    }
+    if (isScheduled) {
+      const detail = t('tracking.releasedAt', { time: formatTime(order.placedAt, timeZone) });
+      return { headline: formatDayAndTime(order.scheduledFor, timeZone), detail };
+    }
+    const detail = t('tracking.arrivingBy', { time: formatTime(etaAt, timeZone) });
+    return { headline: formatMinutes(remainingMinutes), detail };
+  }
+
+  const { headline, detail } = describeArrival();
 
   return (
     <Column gap="md">
       <Row gap="md">
         <Column grow>
           <Text aria-live="polite" color="secondary">
-            {overline}
+            {order.finishedAt ? getTitle(order) : getHeadline(order)}
           </Text>
           <Text role="heading" variant={order.finishedAt || isScheduled ? 'headline' : 'display'}>
             {headline}

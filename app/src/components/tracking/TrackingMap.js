@@ -8,7 +8,7 @@ import GeoMap from '../maps/GeoMap';
 /** The order's two stops, and after pickup the rider between them. Takes GeoMap's `insets` and `style`. */
 export default function TrackingMap({ order, ...mapProps }) {
   const { t } = useTranslation();
-  const { formatDistance, formatMinutes, formatTime } = useFormat();
+  const { formatDistance, formatTime } = useFormat();
   const { riderLocation, etaAt, locationAgeMinutes } = useLiveDelivery(order);
   const isStale = locationAgeMinutes > 0;
   const origin = riderLocation ?? order.pickup;
@@ -24,7 +24,7 @@ export default function TrackingMap({ order, ...mapProps }) {
       point: riderLocation,
       kind: isStale ? 'staleRider' : 'rider',
       label: t('tracking.riderMarker'),
-      caption: isStale && formatMinutes(locationAgeMinutes),
+      caption: isStale && t('tracking.locationAge', { minutes: locationAgeMinutes }),
       heading: isStale ? null : riderLocation.heading,
     });
   }

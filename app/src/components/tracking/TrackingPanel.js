@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/core/useFormat';
+import { useOrderText } from '../../hooks/orders/useOrderText';
 import ChatButton from '../chat/ChatButton';
 import CancelOrderButton from '../orders/CancelOrderButton';
 import EarnedRewards from '../orders/EarnedRewards';
+import OrderReceipt from '../orders/OrderReceipt';
 import OrderTimeline from '../orders/OrderTimeline';
 import Column from '../ui/Column';
 import Divider from '../ui/Divider';
 import Notice from '../ui/Notice';
+import SectionTitle from '../ui/SectionTitle';
 import ArrivalSummary from './ArrivalSummary';
 import DeliveryPin from './DeliveryPin';
 import ReplacementCard from './ReplacementCard';
@@ -16,6 +19,7 @@ import RiderRow from './RiderRow';
 export default function TrackingPanel({ order }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
+  const { getTitle } = useOrderText();
   const hasChangedLines = !order.finishedAt && order.lines.some((line) => line.isRemoved);
 
   return (
@@ -40,7 +44,10 @@ export default function TrackingPanel({ order }) {
           <ChatButton order={order} />
         </RiderRow>
       )}
-      <CancelOrderButton order={order} />
+      <SectionTitle title={getTitle(order)}>
+        <CancelOrderButton compact order={order} />
+      </SectionTitle>
+      <OrderReceipt order={order} />
     </Column>
   );
 }

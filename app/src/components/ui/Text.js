@@ -2,6 +2,7 @@ import { Text as NativeText } from 'react-native';
 
 import { fontFamilies, typography } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { isolateForeignText } from '../../utils/text';
 
 const MAX_FONT_SCALE = 1.6;
 // Arabic descenders are clipped at the Latin line height when numberOfLines is set.
@@ -15,6 +16,7 @@ export default function Text({
   align = 'start',
   grow = false,
   style,
+  children,
   ...textProps
 }) {
   const { colors, direction, isRtl } = useTheme();
@@ -30,6 +32,8 @@ export default function Text({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? isolateForeignText(children, isRtl) : children}
+    </NativeText>
   );
 }

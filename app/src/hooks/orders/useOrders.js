@@ -27,6 +27,21 @@ function findListedOrder(queryClient, orderId) {
     .find((order) => order.id === orderId);
 }
 
+/** Shows `changedOrder` at once, so that a card does not offer the same action again until its list reloads. */
+function cacheOrder(queryClient, changedOrder) {
+  const updatePage = (page) => ({
+    ...page,
+    items: page.items
+      .map((order) => (order.id === changedOrder.id ? changedOrder : order))
+      .filter((order) => order.finishedAt === null),
+  });
+  queryClient.setQueryData(orderKeys.detail(changedOrder.id), changedOrder);
+  queryClient.setQueryData(
+    orderKeys.list('active'),
+    (data) => data && { ...data, pages: data.pages.map(updatePage) },
+  );
+}
+
 /** Shows the order from a loaded list until its own response arrives, which also covers being offline. */
 export function useOrder(orderId) {
   const api = useApi();
@@ -85,11 +100,9 @@ function useOrderMutation(mutationFn, mutationOptions) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSettled: async (order) => {
-      if (order) queryClient.setQueryData(orderKeys.detail(order.id), order);
-      const refetch = queryClient.invalidateQueries({ queryKey: orderKeys.all });
-      // Staying pending until the lists have reloaded keeps a card from offering the same action again.
-      if (order) await refetch;
+    onSettled: (order) => {
+      if (order) cacheOrder(queryClient, order);
+      queryClient.invalidateQueries({ queryKey: orderKeys.all });
     },
     ...mutationOptions,
   });

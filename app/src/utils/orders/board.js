@@ -2,8 +2,8 @@ const STATUSES_BY_COLUMN = {
   new: ['placed'],
   preparing: ['accepted', 'preparing'],
   ready: ['ready'],
-  onTheWay: ['picked_up'],
   scheduled: ['scheduled'],
+  onTheWay: ['picked_up'],
 };
 
 export const BOARD_COLUMNS = Object.keys(STATUSES_BY_COLUMN);

@@ -11,6 +11,7 @@ import CancelOrderButton from '../../../components/orders/CancelOrderButton';
 import EarnedRewards from '../../../components/orders/EarnedRewards';
 import OrderHeading from '../../../components/orders/OrderHeading';
 import OrderReceipt from '../../../components/orders/OrderReceipt';
+import OrderSkeleton from '../../../components/orders/OrderSkeleton';
 import OrderTimeline from '../../../components/orders/OrderTimeline';
 import ReorderButton from '../../../components/orders/ReorderButton';
 import ProblemOutcomes from '../../../components/problems/ProblemOutcomes';
@@ -123,7 +124,9 @@ export default function OrderDetailsScreen({ navigation, route }) {
       footer={order && footer}
       onRefresh={orderQuery.refetch}
     >
-      <QueryView query={orderQuery}>{() => <OrderDetails order={order} />}</QueryView>
+      <QueryView query={orderQuery} skeleton={<OrderSkeleton />}>
+        {() => <OrderDetails order={order} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import Chip from '../../../components/controls/Chip';
 import AmountRow from '../../../components/data/AmountRow';
 import Screen from '../../../components/layout/Screen';
 import OrderLines from '../../../components/orders/OrderLines';
+import OrderSkeleton from '../../../components/orders/OrderSkeleton';
 import OrderTimeline from '../../../components/orders/OrderTimeline';
 import QueryView from '../../../components/states/QueryView';
 import RiderRow from '../../../components/tracking/RiderRow';
@@ -84,7 +85,9 @@ export default function StoreOrderScreen({ route }) {
       footer={order && findNextStatus(order) && <StoreOrderActions order={order} />}
       onRefresh={orderQuery.refetch}
     >
-      <QueryView query={orderQuery}>{() => <StoreOrder order={order} />}</QueryView>
+      <QueryView query={orderQuery} skeleton={<OrderSkeleton />}>
+        {() => <StoreOrder order={order} />}
+      </QueryView>
     </Screen>
   );
 }

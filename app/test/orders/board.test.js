@@ -1,0 +1,183 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { screen, userEvent } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import StoreNavigator from '../../src/navigation/StoreNavigator';
+import OrderBoardScreen from '../../src/screens/store/orders/OrderBoardScreen';
+import StoreOrderScreen from '../../src/screens/store/orders/StoreOrderScreen';
+import { buildFixture } from '../support/contract';
+import { buildUser } from '../support/fixtures';
+import { buildPage } from '../support/inMemoryServer';
+import { adapters, advanceTime, renderInShell, renderScreen, server, socketServer } from '../support/render';
+import { buildOrder, buildOrderLine } from './fixtures';
+
+const STATUS_ROUTE = 'PATCH /orders/{order_id}/status';
+const MISSING_ROUTE = 'POST /my-store/orders/{order_id}/lines/{line_id}/missing';
+
+const OPERATOR = buildUser({ role: 'store_operator' });
+const NEW_ORDER = buildOrder({ allowedTransitions: ['accepted', 'rejected', 'cancelled'] });
+const PREPARING_ORDER = buildOrder({
+  id: 'order-2',
+  number: 4822,
+  status: 'preparing',
+  allowedTransitions: ['ready', 'cancelled'],
+  lines: [buildOrderLine(), buildOrderLine({ id: 'line-2', nameEn: 'Fattoush' })],
+});
+
+const listBodies = (route) => server.listRequests(route).map(({ body }) => body);
+const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
+const setWindowWidth = (width) => Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
+const renderBoard = () => renderScreen(OrderBoardScreen, { user: OPERATOR });
+
+const renderNavigator = () =>
+  renderInShell(
+    <NavigationContainer>
+      <StoreNavigator />
+    </NavigationContainer>,
+    { user: OPERATOR },
+  );
+
+function renderOrder(fields) {
+  server.setRoutes({ 'GET /orders/{order_id}': { ...PREPARING_ORDER, ...fields } });
+  return renderScreen(StoreOrderScreen, { params: { orderId: 'order-2' }, user: OPERATOR });
+}
+
+beforeEach(() => {
+  setWindowWidth(390);
+  server.setRoutes({
+    'GET /orders': buildPage([NEW_ORDER, PREPARING_ORDER]),
+    'GET /my-store': buildFixture('OwnStoreResponse'),
+    'GET /my-store/orders/today': { orderCount: 42, itemsAmount: '9180.00', currency: 'EGP' },
+    [STATUS_ROUTE]: PREPARING_ORDER,
+    [MISSING_ROUTE]: PREPARING_ORDER,
+  });
+});
+
+test('the header sums up the day', async () => {
+  await renderBoard();
+
+  expect(screen.getByText(/Today: 42 orders · EGP\s9,180/)).toBeVisible();
+});
+
+test('a new order counts down to its timeout', async () => {
+  await renderBoard();
+
+  await advanceTime(19_000);
+
+  expect(screen.getByText('Answer in 9:41')).toBeVisible();
+});
+
+test('one press accepts an order', async () => {
+  await renderBoard();
+
+  await pressButton('Accept · 15 min');
+
+  expect(listBodies(STATUS_ROUTE)).toEqual([{ status: 'accepted' }]);
+});
+
+test('a rejection without a reason is not sent', async () => {
+  await renderBoard();
+
+  await pressButton('Reject');
+  await pressButton('Reject order');
+
+  expect(screen.getByText('Choose a reason to continue.')).toBeVisible();
+  expect(listBodies(STATUS_ROUTE)).toEqual([]);
+});
+
+test('a rejection carries the typed reason', async () => {
+  await renderBoard();
+
+  await pressButton('Reject');
+  await userEvent.press(screen.getByRole('radio', { name: 'Another reason' }));
+  await userEvent.type(screen.getByDisplayValue(''), 'No gas');
+  await pressButton('Reject order');
+
+  expect(listBodies(STATUS_ROUTE)).toEqual([{ status: 'rejected', reason: 'No gas' }]);
+});
+
+test('a phone shows the selected column only', async () => {
+  await renderBoard();
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Preparing 1' }));
+
+  expect(screen.getByLabelText('Order 4822')).toBeVisible();
+  expect(screen.queryByLabelText('Order 4821')).toBeNull();
+});
+
+test('a tablet shows all columns', async () => {
+  setWindowWidth(1024);
+
+  await renderBoard();
+
+  expect(screen.getAllByLabelText(/^Order 482/)).toHaveLength(2);
+});
+
+test('an unanswered order raises the banner and the sound', async () => {
+  await renderNavigator();
+
+  expect(await screen.findByText('1 new order')).toBeVisible();
+  expect(adapters.alertSound.startLoop).toHaveBeenCalledTimes(1);
+});
+
+test('the sound stops when no order is unanswered', async () => {
+  const stopSound = jest.fn();
+  adapters.alertSound.startLoop.mockReturnValue(stopSound);
+  await renderNavigator();
+  server.setRoutes({ 'GET /orders': buildPage([PREPARING_ORDER]) });
+
+  await socketServer.replayEvents(['order.status', { orderId: 'order-1', status: 'cancelled', version: 2 }]);
+  await advanceTime(0);
+
+  expect(stopSound).toHaveBeenCalledTimes(1);
+});
+
+test('the store cancels an accepted order with a preset reason', async () => {
+  await renderOrder();
+
+  await pressButton('Cancel order');
+  await userEvent.press(screen.getByRole('radio', { name: 'The store is too busy' }));
+  await pressButton('Yes, cancel it');
+
+  expect(listBodies(STATUS_ROUTE)).toEqual([{ status: 'cancelled', reason: 'too_busy' }]);
+});
+
+test('a missing item is removed and marked sold out', async () => {
+  await renderOrder();
+
+  await pressButton('Missing: Fattoush');
+  await pressButton('Remove from the order');
+
+  expect(server.listRequests(MISSING_ROUTE)).toMatchObject([
+    {
+      path: '/my-store/orders/order-2/lines/line-2/missing',
+      body: { replacementItemId: null, markOutOfStock: true },
+    },
+  ]);
+});
+
+test('a replacement is picked from the catalog', async () => {
+  const item = buildFixture('ItemResponse', {
+    id: 'item-9',
+    nameEn: 'Tabbouleh',
+    inStock: true,
+    currency: 'EGP',
+  });
+  server.setRoutes({ 'GET /stores/{store_id}/items': buildPage([item]) });
+  await renderOrder();
+
+  await pressButton('Missing: Fattoush');
+  await pressButton('Suggest a replacement');
+  await userEvent.press(await screen.findByRole('button', { name: /Tabbouleh/ }));
+
+  expect(listBodies(MISSING_ROUTE)).toMatchObject([{ replacementItemId: 'item-9' }]);
+});
+
+test('under the cancel policy a missing item can only cancel the order', async () => {
+  await renderOrder({ missingItemPolicy: 'cancel_order' });
+
+  await pressButton('Missing: Fattoush');
+
+  expect(screen.getByRole('button', { name: 'Cancel the whole order' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Suggest a replacement' })).toBeNull();
+});
