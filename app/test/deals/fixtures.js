@@ -4,7 +4,13 @@ import { buildUser, CAIRO } from '../support/fixtures';
 export const ADMIN = buildUser({ role: 'admin' });
 export const OPERATOR = buildUser({ role: 'store_operator' });
 export const ADMIN_CITY = buildFixture('AdminCityResponse', CAIRO);
-export const STORE = { id: 'store-1', type: 'restaurant', nameEn: 'Bayt Al Sham', nameAr: 'بيت الشام' };
+export const STORE = {
+  id: 'store-1',
+  type: 'restaurant',
+  nameEn: 'Bayt Al Sham',
+  nameAr: 'بيت الشام',
+  photoUrl: null,
+};
 export const OWN_STORE = buildFixture('OwnStoreResponse', { ...STORE, city: CAIRO, currency: 'EGP' });
 export const ITEM = {
   id: 'item-1',

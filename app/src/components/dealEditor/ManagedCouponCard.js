@@ -41,10 +41,11 @@ export default function ManagedCouponCard({ coupon, timeZone, showsStore = false
         </Column>
         <Icon name="chevron-forward" size={18} color="hint" />
       </Row>
-      {coupon.maxUses !== null && (
+      {coupon.maxUses === null ? (
+        <DashedDivider />
+      ) : (
         <ProgressBar fraction={coupon.usedCount / coupon.maxUses} label={usageText} />
       )}
-      <DashedDivider />
       <Row wrap justify="space-between">
         <DealStatus deal={coupon} timeZone={timeZone} />
       </Row>

@@ -32,7 +32,8 @@ export default function CodeButton({ code, copiedMessage }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   button: {
-    flexGrow: 1,
+    // Takes nearly all free width from a neighboring button, which grows only when it wraps to its own line.
+    flexGrow: 100,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

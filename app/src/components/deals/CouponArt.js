@@ -1,25 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 
-import { STORE_TYPE_ART } from '../../constants/art';
 import { SEASON_ART } from '../../constants/seasons';
 import { radius } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import Art from '../ui/Art';
+import Photo from '../ui/Photo';
 
-const CITY_WIDE_ART = { art: 'ticket', tint: 'primaryTint' };
+const CITY_WIDE_ART = { art: 'ticket', tone: 'primary' };
+const ART_SCALE = 0.75;
 
-function selectArt({ season, store }) {
-  if (season) return { art: SEASON_ART[season].art, tint: `${SEASON_ART[season].tone}Tint` };
-  return store ? STORE_TYPE_ART[store.type] : CITY_WIDE_ART;
-}
-
-/** The art of the coupon's season, else of its store's type, on a tinted tile. */
-export default function CouponArt({ coupon, size }) {
+/** The art of the coupon's season, else the photo of its store, else a ticket. */
+export default function CouponArt({ coupon: { season, store }, size }) {
   const { colors } = useTheme();
-  const { art, tint } = selectArt(coupon);
+  const tileStyle = [styles.tile, { width: size, height: size }];
+
+  if (store && !season) {
+    return <Photo url={store.photoUrl} storeType={store.type} artSize={size * ART_SCALE} style={tileStyle} />;
+  }
+  const { art, tone } = SEASON_ART[season] ?? CITY_WIDE_ART;
   return (
-    <View style={[styles.tile, { width: size, height: size, backgroundColor: colors[tint] }]}>
-      <Art name={art} size={size * 0.72} />
+    <View style={[tileStyle, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <Art name={art} size={size * ART_SCALE} />
     </View>
   );
 }

@@ -30,7 +30,7 @@ export default function CouponCard({ coupon, timeZone, onOpenStore }) {
     <Card padded={false}>
       <Row accessible gap="md" style={[styles.body, season && { backgroundColor: colors[`${tone}Tint`] }]}>
         <Column grow>
-          <Text variant="caption" weight="semibold" color="secondary" numberOfLines={1}>
+          <Text variant="caption" weight="semibold" color="secondary">
             {joinDetails(
               season && t(`deals.seasons.${season}`),
               store ? getTranslation(store) : t('deals.allStores'),
@@ -54,7 +54,7 @@ export default function CouponCard({ coupon, timeZone, onOpenStore }) {
         {code ? (
           <CodeButton code={code} copiedMessage={t('deals.copied')} />
         ) : (
-          <Row grow style={styles.automatic}>
+          <Row style={styles.automatic}>
             <Icon name="checkmark-circle" color="success" />
             <Text weight="medium" color="success" grow>
               {t('deals.automatic')}
@@ -66,6 +66,7 @@ export default function CouponCard({ coupon, timeZone, onOpenStore }) {
             compact
             aria-label={joinDetails(t('deals.openStore'), getTranslation(store))}
             label={t('deals.openStore')}
+            style={styles.storeButton}
             onPress={() => onOpenStore(store)}
           />
         )}
@@ -78,5 +79,6 @@ const styles = StyleSheet.create({
   body: { padding: spacing.lg, paddingBottom: spacing.md },
   conditions: { marginTop: spacing.xs },
   actions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  automatic: { minHeight: MIN_TARGET_SIZE },
+  automatic: { flexGrow: 100, flexBasis: 0, minHeight: MIN_TARGET_SIZE },
+  storeButton: { flexGrow: 1 },
 });

@@ -5,7 +5,6 @@ import { radius, spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/core/useFormat';
 import { calculateSavingPercent } from '../../utils/deals/amounts';
 import { formatNumber } from '../../utils/format';
-import { joinDetails } from '../../utils/text';
 import ProgressBar from '../data/ProgressBar';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
@@ -23,17 +22,9 @@ export default function FlashSaleCard({ sale, compact = false, footer, onPress }
   const { item, store, currency } = sale;
   const remainingCount = sale.stockCap - sale.soldCount;
   const remainingText = t('deals.remaining', { quantity: formatNumber(remainingCount) });
-  const priceText = formatPrice(sale.salePrice, currency);
 
   return (
-    <Card
-      aria-label={
-        onPress && joinDetails(getTranslation(item), getTranslation(store), priceText, remainingText)
-      }
-      padded={false}
-      style={compact && styles.compactCard}
-      onPress={onPress}
-    >
+    <Card padded={false} style={compact && styles.compactCard} onPress={onPress}>
       <Row gap="md" style={compact ? styles.compactBody : styles.body}>
         <Photo
           url={item.photoUrl}
@@ -51,7 +42,7 @@ export default function FlashSaleCard({ sale, compact = false, footer, onPress }
           )}
           <Row wrap style={styles.prices}>
             <Text variant="subtitle" weight="bold" color="primary">
-              {priceText}
+              {formatPrice(sale.salePrice, currency)}
             </Text>
             <Text variant="caption" color="hint" style={styles.regularPrice}>
               {formatPrice(item.price, currency)}
@@ -63,7 +54,7 @@ export default function FlashSaleCard({ sale, compact = false, footer, onPress }
               label={remainingText}
               style={styles.stock}
             />
-            <Text variant="caption" color="hint">
+            <Text aria-hidden variant="caption" color="hint">
               {remainingText}
             </Text>
           </Row>

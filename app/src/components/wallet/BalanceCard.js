@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { radius, spacing } from '../../constants/theme';
@@ -10,14 +10,15 @@ import Divider from '../ui/Divider';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
-// A longer amount does not fit beside the art in the display size on a 320 dp screen.
-const MAX_DISPLAY_LENGTH = 9;
+// The window width that each character of the amount needs to fit beside the art in the display size.
+const DISPLAY_WIDTH_PER_CHARACTER = 35;
 
 /** One amount on the primary gradient. `children` go in a row below it. */
 export default function BalanceCard({ label, amountText, art, children }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const gradientId = useId();
+  const fitsDisplaySize = amountText.length * DISPLAY_WIDTH_PER_CHARACTER <= useWindowDimensions().width;
 
   return (
     <View style={styles.card}>
@@ -36,7 +37,7 @@ export default function BalanceCard({ label, amountText, art, children }) {
             <Text color="onFill">{label}</Text>
             <Text
               adjustsFontSizeToFit
-              variant={amountText.length > MAX_DISPLAY_LENGTH ? 'headline' : 'display'}
+              variant={fitsDisplaySize ? 'display' : 'headline'}
               color="onFill"
               numberOfLines={1}
             >

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '../../context/ServicesContext';
 import { useFormat } from '../../hooks/core/useFormat';
@@ -27,9 +28,12 @@ export default function ReferralCard({ code, bonus, currency }) {
           compact
           icon="share-outline"
           label={t('wallet.referral.share')}
+          style={styles.shareButton}
           onPress={() => sharing.shareText(invitation)}
         />
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ shareButton: { flexGrow: 1 } });

@@ -26,9 +26,10 @@ class LedgerEntry(Base):
     """One change of a reward balance. Rows are never updated or deleted."""
 
     __tablename__ = "ledger_entries"
-    __table_args__ = (Index(None, "user_id", "sequence_number"),)
+    __table_args__ = (Index(None, "user_id", "created_at", "sequence_number"),)
 
     id: Mapped[PrimaryKey]
+    # Orders the entries that have the same `created_at`.
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     currency: Mapped[str]

@@ -30,3 +30,4 @@ class DealStore(ResponseModel):
     type: StoreType
     name_en: str
     name_ar: str
+    photo_url: str | None

@@ -1,13 +1,15 @@
 """The deals that a customer or guest can use now."""
 
 from math import cos, radians, sin
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, func, or_, select
 from sqlalchemy.orm import contains_eager, undefer
 
 from ataba.domain.clock import get_current_time
-from ataba.domain.enums import ApprovalStatus, OrderStatus
+from ataba.domain.enums import ApprovalStatus
 from ataba.domain.geo import EARTH_RADIUS_KM
+from ataba.domain.orders.transitions import ABORTED_STATUSES
 from ataba.models.accounts.user import User
 from ataba.models.catalog.item import Item
 from ataba.models.catalog.store import Store
@@ -39,7 +41,7 @@ def list_live_coupons(query: LiveDealQuery, user: User | None) -> LiveCouponPage
         .options(contains_eager(Coupon.store), undefer(Coupon.display_rank))
     )
     if user is not None:
-        statement = statement.where(_build_remaining_use_condition(user))
+        statement = statement.where(Coupon.id.not_in(_select_exhausted_coupon_ids(user)))
     coupons, next_cursor = fetch_page(statement, [Coupon.display_rank, Coupon.ends_at, Coupon.id], query)
     return LiveCouponPage(
         items=[build_live_coupon_response(coupon, city.currency) for coupon in coupons],
@@ -81,10 +83,12 @@ def _build_store_condition(query: LiveDealQuery) -> ColumnElement[bool]:
     return and_(is_approved, sine_term + cosine_term >= func.cos(Store.delivery_radius_km / EARTH_RADIUS_KM))
 
 
-def _build_remaining_use_condition(user: User) -> ColumnElement[bool]:
-    use_count = select(func.count()).where(
-        Order.customer_id == user.id,
-        Order.coupon_id == Coupon.id,
-        Order.status.not_in([OrderStatus.CANCELLED, OrderStatus.REJECTED]),
+def _select_exhausted_coupon_ids(user: User) -> Select[UUID]:
+    """Select the coupons whose `per_user_uses` the orders of `user` have reached."""
+    return (
+        select(Coupon.id)
+        .join(Order, Order.coupon_id == Coupon.id)
+        .where(Order.customer_id == user.id, Order.status.not_in(ABORTED_STATUSES))
+        .group_by(Coupon.id)
+        .having(func.count() >= Coupon.per_user_uses)
     )
-    return or_(Coupon.per_user_uses.is_(None), use_count.scalar_subquery() < Coupon.per_user_uses)

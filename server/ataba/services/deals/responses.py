@@ -3,6 +3,7 @@
 from ataba.domain.clock import get_current_time
 from ataba.domain.deals import get_deal_status
 from ataba.domain.money import format_money
+from ataba.models.catalog.store import Store
 from ataba.models.deals.coupon import Coupon
 from ataba.models.deals.flash_sale import FlashSale
 from ataba.schemas.deals.common import DealStore
@@ -14,7 +15,7 @@ from ataba.services.photos.urls import build_photo_url
 def build_live_coupon_response(coupon: Coupon, currency: str) -> LiveCouponResponse:
     return LiveCouponResponse(
         id=coupon.id,
-        store=DealStore.model_validate(coupon.store) if coupon.store else None,
+        store=_build_deal_store(coupon.store) if coupon.store else None,
         code=coupon.code,
         title_en=coupon.title_en,
         title_ar=coupon.title_ar,
@@ -44,7 +45,7 @@ def build_managed_coupon_response(coupon: Coupon, currency: str) -> ManagedCoupo
 def build_live_flash_sale_response(sale: FlashSale, currency: str) -> LiveFlashSaleResponse:
     return LiveFlashSaleResponse(
         id=sale.id,
-        store=DealStore.model_validate(sale.item.store),
+        store=_build_deal_store(sale.item.store),
         item=FlashSaleItem(
             id=sale.item.id,
             name_en=sale.item.name_en,
@@ -68,4 +69,14 @@ def build_managed_flash_sale_response(sale: FlashSale, currency: str) -> Managed
         ),
         starts_at=sale.starts_at,
         reimbursed_price=format_money(sale.reimbursed_price, currency),
+    )
+
+
+def _build_deal_store(store: Store) -> DealStore:
+    return DealStore(
+        id=store.id,
+        type=store.type,
+        name_en=store.name_en,
+        name_ar=store.name_ar,
+        photo_url=build_photo_url(store.photo_id),
     )

@@ -51,7 +51,9 @@ def list_ledger_entries(user: User, page_query: PageQuery) -> LedgerEntryPage:
             joinedload(LedgerEntry.order).load_only(Order.number, Order.store_name_en, Order.store_name_ar)
         )
     )
-    entries, next_cursor = fetch_page(statement, [LedgerEntry.sequence_number], page_query, descending=True)
+    entries, next_cursor = fetch_page(
+        statement, [LedgerEntry.created_at, LedgerEntry.sequence_number], page_query, descending=True
+    )
     return LedgerEntryPage(items=[_build_entry_response(entry) for entry in entries], next_cursor=next_cursor)
 
 
