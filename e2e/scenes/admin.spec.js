@@ -72,7 +72,7 @@ test('live board', async ({ openApp }) => {
     { kind: 'unanswered', since: subtractMinutes(7) },
   ];
   const flaggedOrders = orders.map((order, index) => ({
-    order,
+    ...order,
     flags: [flags[index]],
     declinedOfferCount: 3,
     storePhone: store.store.phone,
@@ -161,7 +161,7 @@ test('cities', async ({ openApp }) => {
   await waitForText(page, 'Kuwait City');
   await captureScreen(page, 'admin/cities');
   await captureQueryStates(page, 'admin/cities');
-  await pressButton(page, 'Edit Cairo');
+  await pressButton(page, /^Cairo/);
   await waitForText(page, 'Name and country');
   await captureScreen(page, 'admin/city-editor');
   await scrollToText(page, 'Time zone');
@@ -223,4 +223,21 @@ test('new installation', async ({ openApp }) => {
   await selectTab(page, 'Approvals');
   await waitForText(page, 'All caught up');
   await captureScreen(page, 'admin/approvals-empty');
+});
+
+test('problem report', async ({ openApp }) => {
+  const { customer, order } = await createOrder('delivered');
+  const page = await openApp({ account: customer });
+  await selectTab(page, 'Orders');
+  await pressButton(page, /^Bayt Al Sham/);
+  await pressButton(page, 'Report a problem');
+  await page.getByRole('radio', { name: 'Items are missing' }).click();
+  await captureScreen(page, 'admin/problem-report');
+  await pressButton(page, 'Send report');
+  await waitForText(page, 'In review');
+  const [problem] = (await customer.api.get(`/orders/${order.id}/problems`)).items;
+  const admin = await signInAsAdmin();
+  await admin.api.post(`/admin/problems/${problem.id}/resolution`, { resolution: 'refunded' });
+  await page.getByText('Reply from Ataba').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'admin/problem-outcome');
 });

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import LiveScreen from '../../src/screens/admin/operations/LiveScreen';
-import { buildOrder } from '../orders/fixtures';
 import { buildFixture } from '../support/contract';
 import { buildPage } from '../support/inMemoryServer';
 import { advanceTime, server } from '../support/render';
@@ -19,7 +18,7 @@ function setBoard(fields) {
 function setFlaggedOrder(kind) {
   const flags = [{ kind, since: '2027-01-14T09:49:00Z' }];
   setBoard({
-    flaggedOrders: [buildFixture('FlaggedOrder', { order: buildOrder(), flags, storePhone: '+20223456789' })],
+    flaggedOrders: [buildFixture('FlaggedOrder', { flags, storePhone: '+20223456789' })],
   });
 }
 

@@ -80,6 +80,23 @@ def test_flagged_orders_are_sorted_by_urgency(get_board):
     assert flag_kinds == [["no_rider", "late"], ["unanswered"], ["problem_reported"]]
 
 
+def test_flagged_order_counts_its_declined_offers(get_board, admin_client, create_client):
+    order, rider = OrderFactory(parcel=True, created_at=subtract_minutes(11)), RiderFactory()
+    admin_client.post(f"/admin/orders/{order.id}/offers", json={"riderId": str(rider.user_id)})
+    rider_client = create_client(rider.user_id)
+    (offer,) = rider_client.get("/rider/offers").json["items"]
+
+    rider_client.post(f"/rider/offers/{offer['id']}/decline")
+
+    assert get_board()["flaggedOrders"][0]["declinedOfferCount"] == 1
+
+
+def test_flagged_order_has_the_phone_of_its_silent_rider(get_board):
+    order = OrderFactory(status=OrderStatus.PICKED_UP, rider=RiderFactory(located_at=subtract_minutes(6)))
+
+    assert get_board()["flaggedOrders"][0]["riderPhone"] == order.rider.user.contact_phone
+
+
 def test_resolved_problem_is_not_flagged(get_board):
     ProblemReportFactory(resolved_at=NOW)
 

@@ -33,14 +33,18 @@ def test_store_is_found_by_name_owner_or_phone(list_ids, search_text):
         name_en="Al Amal Pharmacy", name_ar="صيدلية الأمل", phone="+201222333444", owner__name="Hoda"
     )
 
-    assert list_ids("/admin/stores", q=search_text) == [str(store.id)]
+    assert list_ids("/admin/stores", cityId=store.city_id, q=search_text) == [str(store.id)]
 
 
 def test_rider_is_found_by_plate_number(list_ids):
     RiderFactory()
     rider = RiderFactory(plate_number="QTR 4821")
 
-    assert list_ids("/admin/riders", q="qtr 48") == [str(rider.user_id)]
+    assert list_ids("/admin/riders", cityId=rider.city_id, q="qtr 48") == [str(rider.user_id)]
+
+
+def test_search_requires_a_city(admin_client):
+    assert admin_client.get("/admin/riders?q=karim").json["code"] == "validation_failed"
 
 
 def test_deleted_account_is_not_listed(list_ids):

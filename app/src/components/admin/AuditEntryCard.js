@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAuditText } from '../../hooks/admin/useAuditText';
 import { useFormat } from '../../hooks/core/useFormat';
-import { joinDetails } from '../../utils/text';
+import { isolateText, joinDetails } from '../../utils/text';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';
@@ -59,7 +59,7 @@ export default function AuditEntryCard({ entry }) {
         />
         <Column grow>
           <Text variant="label">{getTitle(entry)}</Text>
-          <Text color="secondary">{joinDetails(getSubject(entry), getDetails(entry))}</Text>
+          <Text color="secondary">{joinDetails(isolateText(getSubject(entry)), getDetails(entry))}</Text>
           <Text variant="caption" color="hint">
             {joinDetails(formatDayAndTime(entry.createdAt), t('admin.audit.by', { name: entry.adminName }))}
           </Text>

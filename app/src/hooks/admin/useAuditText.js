@@ -20,8 +20,8 @@ export function useAuditText() {
         : getTranslation(entry, 'subject') || entry.subjectUserName || t('admin.deletedUser'),
     getDetails: ({ orderId, subjectUserName, amount, currency, reason }) =>
       joinDetails(
-        orderId && subjectUserName,
         amount && formatMoney(amount, currency),
+        orderId && subjectUserName,
         reason && (orderId ? orderText : partnerText).getReasonText(reason),
       ),
   };

@@ -7,8 +7,8 @@ const MS_PER_MINUTE = 60_000;
 const TICK_INTERVAL_MS = 15_000;
 const ERROR_KINDS = ['no_rider', 'rider_silent', 'payment_failed'];
 
-/** Returns a function that gives the `{ tone, label, detail }` of a flag on `order`. Durations stay current. */
-export function useFlagText(order) {
+/** Returns a function that gives the `{ tone, label, detail }` of a flag. Durations stay current. */
+export function useFlagText(timeZone) {
   const { t } = useTranslation();
   const { formatDayAndTime, formatMinutes, formatTime } = useFormat();
   const currentTime = useServerTime(TICK_INTERVAL_MS);
@@ -16,8 +16,8 @@ export function useFlagText(order) {
   return ({ kind, since }) => {
     const values = {
       duration: formatMinutes(Math.round((currentTime - Date.parse(since)) / MS_PER_MINUTE)),
-      time: formatTime(since, order.timeZone),
-      dayAndTime: formatDayAndTime(since, order.timeZone),
+      time: formatTime(since, timeZone),
+      dayAndTime: formatDayAndTime(since, timeZone),
     };
     return {
       tone: ERROR_KINDS.includes(kind) ? 'error' : 'warning',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '../../utils/text';
+import { isolateText, joinDetails } from '../../utils/text';
 import { useFormat } from '../core/useFormat';
 
 const PRESET_REASONS = {
@@ -19,7 +19,7 @@ export function usePartnerText() {
     getName: (kind, partner) => (kind === 'stores' ? getTranslation(partner) : partner.contact.name),
     getSummary: (kind, partner) =>
       kind === 'stores'
-        ? joinDetails(t(`common.storeTypes.${partner.type}`), partner.addressLine)
+        ? joinDetails(t(`common.storeTypes.${partner.type}`), isolateText(partner.addressLine))
         : joinDetails(t(`common.vehicleTypes.${partner.vehicleType}`), partner.plateNumber),
     getReasonText,
     listReasonOptions: (status) =>

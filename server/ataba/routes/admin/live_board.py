@@ -3,7 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from ataba.domain.enums import Role
-from ataba.middleware.authentication import bearer_auth, get_current_user
+from ataba.middleware.authentication import bearer_auth
 from ataba.schemas.admin.live_board import LiveBoardResponse
 from ataba.services.admin.live_board import build_live_board
 
@@ -14,4 +14,4 @@ blueprint = APIBlueprint("admin_live_board", __name__, url_prefix="/admin")
 @blueprint.auth_required(bearer_auth, roles=[Role.ADMIN])
 @blueprint.output(LiveBoardResponse)
 def get_live_board(city_id: UUID) -> LiveBoardResponse:
-    return build_live_board(get_current_user(), city_id)
+    return build_live_board(city_id)

@@ -4,8 +4,8 @@ from uuid import UUID
 from pydantic import Field
 
 from ataba.schemas.admin.orders import FlagResponse
+from ataba.schemas.admin.partners import StoreNames
 from ataba.schemas.base import PointResponse, ResponseModel
-from ataba.schemas.orders.responses import OrderResponse
 
 
 class HourlyOrderCount(ResponseModel):
@@ -20,7 +20,9 @@ class LiveRider(PointResponse):
 
 
 class FlaggedOrder(ResponseModel):
-    order: OrderResponse
+    id: UUID
+    number: int
+    store: StoreNames | None = Field(description="Null for a parcel.")
     flags: list[FlagResponse] = Field(description="The most urgent first.")
     declined_offer_count: int = Field(description="Offers that were declined or expired.")
     store_phone: str | None

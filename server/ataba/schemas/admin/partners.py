@@ -1,7 +1,8 @@
 from datetime import datetime
+from typing import Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from ataba.domain.enums import ApprovalStatus, StoreType, VehicleType
 from ataba.schemas.base import Page, PageQuery, PointResponse, RequestModel, ResponseModel
@@ -22,7 +23,18 @@ class ApprovalResponse(ResponseModel):
 class PartnerQuery(PageQuery):
     city_id: UUID | None = None
     status: ApprovalStatus | None = None
-    q: Text = Field(default="", max_length=100)
+    q: Text = Field(default="", max_length=100, description="Requires cityId, since it uses no index.")
+
+    @model_validator(mode="after")
+    def validate_search_scope(self) -> Self:
+        if self.q and self.city_id is None:
+            raise ValueError("q requires cityId")
+        return self
+
+
+class StoreNames(ResponseModel):
+    name_en: str
+    name_ar: str
 
 
 class ContactResponse(ResponseModel):

@@ -2,7 +2,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from ataba.schemas.base import Page, PageQuery, RequestModel, ResponseModel
+from ataba.schemas.admin.partners import StoreNames
+from ataba.schemas.base import Page, PageQuery, RequestModel
 from ataba.schemas.orders.reviews import ReviewResponse
 
 
@@ -15,14 +16,9 @@ class ReviewVisibility(RequestModel):
     is_hidden: bool
 
 
-class ReviewedStore(ResponseModel):
-    name_en: str
-    name_ar: str
-
-
 class AdminReviewResponse(ReviewResponse):
     order_id: UUID
-    store: ReviewedStore | None = Field(description="Null for a parcel.")
+    store: StoreNames | None = Field(description="Null for a parcel.")
     is_hidden: bool
 
 

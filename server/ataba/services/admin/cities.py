@@ -19,6 +19,7 @@ from ataba.schemas.admin.cities import AdminCityResponse, CityInput, CityTariffs
 from ataba.schemas.cities import CityResponse
 from ataba.services.admin.audit import record_admin_action
 from ataba.services.admin.countries import list_countries
+from ataba.services.admin.partners import IS_PARTNER_ACCOUNT
 from ataba.services.core.transactions import commit_transaction, lock_row
 
 TARIFF_FIELD_NAMES = tuple(CityTariffsInput.model_fields)
@@ -27,7 +28,8 @@ TARIFF_FIELD_NAMES = tuple(CityTariffsInput.model_fields)
 IS_CURRENCY_LOCKED = or_(
     exists().where(Store.city_id == City.id),
     exists().where(Coupon.city_id == City.id),
-    exists().where(Order.city_id == City.id),
+    # With EXISTS, PostgreSQL may scan every order for a city that has none. max() always uses the index.
+    select(func.max(Order.created_at)).where(Order.city_id == City.id).scalar_subquery().is_not(None),
 )
 
 
@@ -74,7 +76,7 @@ def _count_partners(model: type[Store] | type[Rider]) -> dict[UUID, dict[str, in
     statement = (
         select(model.city_id, model.status, func.count())
         .join(User)
-        .where(User.deleted_at.is_(None))
+        .where(IS_PARTNER_ACCOUNT[model])
         .group_by(model.city_id, model.status)
     )
     for city_id, status, row_count in db_session.execute(statement):

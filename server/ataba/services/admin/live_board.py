@@ -10,18 +10,18 @@ from ataba.domain.attention import Flag
 from ataba.domain.clock import get_current_time
 from ataba.domain.enums import OrderStatus
 from ataba.models.accounts.user import User
+from ataba.models.catalog.store import Store
 from ataba.models.city import City
 from ataba.models.database import db_session
 from ataba.models.delivery.offer import Offer, OfferStatus
 from ataba.models.delivery.rider import Rider
 from ataba.models.orders.order import Order
 from ataba.schemas.admin.live_board import FlaggedOrder, HourlyOrderCount, LiveBoardResponse, LiveRider
-from ataba.services.admin.contacts import build_contact
+from ataba.schemas.admin.partners import StoreNames
 from ataba.services.admin.orders.flags import find_flags
 from ataba.services.admin.orders.rider_assignment import HAS_ACTIVE_JOB
 from ataba.services.core.transactions import get_row
 from ataba.services.delivery.eligibility import build_online_condition
-from ataba.services.orders.responses import ORDER_LOAD_OPTIONS, build_order_response
 
 CHART_HOUR_COUNT = 12
 MAX_FLAGGED_ORDER_COUNT = 30
@@ -29,7 +29,7 @@ MAX_MAP_RIDER_COUNT = 150
 ONE_HOUR = timedelta(hours=1)
 
 
-def build_live_board(admin: User, city_id: UUID) -> LiveBoardResponse:
+def build_live_board(city_id: UUID) -> LiveBoardResponse:
     city = get_row(City, city_id)
     local_now = get_current_time().astimezone(ZoneInfo(city.time_zone))
     local_hour_start = local_now.replace(minute=0, second=0, microsecond=0)
@@ -47,7 +47,7 @@ def build_live_board(admin: User, city_id: UUID) -> LiveBoardResponse:
         busy_rider_count=sum(rider.is_busy for rider in riders),
         riders=riders[:MAX_MAP_RIDER_COUNT],
         flagged_order_count=len(flags_by_order),
-        flagged_orders=_build_flagged_orders(admin, flags_by_order),
+        flagged_orders=_build_flagged_orders(flags_by_order),
     )
 
 
@@ -88,7 +88,7 @@ def _list_online_riders(city: City) -> list[LiveRider]:
     return [LiveRider.model_validate(row) for row in db_session.execute(statement)]
 
 
-def _build_flagged_orders(admin: User, flags_by_order: dict[UUID, list[Flag]]) -> list[FlaggedOrder]:
+def _build_flagged_orders(flags_by_order: dict[UUID, list[Flag]]) -> list[FlaggedOrder]:
     order_ids = list(flags_by_order)[:MAX_FLAGGED_ORDER_COUNT]
     declined_offer_count = (
         select(func.count())
@@ -96,16 +96,30 @@ def _build_flagged_orders(admin: User, flags_by_order: dict[UUID, list[Flag]]) -
         .scalar_subquery()
     )
     statement = (
-        select(Order, declined_offer_count).where(Order.id.in_(order_ids)).options(*ORDER_LOAD_OPTIONS)
+        select(
+            Order.id,
+            Order.number,
+            Order.store_id,
+            Store.name_en,
+            Store.name_ar,
+            Store.phone.label("store_phone"),
+            func.coalesce(User.contact_phone, User.phone).label("rider_phone"),
+            declined_offer_count.label("declined_offer_count"),
+        )
+        .outerjoin(Order.store)
+        .outerjoin(User, User.id == Order.rider_id)
+        .where(Order.id.in_(order_ids))
     )
     flagged_orders = {
-        order.id: FlaggedOrder(
-            order=build_order_response(order, admin),
-            flags=flags_by_order[order.id],
-            declined_offer_count=offer_count,
-            store_phone=order.store.phone if order.store else None,
-            rider_phone=build_contact(order.rider.user).phone if order.rider else None,
+        row.id: FlaggedOrder(
+            id=row.id,
+            number=row.number,
+            store=StoreNames.model_validate(row) if row.store_id else None,
+            flags=flags_by_order[row.id],
+            declined_offer_count=row.declined_offer_count,
+            store_phone=row.store_phone,
+            rider_phone=row.rider_phone,
         )
-        for order, offer_count in db_session.execute(statement)
+        for row in db_session.execute(statement)
     }
     return [flagged_orders[order_id] for order_id in order_ids]

@@ -1,10 +1,11 @@
-"""The lists of stores and riders, oldest application first. Deleted accounts are not listed."""
+"""The lists of stores and riders, oldest application first."""
 
 from typing import Any
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 from sqlalchemy.orm import contains_eager
 
+from ataba.domain.enums import Role
 from ataba.domain.text import normalize_digits
 from ataba.models.accounts.user import User
 from ataba.models.catalog.store import Store
@@ -21,6 +22,12 @@ from ataba.services.admin.contacts import build_contact
 from ataba.services.core.pagination import fetch_page
 from ataba.services.photos.urls import build_photo_url
 from ataba.services.search.text import build_text_match, normalize_search_text
+
+# Excludes deleted accounts, and declined applicants who then chose another role.
+IS_PARTNER_ACCOUNT = {
+    Store: (User.role == Role.STORE_OPERATOR) & User.deleted_at.is_(None),
+    Rider: (User.role == Role.RIDER) & User.deleted_at.is_(None),
+}
 
 
 def list_stores(query: PartnerQuery) -> AdminStorePage:
@@ -46,7 +53,7 @@ def _build_conditions(
     normalized_name: SQLColumnExpression[str],
     number_column: SQLColumnExpression[str | None],
 ) -> list[ColumnElement[bool]]:
-    conditions: list[ColumnElement[bool]] = [User.deleted_at.is_(None)]
+    conditions: list[ColumnElement[bool]] = [IS_PARTNER_ACCOUNT[model]]
     if query.city_id:
         conditions.append(model.city_id == query.city_id)
     if query.status:

@@ -49,7 +49,7 @@ export default function CityCard({ city, onEdit }) {
 
   return (
     <Card>
-      <Touchable aria-label={t('cities.card.edit', { name })} onPress={onEdit}>
+      <Touchable onPress={onEdit}>
         <Row gap="md">
           <ArtThumbnail name="city" tint={city.active ? 'infoTint' : 'muted'} />
           <Column grow>

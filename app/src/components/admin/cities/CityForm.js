@@ -7,6 +7,7 @@ import { useApiForm } from '../../../hooks/core/useApiForm';
 import { useDiscardGuard } from '../../../hooks/core/useDiscardGuard';
 import { showToast } from '../../../state/overlayStore';
 import { buildCityFormValues } from '../../../utils/admin/cityForm';
+import IntroCard from '../../account/IntroCard';
 import FormCard from '../../editors/FormCard';
 import NameFields from '../../editors/NameFields';
 import SubmitFooter from '../../editors/SubmitFooter';
@@ -43,6 +44,13 @@ export default function CityForm({ title, city, countries }) {
         />
       }
     >
+      {!city && (
+        <IntroCard
+          art="city"
+          title={t('cities.editor.introduction.title')}
+          message={t('cities.editor.introduction.message')}
+        />
+      )}
       <FormCard
         icon="business"
         title={t('cities.editor.identity.title')}

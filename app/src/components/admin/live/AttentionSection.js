@@ -13,7 +13,7 @@ import FlaggedOrderCard from './FlaggedOrderCard';
 
 const COLLAPSED_CARD_COUNT = 5;
 
-export default function AttentionSection({ board }) {
+export default function AttentionSection({ board, timeZone }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const [orderToAssign, setOrderToAssign] = useState(null);
@@ -39,11 +39,12 @@ export default function AttentionSection({ board }) {
           </Row>
         </Card>
       )}
-      {shownOrders.map((flaggedOrder) => (
+      {shownOrders.map((order) => (
         <FlaggedOrderCard
-          key={flaggedOrder.order.id}
-          flaggedOrder={flaggedOrder}
-          onAssign={() => setOrderToAssign(flaggedOrder.order)}
+          key={order.id}
+          order={order}
+          timeZone={timeZone}
+          onAssign={() => setOrderToAssign(order)}
         />
       ))}
       {shownOrders.length < flaggedOrders.length && (

@@ -14,13 +14,14 @@ import Tag from '../../ui/Tag';
 import Text from '../../ui/Text';
 
 /** An order that needs attention, with the one action that its most urgent flag calls for. */
-export default function FlaggedOrderCard({ flaggedOrder, onAssign }) {
-  const { order, flags, declinedOfferCount, storePhone, riderPhone } = flaggedOrder;
+export default function FlaggedOrderCard({ order, timeZone, onAssign }) {
+  const { flags, declinedOfferCount, storePhone, riderPhone } = order;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const callPhone = usePhoneCall();
   const { getTitle } = useOrderText();
-  const [mainFlag, ...otherFlags] = flags.map(useFlagText(order));
+  const getFlagText = useFlagText(timeZone);
+  const [mainFlag, ...otherFlags] = flags.map(getFlagText);
   const { kind } = flags[0];
   const title = joinDetails(isolateLeftToRight(`#${order.number}`), getTitle(order));
   const hasDeclinedOffers = kind === 'no_rider' && declinedOfferCount > 0;

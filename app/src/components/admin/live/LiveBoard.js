@@ -24,7 +24,7 @@ export default function LiveBoard({ board, city }) {
       {!city.active && <Notice icon="moon-outline" message={t('admin.live.cityInactive')} />}
       <StatTiles stats={stats} />
       <HourlyOrdersCard board={board} timeZone={city.timeZone} />
-      <AttentionSection board={board} />
+      <AttentionSection board={board} timeZone={city.timeZone} />
       <RidersSection board={board} city={city} />
     </>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFlagText } from '../../../hooks/admin/useFlagText';
 import { useOrderText } from '../../../hooks/orders/useOrderText';
+import { isAborted } from '../../../utils/orders/stages';
 import { joinDetails } from '../../../utils/text';
 import RowGroup from '../../data/RowGroup';
 import OrderBreakdown from '../../orders/OrderBreakdown';
@@ -19,7 +20,7 @@ import OrderSummaryCard from './OrderSummaryCard';
 import ReportedProblem from './ReportedProblem';
 
 function FlagNotices({ order, flags }) {
-  const getFlagText = useFlagText(order);
+  const getFlagText = useFlagText(order.timeZone);
   // A reported problem has its own card.
   return flags
     .filter((flag) => flag.kind !== 'problem_reported')
@@ -61,8 +62,8 @@ export default function AdminOrderDetails({ details }) {
   const { t } = useTranslation();
   const { order, problems, cancellationPays } = details;
   const isPinLocked = details.allowedActions.includes('waive_pin') && order.remainingPinAttempts === 0;
-  const isAborted = order.finishedAt !== null && order.status !== 'delivered';
-  const paymentState = isAborted && order.paymentStatus === 'refunded' ? 'released' : order.paymentStatus;
+  const paymentState =
+    isAborted(order) && order.paymentStatus === 'refunded' ? 'released' : order.paymentStatus;
 
   return (
     <>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useConfirmedOrderAction } from '../../../hooks/admin/useConfirmedOrderAction';
 import Button from '../../controls/Button';
@@ -37,9 +38,9 @@ export default function OrderActions({ details: { order, allowedActions, refunda
     <>
       {primaryAction && renderButton(primaryAction)}
       {otherActions.length > 0 && (
-        <Row align="stretch">
+        <Row wrap>
           {otherActions.map((action) =>
-            renderButton(action, { variant: 'secondary', compact: true, grow: true }),
+            renderButton(action, { variant: 'secondary', compact: true, style: styles.secondaryButton }),
           )}
         </Row>
       )}
@@ -49,3 +50,5 @@ export default function OrderActions({ details: { order, allowedActions, refunda
     </>
   );
 }
+
+const styles = StyleSheet.create({ secondaryButton: { flexGrow: 1 } });

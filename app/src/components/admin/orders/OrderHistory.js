@@ -7,13 +7,12 @@ import { useAuditText } from '../../../hooks/admin/useAuditText';
 import { useFormat } from '../../../hooks/core/useFormat';
 import { useOrderText } from '../../../hooks/orders/useOrderText';
 import { getLocalDate } from '../../../utils/format';
-import { joinDetails } from '../../../utils/text';
+import { isAborted } from '../../../utils/orders/stages';
+import { isolateText, joinDetails } from '../../../utils/text';
 import Column from '../../ui/Column';
 import Icon from '../../ui/Icon';
 import Row from '../../ui/Row';
 import Text from '../../ui/Text';
-
-const ABORTED_STATUSES = ['rejected', 'cancelled'];
 
 /** Returns the order's status changes, offers and admin actions as one list, oldest first. */
 function useHistoryEntries({ order, offers, auditEntries }) {
@@ -26,9 +25,7 @@ function useHistoryEntries({ order, offers, auditEntries }) {
   return [
     ...events.map(({ status, actor, reason, createdAt }) => ({
       createdAt,
-      ...(ABORTED_STATUSES.includes(status)
-        ? { icon: 'close', tone: 'error' }
-        : { icon: 'checkmark', tone: 'success' }),
+      ...(isAborted({ status }) ? { icon: 'close', tone: 'error' } : { icon: 'checkmark', tone: 'success' }),
       title: getStatusLabel({ kind: order.kind, status }),
       detail: joinDetails(t(`admin.order.actors.${actor}`), reason && getReasonText(reason)),
     })),
@@ -44,7 +41,10 @@ function useHistoryEntries({ order, offers, auditEntries }) {
       icon: 'shield-checkmark',
       tone: 'primary',
       title: auditText.getTitle(entry),
-      detail: joinDetails(t('admin.audit.by', { name: entry.adminName }), auditText.getDetails(entry)),
+      detail: joinDetails(
+        t('admin.audit.by', { name: isolateText(entry.adminName) }),
+        auditText.getDetails(entry),
+      ),
     })),
   ].sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
 }

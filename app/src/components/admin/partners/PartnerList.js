@@ -2,10 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPartnerCounts, usePartners } from '../../../hooks/admin/usePartners';
-import { usePartnerText } from '../../../hooks/admin/usePartnerText';
 import { useSearchText } from '../../../hooks/browse/useSearchText';
 import { formatNumber } from '../../../utils/format';
-import { joinDetails } from '../../../utils/text';
 import EmptyState from '../../states/EmptyState';
 import QueryList from '../../states/QueryList';
 import RowsSkeleton from '../../states/RowsSkeleton';
@@ -21,7 +19,6 @@ const EMPTY_ILLUSTRATIONS = { stores: 'store', riders: 'scooter' };
 /** The searchable list of the stores or riders of `city`. */
 export default function PartnerList({ kind, city }) {
   const { t } = useTranslation();
-  const { getName } = usePartnerText();
   const { text, setText, q } = useSearchText();
   const [status, setStatus] = useState(null);
   const [openPartner, setOpenPartner] = useState(null);
@@ -54,10 +51,7 @@ export default function PartnerList({ kind, city }) {
           />
         }
         renderItem={({ item: partner }) => (
-          <Card
-            aria-label={joinDetails(getName(kind, partner), t(`partners.statuses.${partner.status}`))}
-            onPress={() => setOpenPartner(partner)}
-          >
+          <Card onPress={() => setOpenPartner(partner)}>
             <PartnerHeader kind={kind} partner={partner}>
               <PartnerStatusTag status={partner.status} />
             </PartnerHeader>

@@ -14,9 +14,11 @@ const ICONS_BY_KIND = { stores: 'storefront-outline', riders: 'bicycle-outline' 
 
 export default function ApprovalsScreen({ navigation }) {
   const { t } = useTranslation();
-  const [kind, setKind] = useState('stores');
   const [openPartner, setOpenPartner] = useState(null);
   const pendingCounts = usePendingCounts();
+  const [kind, setKind] = useState(
+    pendingCounts.stores === 0 && pendingCounts.riders > 0 ? 'riders' : 'stores',
+  );
   const applicationsQuery = useApplications(kind);
   const kindOptions = Object.entries(ICONS_BY_KIND).map(([value, icon]) => ({
     value,
