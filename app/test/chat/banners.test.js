@@ -22,6 +22,7 @@ const renderListener = (userFields, language) =>
 test.each([
   ['customer', 'Tracking', buildOrderEvent()],
   ['store_operator', 'StoreOrder', buildOrderEvent()],
+  ['customer', 'Tracking', ['order.notice', { orderId: 'order-1', notice: 'replacement_proposed' }]],
   ['customer', 'Chat', buildChatEvent()],
   ['rider', 'JobDetails', ['problem.resolved', { orderId: 'order-1' }]],
 ])('a banner leads a %s to %s', async (role, expectedRouteName, event) => {

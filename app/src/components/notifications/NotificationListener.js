@@ -35,6 +35,17 @@ export default function NotificationListener() {
     });
   });
 
+  useSocketEvent('order.notice', ({ orderId, number, notice }) => {
+    if (!user?.notifyOrders) return;
+    showBanner({
+      title: t('common.orderNumber', { number }),
+      message: t(`notifications.notices.${notice}`),
+      icon: 'swap-horizontal',
+      tone: 'warning',
+      route: getOrderRoute(user.role, orderId),
+    });
+  });
+
   useSocketEvent('chat.message', ({ orderId, senderId, text }) => {
     if (!user?.notifyChat || senderId === user.id) return;
     showBanner({

@@ -1,9 +1,10 @@
 """The dispatch cycle. It loads SciPy, so only workers import this module."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from ataba.domain.clock import get_current_time
@@ -64,18 +65,25 @@ def _draft_offers(city: City, now: datetime) -> list[OfferDraft]:
 
 def _lock_valid_drafts(drafts: list[OfferDraft], now: datetime) -> list[OfferDraft]:
     """Lock the drafts' orders and riders, and drop each draft that a concurrent change has invalidated."""
-    waiting_orders = select(Order.id).where(Order.id.in_([draft.order_id for draft in drafts]), NEEDS_RIDER)
+    waiting_orders = select(Order.id).where(
+        Order.id == _match_any(draft.order_id for draft in drafts), NEEDS_RIDER
+    )
     order_ids = set(db_session.scalars(waiting_orders.with_for_update(key_share=True, skip_locked=True)))
     online_riders = (
         select(Rider.user_id)
-        .where(Rider.user_id.in_([draft.rider_id for draft in drafts]), build_online_condition(now))
+        .where(Rider.user_id == _match_any(draft.rider_id for draft in drafts), build_online_condition(now))
         .order_by(Rider.user_id)
     )
     rider_ids = set(db_session.scalars(online_riders.with_for_update(key_share=True)))
     # A separate statement, so that it sees a job accepted while the previous one waited for a lock.
     rider_ids.difference_update(
         db_session.scalars(
-            select(Order.rider_id).where(Order.rider_id.in_(rider_ids), Order.finished_at.is_(None))
+            select(Order.rider_id).where(Order.rider_id == _match_any(rider_ids), Order.finished_at.is_(None))
         )
     )
     return [draft for draft in drafts if draft.order_id in order_ids and draft.rider_id in rider_ids]
+
+
+def _match_any(ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Bind `ids` as one array, which costs far less than an IN list with a parameter per id."""
+    return any_(literal(list(ids), ARRAY(Uuid)))

@@ -2,7 +2,7 @@
 
 from collections.abc import Collection, Sequence
 from typing import NamedTuple
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, update
 from sqlalchemy.dialects.postgresql import insert
@@ -40,8 +40,10 @@ def open_offers(city: City, drafts: Sequence[OfferDraft]) -> None:
     if not drafts:
         return
     expires_at = get_current_time() + OFFER_LIFETIME
+    drafts_by_offer_id = {uuid4(): draft for draft in drafts}
     rows = [
         {
+            "id": offer_id,
             "order_id": draft.order_id,
             "rider_id": draft.rider_id,
             "pickup_distance_km": draft.pickup_km,
@@ -50,11 +52,11 @@ def open_offers(city: City, drafts: Sequence[OfferDraft]) -> None:
                 city.rider_base_pay, city.rider_pay_per_km, draft.pickup_km, draft.dropoff_km, city.currency
             ),
         }
-        for draft in drafts
+        for offer_id, draft in drafts_by_offer_id.items()
     ]
-    offer_ids = db_session.scalars(insert(Offer).on_conflict_do_nothing().returning(Offer.id), rows).all()
+    db_session.execute(insert(Offer).on_conflict_do_nothing(), rows)
     announce_rider_change({draft.rider_id for draft in drafts})
-    notify_offers(offer_ids)
+    notify_offers(drafts_by_offer_id.keys())
 
 
 def close_offers(status: OfferStatus, *conditions: ColumnElement[bool]) -> int:

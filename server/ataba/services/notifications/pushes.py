@@ -5,8 +5,9 @@ from uuid import UUID
 
 from ataba.domain.orders.transitions import Actor
 from ataba.models.orders.order import Order
+from ataba.schemas.delivery.notices import OrderNoticeEvent
 from ataba.services.core.context import get_adapters
-from ataba.services.core.transactions import enqueue_after_commit
+from ataba.services.core.transactions import enqueue_after_commit, publish_after_commit
 
 ORDER_PUSH_TASK = "notifications.send_order_pushes"
 REPLACEMENT_PUSH_TASK = "notifications.send_replacement_push"
@@ -21,10 +22,14 @@ def notify_order_change(order: Order, actor: Actor) -> None:
 
 
 def notify_replacement_proposed(order: Order) -> None:
+    event = OrderNoticeEvent(order_id=order.id, number=order.number, notice="replacement_proposed")
+    publish_after_commit("order.notice", event, [order.customer_id])
     _enqueue_push(REPLACEMENT_PUSH_TASK, str(order.id))
 
 
 def notify_unassignment(order: Order, rider_id: UUID) -> None:
+    event = OrderNoticeEvent(order_id=order.id, number=order.number, notice="unassigned")
+    publish_after_commit("order.notice", event, [rider_id])
     _enqueue_push(UNASSIGNMENT_PUSH_TASK, str(order.id), str(rider_id))
 
 
