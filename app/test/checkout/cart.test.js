@@ -5,7 +5,7 @@ import { useCartStore } from '../../src/state/cartStore';
 import { buildUser } from '../support/fixtures';
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
 import { renderScreen, server, setOnline } from '../support/render';
-import { buildPreview, buildPreviewLine, buildQuote, fillCart, pressControl } from './fixtures';
+import { buildLine, buildPreview, buildPreviewLine, buildQuote, fillCart, pressControl } from './fixtures';
 
 async function renderCart(previewFields, user = buildUser()) {
   server.setRoutes({ 'POST /cart/preview': buildPreview(previewFields) });
@@ -41,6 +41,17 @@ test('a quantity change is priced by the server', async () => {
   await pressControl('button', 'One more Shawarma');
 
   expect(getLastPreviewInput().lines).toMatchObject([{ qty: 2 }]);
+});
+
+test('a quantity change does not render the other lines again', async () => {
+  fillCart([buildLine(), buildLine('Falafel')]);
+  await renderCart({ lines: [buildPreviewLine(), buildPreviewLine()] });
+  // Each render of a Text creates a new style array.
+  const initialStyle = screen.getByText('Falafel').props.style;
+
+  await pressControl('button', 'One more Shawarma');
+
+  expect(screen.getByText('Falafel').props.style).toBe(initialStyle);
 });
 
 test('removing the last line can be undone', async () => {

@@ -5,7 +5,7 @@ import pytest
 from ataba.services.checkout.repricing import remove_order_line, replace_order_line
 from tests.factories.checkout import RewardBalanceFactory, build_line
 from tests.factories.core import ItemFactory
-from tests.factories.deals import FlashSaleFactory
+from tests.factories.deals import CouponFactory, FlashSaleFactory
 
 
 @pytest.fixture
@@ -78,3 +78,19 @@ def test_replacement_costs_at_most_the_missing_line(
     update_order(order_id, lambda order: replace_order_line(order, order.lines[0], replacement))
 
     assert customer.http.get(f"/orders/{order_id}").json["total"] == expected_total
+
+
+@pytest.mark.usefixtures("payment_gateway")
+def test_repriced_and_delivered_order_passes_ledger_verification(
+    app, item, place_order, update_order, pick_up_order, run_enqueued_tasks
+):
+    FlashSaleFactory(item=item)
+    replacement = ItemFactory(store=item.store, price=Decimal("33.33"))
+    order_id = place_order(payMethod="card", couponCode=CouponFactory().code)
+    update_order(order_id, lambda order: replace_order_line(order, order.lines[0], replacement))
+    pick_up_order(order_id)()
+    run_enqueued_tasks()
+
+    result = app.test_cli_runner().invoke(args=["verify-ledger"])
+
+    assert result.exit_code == 0, result.output

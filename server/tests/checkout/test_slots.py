@@ -64,6 +64,18 @@ def test_hour_skipped_by_daylight_saving_has_no_slots(set_cairo_time, list_slot_
     assert list_slot_starts(store)[:3] == ["2027-04-29 23:30", "2027-04-30 01:00", "2027-04-30 01:30"]
 
 
+def test_slot_has_its_date_and_hour_in_the_citys_zone(set_cairo_time, client):
+    set_cairo_time("2027-04-29 23:00")
+
+    slot = client.get(f"/stores/{StoreFactory().id}/slots").json["items"][0]
+
+    assert (slot["startsAt"], slot["localDate"], slot["localHour"]) == (
+        "2027-04-29T22:00:00Z",
+        "2027-04-30",
+        1,
+    )
+
+
 def test_busy_mode_delays_the_first_slot(set_cairo_time, list_slot_starts):
     set_cairo_time("2027-01-14 12:00")
     store = StoreFactory(

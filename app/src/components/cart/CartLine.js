@@ -90,8 +90,8 @@ function CartLine({
             />
           </Row>
         ) : (
-          <Row style={styles.actions}>
-            <Row wrap grow style={styles.prices}>
+          <Row wrap justify="space-between" style={styles.actions}>
+            <Row wrap style={styles.prices}>
               <Text variant="subtitle" color="primary">
                 {formatAmount(total)}
               </Text>
@@ -116,6 +116,6 @@ const styles = StyleSheet.create({
   photo: { width: 64, height: 64, marginTop: 2, borderRadius: radius.control },
   faded: { opacity: 0.45 },
   actions: { alignSelf: 'stretch' },
-  prices: { rowGap: 0 },
+  prices: { flexShrink: 1, rowGap: 0 },
   regularTotal: { textDecorationLine: 'line-through' },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useAddresses } from '../../hooks/addresses/useAddresses';
+import { useAddressLabels } from '../../hooks/addresses/useAddressLabels';
 import { joinDetails } from '../../utils/text';
 import AddressSheet from '../addresses/AddressSheet';
 import ListRow from '../data/ListRow';
@@ -13,6 +14,7 @@ import FieldError from '../forms/FieldError';
 /** The field `name` of the parcel's `form`, whose value is the id of a saved address. */
 export default function ParcelAddressRow({ form, name, icon, title, placeholder, validate }) {
   const { t } = useTranslation();
+  const { describeLabel } = useAddressLabels();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const {
     field: { value: addressId, onChange },
@@ -28,7 +30,7 @@ export default function ParcelAddressRow({ form, name, icon, title, placeholder,
     <>
       <ListRow
         icon={icon}
-        title={joinDetails(title, address?.label)}
+        title={joinDetails(title, address && describeLabel(address.label).text)}
         subtitle={address?.line ?? placeholder}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -10,6 +10,7 @@ import SlotSheet from '../../../components/checkout/SlotSheet';
 import ListRow from '../../../components/data/ListRow';
 import RowGroup from '../../../components/data/RowGroup';
 import { useUser } from '../../../hooks/account/useAccount';
+import { useAddressLabels } from '../../../hooks/addresses/useAddressLabels';
 import { useQuote } from '../../../hooks/checkout/useQuotes';
 import { useFormat } from '../../../hooks/core/useFormat';
 import { useCartStore } from '../../../state/cartStore';
@@ -27,6 +28,7 @@ export default function CheckoutScreen({ navigation }) {
 function GoodsCheckout({ cart, navigation }) {
   const { t } = useTranslation();
   const { getTranslation } = useFormat();
+  const { describeLabel } = useAddressLabels();
   const user = useUser();
   const { address, selectAddress } = useDestinationStore();
   const missingItemPolicy = useCheckoutStore((state) => state.missingItemPolicy);
@@ -62,7 +64,7 @@ function GoodsCheckout({ cart, navigation }) {
       <RowGroup>
         <ListRow
           icon="location"
-          title={address?.label ?? t('checkout.address.title')}
+          title={address ? describeLabel(address.label).text : t('checkout.address.title')}
           subtitle={address ? joinDetails(address.line, address.notes) : t('checkout.address.missing')}
           onPress={openAddressSheet}
         />

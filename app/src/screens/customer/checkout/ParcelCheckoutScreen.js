@@ -8,6 +8,7 @@ import RowGroup from '../../../components/data/RowGroup';
 import { useAddresses } from '../../../hooks/addresses/useAddresses';
 import { useQuote } from '../../../hooks/checkout/useQuotes';
 import { useFormat } from '../../../hooks/core/useFormat';
+import { splitPhone } from '../../../utils/account/phone';
 import { isolateLeftToRight, joinDetails } from '../../../utils/text';
 
 export default function ParcelCheckoutScreen({ navigation, route }) {
@@ -46,7 +47,7 @@ export default function ParcelCheckoutScreen({ navigation, route }) {
         <ListRow
           icon="person"
           title={parcel.recipientName}
-          subtitle={isolateLeftToRight(parcel.recipientPhone)}
+          subtitle={isolateLeftToRight(splitPhone(parcel.recipientPhone).nationalNumber)}
         />
       </RowGroup>
       {quote && <RewardToggles quote={quote} choices={rewardChoices} onChange={setRewardChoices} />}
