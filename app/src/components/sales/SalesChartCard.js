@@ -14,22 +14,27 @@ import Text from '../ui/Text';
 const DAYS_PER_WEEK = 7;
 const FULL_DATE_OPTIONS = { weekday: 'short', day: 'numeric', month: 'short' };
 
-/** The period's totals, a bar for each day, and the figures of the selected day, which is the last by default. */
+function selectLabelOptions(dayCount) {
+  if (dayCount === DAYS_PER_WEEK) return { weekday: 'narrow' };
+  return dayCount < 2 * DAYS_PER_WEEK ? { day: 'numeric' } : { day: 'numeric', month: 'short' };
+}
+
+/** The totals of a period that has sales, a bar for each day, and the figures of the selected day. */
 export default function SalesChartCard({ summary }) {
   const { t } = useTranslation();
   const { formatLocalDate, formatMoney } = useFormat();
   const [selectedDate, setSelectedDate] = useState(null);
   const { days, currency } = summary;
-  const selectedDay = days.find(({ date }) => date === selectedDate) ?? days.at(-1);
+  const selectedDay =
+    days.find(({ date }) => date === selectedDate) ?? days.findLast((day) => day.orderCount > 0);
   const formatOrderCount = (count) => t('sales.orderCount', { count, quantity: formatNumber(count) });
   const describeDay = (day) =>
     joinDetails(formatLocalDate(day.date, FULL_DATE_OPTIONS), formatOrderCount(day.orderCount));
-  const labelOptions = days.length === DAYS_PER_WEEK ? { weekday: 'narrow' } : { day: 'numeric' };
 
   const bars = days.map((day) => ({
     key: day.date,
     value: Number(day.amount),
-    label: formatLocalDate(day.date, days.length > DAYS_PER_WEEK + 1 ? undefined : labelOptions),
+    label: formatLocalDate(day.date, selectLabelOptions(days.length)),
     description: joinDetails(describeDay(day), formatMoney(day.amount, currency)),
   }));
 
@@ -38,12 +43,10 @@ export default function SalesChartCard({ summary }) {
       <Column accessible>
         <Text variant="headline">{formatMoney(summary.amount, currency)}</Text>
         <Text color="hint">
-          {summary.orderCount > 0
-            ? joinDetails(
-                formatOrderCount(summary.orderCount),
-                t('sales.average', { amount: formatMoney(summary.averageAmount, currency) }),
-              )
-            : t('sales.noSales')}
+          {joinDetails(
+            formatOrderCount(summary.orderCount),
+            t('sales.average', { amount: formatMoney(summary.averageAmount, currency) }),
+          )}
         </Text>
       </Column>
       <BarChart bars={bars} selectedKey={selectedDay.date} onSelect={setSelectedDate} />

@@ -2,7 +2,7 @@ import { useId } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { radius, spacing } from '../../constants/theme';
+import { radius, spacing, typography } from '../../constants/theme';
 import { createStylesHook, useTheme } from '../../context/ThemeContext';
 import Art from '../ui/Art';
 import Column from '../ui/Column';
@@ -10,15 +10,24 @@ import Divider from '../ui/Divider';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
-// The window width that each character of the amount needs to fit beside the art in the display size.
-const DISPLAY_WIDTH_PER_CHARACTER = 35;
+// The page padding, the card padding and the art.
+const RESERVED_WIDTH = 140;
+const CHARACTER_WIDTH_PER_FONT_SIZE = 0.6;
+
+function selectAmountVariant(amountText, windowWidth) {
+  const maxFontSize = (windowWidth - RESERVED_WIDTH) / (amountText.length * CHARACTER_WIDTH_PER_FONT_SIZE);
+  return (
+    ['display', 'headline', 'title'].find((variant) => typography[variant].fontSize <= maxFontSize) ??
+    'subtitle'
+  );
+}
 
 /** One amount on the primary gradient. `children` go in a row below it. */
 export default function BalanceCard({ label, amountText, art, children }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const gradientId = useId();
-  const fitsDisplaySize = amountText.length * DISPLAY_WIDTH_PER_CHARACTER <= useWindowDimensions().width;
+  const { width: windowWidth } = useWindowDimensions();
 
   return (
     <View style={styles.card}>
@@ -37,7 +46,7 @@ export default function BalanceCard({ label, amountText, art, children }) {
             <Text color="onFill">{label}</Text>
             <Text
               adjustsFontSizeToFit
-              variant={fitsDisplaySize ? 'display' : 'headline'}
+              variant={selectAmountVariant(amountText, windowWidth)}
               color="onFill"
               numberOfLines={1}
             >

@@ -3,8 +3,6 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from pydantic import Field
-
 from ataba.domain.enums import StoreType
 from ataba.schemas.base import PageQuery, ResponseModel
 from ataba.schemas.fields import Latitude, Longitude
@@ -20,8 +18,10 @@ class ManagedDealQuery(PageQuery):
 
 
 class LiveDealQuery(PageQuery):
+    """Stores must deliver to `lat` and `lng`, which default to the city center."""
+
     city_id: UUID
-    lat: Latitude | None = Field(default=None, description="With lng, omits stores that are out of range.")
+    lat: Latitude | None = None
     lng: Longitude | None = None
 
 

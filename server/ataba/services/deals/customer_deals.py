@@ -1,14 +1,12 @@
 """The deals that a customer or guest can use now."""
 
-from math import cos, radians, sin
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, or_, select
+from sqlalchemy import Select, and_, func, or_, select
 from sqlalchemy.orm import contains_eager, undefer
 
 from ataba.domain.clock import get_current_time
 from ataba.domain.enums import ApprovalStatus
-from ataba.domain.geo import EARTH_RADIUS_KM
 from ataba.domain.orders.transitions import ABORTED_STATUSES
 from ataba.models.accounts.user import User
 from ataba.models.catalog.item import Item
@@ -24,20 +22,25 @@ from ataba.services.core.pagination import fetch_page
 from ataba.services.core.transactions import get_row
 from ataba.services.deals.live_deals import build_live_coupon_condition, build_live_flash_sale_condition
 from ataba.services.deals.responses import build_live_coupon_response, build_live_flash_sale_response
+from ataba.services.search.stores import DISTANCE_KM
+
+# The statement must join City and set the parameters `lat` and `lng`.
+STORE_DELIVERS = and_(Store.status == ApprovalStatus.APPROVED, Store.delivery_radius_km >= DISTANCE_KM)
 
 
 def list_live_coupons(query: LiveDealQuery, user: User | None) -> LiveCouponPage:
     city = get_row(City, query.city_id)
-    if not city.active:
-        return LiveCouponPage(items=[])
     statement = (
         select(Coupon)
+        .join(Coupon.city)
         .outerjoin(Coupon.store)
         .where(
             Coupon.city_id == city.id,
+            City.active,
             build_live_coupon_condition(get_current_time()),
-            or_(Coupon.store_id.is_(None), _build_store_condition(query)),
+            or_(Coupon.store_id.is_(None), STORE_DELIVERS),
         )
+        .params(lat=query.lat, lng=query.lng)
         .options(contains_eager(Coupon.store), undefer(Coupon.display_rank))
     )
     if user is not None:
@@ -51,36 +54,27 @@ def list_live_coupons(query: LiveDealQuery, user: User | None) -> LiveCouponPage
 
 def list_live_flash_sales(query: LiveDealQuery) -> LiveFlashSalePage:
     city = get_row(City, query.city_id)
-    if not city.active:
-        return LiveFlashSalePage(items=[])
     statement = (
         select(FlashSale)
         .join(FlashSale.item)
         .join(Item.store)
+        .join(Store.city)
         .where(
             FlashSale.city_id == city.id,
+            City.active,
             build_live_flash_sale_condition(get_current_time()),
             FlashSale.sale_price < Item.price,
             Item.in_stock,
             Item.archived_at.is_(None),
-            _build_store_condition(query),
+            STORE_DELIVERS,
         )
+        .params(lat=query.lat, lng=query.lng)
         .options(contains_eager(FlashSale.item).contains_eager(Item.store))
     )
     sales, next_cursor = fetch_page(statement, [FlashSale.ends_at, FlashSale.id], query)
     return LiveFlashSalePage(
         items=[build_live_flash_sale_response(sale, city.currency) for sale in sales], next_cursor=next_cursor
     )
-
-
-def _build_store_condition(query: LiveDealQuery) -> ColumnElement[bool]:
-    is_approved = Store.status == ApprovalStatus.APPROVED
-    if query.lat is None or query.lng is None:
-        return is_approved
-    # The spherical law of cosines. The cosine of the central angle decreases as the distance increases.
-    sine_term = sin(radians(query.lat)) * func.sind(Store.lat)
-    cosine_term = cos(radians(query.lat)) * func.cosd(Store.lat) * func.cosd(Store.lng - query.lng)
-    return and_(is_approved, sine_term + cosine_term >= func.cos(Store.delivery_radius_km / EARTH_RADIUS_KM))
 
 
 def _select_exhausted_coupon_ids(user: User) -> Select[UUID]:

@@ -33,8 +33,8 @@ export default function OrderHistoryScreen({ navigation }) {
         }
         renderRow={(order) => (
           <ListRow
-            title={joinDetails(t('common.orderNumber', { number: order.number }), order.customerName)}
-            subtitle={formatDayAndTime(order.createdAt, order.timeZone)}
+            title={t('common.orderNumber', { number: order.number })}
+            subtitle={joinDetails(formatDayAndTime(order.createdAt, order.timeZone), order.customerName)}
             onPress={() => navigation.navigate('StoreOrder', { orderId: order.id })}
           >
             <Column gap="xs" align="flex-end">

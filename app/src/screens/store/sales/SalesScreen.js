@@ -9,6 +9,7 @@ import SalesChartCard from '../../../components/sales/SalesChartCard';
 import SalesSkeleton from '../../../components/sales/SalesSkeleton';
 import TopItems from '../../../components/sales/TopItems';
 import PayableCard from '../../../components/settlement/PayableCard';
+import EmptyState from '../../../components/states/EmptyState';
 import OwnStoreView from '../../../components/states/OwnStoreView';
 import QueryView from '../../../components/states/QueryView';
 import { spacing } from '../../../constants/theme';
@@ -43,7 +44,15 @@ function SalesContent({ store, navigation }) {
         <QueryView query={summaryQuery} skeleton={<SalesSkeleton />}>
           {(summary) => (
             <>
-              <SalesChartCard summary={summary} />
+              {summary.orderCount > 0 ? (
+                <SalesChartCard summary={summary} />
+              ) : (
+                <EmptyState
+                  illustration="chart"
+                  title={t('sales.empty.title')}
+                  message={t('sales.empty.message')}
+                />
+              )}
               <PayableCard
                 label={t('sales.payable')}
                 payable={summary.payable}
