@@ -173,6 +173,12 @@ test('a replacement is picked from the catalog', async () => {
   expect(listBodies(MISSING_ROUTE)).toMatchObject([{ replacementItemId: 'item-9' }]);
 });
 
+test('an order cannot be marked ready while the customer considers a replacement', async () => {
+  await renderOrder({ replacements: [buildFixture('ReplacementResponse', { lineId: 'line-2' })] });
+
+  expect(screen.getByRole('button', { name: 'Mark ready' })).toBeDisabled();
+});
+
 test('under the cancel policy a missing item can only cancel the order', async () => {
   await renderOrder({ missingItemPolicy: 'cancel_order' });
 

@@ -120,8 +120,16 @@ export function useTransitionOrder(mutationOptions) {
 /** Mutates with `{ orderId, lineId, replacementItemId, markOutOfStock }`. */
 export function useReportMissingItem() {
   const api = useApi();
-  return useOrderMutation(({ orderId, lineId, ...report }) =>
-    api.post(`/my-store/orders/${orderId}/lines/${lineId}/missing`, report),
+  const queryClient = useQueryClient();
+  return useOrderMutation(
+    ({ orderId, lineId, ...report }) =>
+      api.post(`/my-store/orders/${orderId}/lines/${lineId}/missing`, report),
+    // The item's stock may have changed too, which the catalog and every item picker show.
+    {
+      onSuccess: () => {
+        queryClient.invalidateQueries();
+      },
+    },
   );
 }
 

@@ -18,7 +18,7 @@ import { useOrder } from '../../../hooks/orders/useOrders';
 
 // The map's share of the window's height. It is largest while there is a rider to follow.
 const LIVE_MAP_SHARE = 0.44;
-const STATIC_MAP_SHARE = 0.36;
+const STATIC_MAP_SHARE = 0.38;
 
 export default function TrackingScreen({ navigation, route }) {
   const { t } = useTranslation();
