@@ -44,7 +44,7 @@ async function fillNewFlashSale() {
   await pressByRole('radio', 'Flash sales');
   await pressButton('New flash sale');
   await pickStore();
-  await pressButton('Item');
+  await pressButton(/^Item/);
   await pressButton(/^Falafel plate/);
   await fillField('Sale price', '45');
 }

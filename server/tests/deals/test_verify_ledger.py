@@ -1,6 +1,8 @@
 import pytest
 from sqlalchemy import text
 
+from tests.factories.checkout import build_line
+from tests.factories.core import ItemFactory
 from tests.factories.deals import CouponFactory, FlashSaleFactory
 
 
@@ -40,6 +42,27 @@ def test_card_orders_pass_before_and_after_the_gateway_confirms(
     refund_order(order, "110")
 
     assert verify_ledger().exit_code == 0
+
+
+@pytest.mark.parametrize("missing_line_count", [1, 2])
+def test_order_with_missing_items_passes(
+    verify_ledger, refunded_order, store_client, customer, item, missing_line_count
+):
+    order = customer.place_order(
+        lines=[build_line(item), build_line(ItemFactory(store=item.store))],
+        couponCode=CouponFactory().code,
+        usePoints=True,
+        useCashback=True,
+        missingItemPolicy="remove_item",
+    ).json
+    store_client.patch(f"/orders/{order['id']}/status", json={"status": "accepted"})
+    for line in order["lines"][:missing_line_count]:
+        path = f"/my-store/orders/{order['id']}/lines/{line['id']}/missing"
+        assert store_client.post(path, json={}).status_code == 200
+
+    result = verify_ledger()
+
+    assert result.exit_code == 0, result.output
 
 
 @pytest.mark.parametrize(

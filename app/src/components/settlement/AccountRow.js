@@ -6,6 +6,7 @@ import { useAccountName } from '../../hooks/settlement/useAccountName';
 import { useBalanceFormat } from '../../hooks/settlement/useBalanceFormat';
 import { isNegativeAmount } from '../../utils/deals/amounts';
 import { isZeroAmount } from '../../utils/money';
+import { isolateLeftToRight } from '../../utils/text';
 import Touchable from '../controls/Touchable';
 import Avatar from '../ui/Avatar';
 import Column from '../ui/Column';
@@ -27,10 +28,8 @@ export default function AccountRow({ account, onPress }) {
       <Row gap="md" style={styles.row}>
         {account.party === 'rider' ? <Avatar name={name} size={40} /> : <IconTile name="storefront" />}
         <Column grow gap="xs">
-          <Row>
-            <Text variant="label" grow>
-              {name}
-            </Text>
+          <Row wrap justify="space-between" style={styles.heading}>
+            <Text variant="label">{name}</Text>
             {isZeroAmount(account.payable) && !holdsCash ? (
               <Tag tone="success" icon="checkmark" label={t('settlement.settled')} />
             ) : (
@@ -39,6 +38,11 @@ export default function AccountRow({ account, onPress }) {
               </Text>
             )}
           </Row>
+          {account.phone !== null && (
+            <Text variant="caption" color="hint">
+              {isolateLeftToRight(account.phone)}
+            </Text>
+          )}
           {(holdsCash || account.isDeleted) && (
             <Row wrap gap="xs">
               {holdsCash && (
@@ -58,4 +62,7 @@ export default function AccountRow({ account, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  heading: { rowGap: 0 },
+});

@@ -26,6 +26,7 @@ class SettlementAccount(ResponseModel):
     party: SettlementParty
     name_en: str
     name_ar: str
+    phone: str | None
     is_deleted: bool = Field(description="The rider or the store's operator has had their data deleted.")
     currency: str
     payable: Money = Field(description="What the platform owes. Negative if the party owes the platform.")

@@ -1,6 +1,6 @@
 """The invariants that `flask verify-ledger` checks.
 
-They are plain SQL and share no code with the services, so a fault in a service cannot hide itself. Each is one
+They share no code with the services, so a defect in a service does not affect its check. Each is one SQL
 statement and therefore reads one snapshot, which makes it safe to run while orders are in progress.
 """
 

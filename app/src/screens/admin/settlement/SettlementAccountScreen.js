@@ -15,6 +15,7 @@ import { useAccountName } from '../../../hooks/settlement/useAccountName';
 import { useSettlementAccount, useSettlementEntries } from '../../../hooks/settlement/useSettlement';
 import { compareAmounts, isZeroAmount } from '../../../utils/money';
 import { combineListQuery } from '../../../utils/queries';
+import { isolateLeftToRight } from '../../../utils/text';
 
 function listDueTransferKinds({ cash, payable }) {
   const balancesByKind = { payout: payable, cash_deposit: cash };
@@ -31,7 +32,7 @@ function AccountSummary({ account }) {
         payable={account.payable}
         cash={isRider ? account.cash : undefined}
         currency={account.currency}
-        art={isRider ? 'scooter' : 'store'}
+        art={isRider ? 'moneyBag' : 'store'}
       />
       {isZeroAmount(account.payable) && isZeroAmount(account.cash) && (
         <Notice tone="success" icon="checkmark-circle" message={t('settlement.settledNotice')} />
@@ -68,6 +69,7 @@ export default function SettlementAccountScreen({ route }) {
   return (
     <Screen
       title={account ? getAccountName(account) : t('settlement.title')}
+      subtitle={account?.phone && isolateLeftToRight(account.phone)}
       footer={dueKinds.length > 0 && <Row align="stretch">{dueKinds.map(renderTransferButton)}</Row>}
     >
       <GroupedQueryList

@@ -22,7 +22,7 @@ function TotalsCard({ totals, party }) {
   const partyProps =
     party === 'store'
       ? { art: 'store', payable: totals.storePayable }
-      : { art: 'scooter', payable: totals.riderPayable, cash: totals.riderCash };
+      : { art: 'moneyBag', payable: totals.riderPayable, cash: totals.riderCash };
   return (
     <PayableCard label={t(`settlement.parties.${party}.total`)} currency={totals.currency} {...partyProps} />
   );
