@@ -1,8 +1,9 @@
 import pytest
 
-from ataba.domain.enums import Language, OrderStatus
-from tests.factories.core import RiderFactory
-from tests.factories.delivery import JobFactory, ReadyOrderFactory
+from ataba.domain.enums import Language, OrderStatus, Role
+from ataba.models.delivery.offer import OfferStatus
+from tests.factories.core import RiderFactory, UserFactory
+from tests.factories.delivery import JobFactory, OfferFactory, ReadyOrderFactory
 from tests.factories.orders import OrderFactory
 
 
@@ -74,3 +75,14 @@ def test_chat_push_obeys_its_toggle(send_message, run_enqueued_tasks, pushes, no
     run_enqueued_tasks()
 
     assert [(push.title, push.body) for push in pushes] == expected_pushes
+
+
+def test_unassignment_by_an_admin_notifies_the_rider(create_client, run_enqueued_tasks, adapters, pushes):
+    job = JobFactory()
+    OfferFactory(order=job, rider=job.rider, status=OfferStatus.ACCEPTED, closed_at=job.created_at)
+
+    create_client(UserFactory(role=Role.ADMIN).id).delete(f"/admin/orders/{job.id}/rider")
+    run_enqueued_tasks()
+
+    (event,) = adapters.event_publisher.list_payloads("order.notice", job.rider_id)
+    assert (event["notice"], [push.user_id for push in pushes]) == ("unassigned", [job.rider_id])
