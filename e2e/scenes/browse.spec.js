@@ -108,6 +108,12 @@ test('grocery', async ({ openApp }) => {
   await getButton(page, /^Salmon nigiri/).click();
   await getButton(page, 'Add to cart').click();
   await captureScreen(page, 'browse/replace-cart');
+
+  // A dialog keeps the language that it was opened in.
+  await getButton(page, 'Keep my cart').click();
+  await page.evaluate(() => window.atabaPreview.settingsStore.setState({ language: 'ar' }));
+  await getButton(page, 'أضف للسلة').click();
+  await captureScreen(page, 'browse/replace-cart-arabic');
 });
 
 test('closed store without items', async ({ openApp }) => {

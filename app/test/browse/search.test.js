@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import SearchScreen from '../../src/screens/customer/browse/SearchScreen';
 import { useRecentSearchStore } from '../../src/state/recentSearchStore';
@@ -83,6 +83,19 @@ test('choosing a category drops a cuisine that it does not have', async () => {
   await pressControl('Pharmacy', 'radio');
 
   expect(getLastStoreParams()).not.toHaveProperty('cuisine');
+});
+
+test('the next page adds its stores without repeating any', async () => {
+  const secondPage = buildPage([buildStore(), buildStore({ id: 'store-koi', nameEn: 'Koi Kitchen' })]);
+  server.setRoutes({
+    'GET /stores': ({ params }) => (params.cursor ? secondPage : buildPage([buildStore()], 'page-2')),
+  });
+  await renderScreen(SearchScreen);
+
+  await fireEvent(await screen.findByText('Bayt Al Sham'), 'endReached');
+
+  expect(await screen.findByText('Koi Kitchen')).toBeVisible();
+  expect(screen.getAllByText('Bayt Al Sham')).toHaveLength(1);
 });
 
 test('stores can be sorted by rating', async () => {

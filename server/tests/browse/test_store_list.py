@@ -95,6 +95,19 @@ def test_text_finds_a_store_by_name_or_cuisine(list_names, text):
     assert list_names("/stores", q=text) == ["Bayt Al Sham"]
 
 
+def test_name_that_contains_the_text_precedes_a_nearer_similar_name(list_names):
+    create_store_at(1, name_en="Night Owl Market")
+    create_store_at(3, name_en="Pizza Night")
+
+    assert list_names("/stores", q="pizza night") == ["Pizza Night", "Night Owl Market"]
+
+
+def test_punctuation_matches_no_store(list_names):
+    StoreFactory(cuisines=["pizza"])
+
+    assert list_names("/stores", q="%") == []
+
+
 def test_every_cuisine_has_search_keywords():
     assert set(CUISINE_KEYWORDS) == set(Cuisine)
 

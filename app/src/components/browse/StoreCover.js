@@ -32,5 +32,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     padding: spacing.md,
     backgroundColor: colors.backdrop,
   },
-  badge: { position: 'absolute', top: spacing.md, start: spacing.md, maxWidth: '76%' },
+  badge: { position: 'absolute', top: spacing.md, start: spacing.md, maxWidth: 202 },
 }));

@@ -24,6 +24,12 @@ export const storeKeys = {
 // Search results are not saved, so that typing does not evict menus from the offline cache.
 const getPersistence = ({ q }) => (q ? {} : PERSISTED_QUERY);
 
+/** These lists are paged by rank, so an entry repeats if the ranking changes between two pages. */
+function listUniqueEntries({ pages }) {
+  const entries = pages.flatMap((page) => page.items);
+  return [...new Map(entries.map((entry) => [entry.id, entry])).values()];
+}
+
 const getSaleRefetchDelay = ({ state }) =>
   calculateSaleRefetchDelay(state.data?.pages.flatMap((page) => page.items) ?? [], getServerTime());
 
@@ -42,6 +48,7 @@ export function useStores(filters, queryOptions) {
     queryKey: storeKeys.list(filters),
     path: '/stores',
     params: filters,
+    select: listUniqueEntries,
     ...getPersistence(filters),
     ...queryOptions,
   });
@@ -88,6 +95,7 @@ export function useStoreItems(storeId, { q, sectionId, limit } = {}) {
     queryKey: storeKeys.items(storeId, filters),
     path: `/stores/${storeId}/items`,
     params: filters,
+    select: listUniqueEntries,
     refetchInterval: getSaleRefetchDelay,
     ...getPersistence(filters),
   });
@@ -109,6 +117,7 @@ export function useItemSearch(filters) {
     queryKey: storeKeys.itemSearch(filters),
     path: '/items',
     params: filters,
+    select: listUniqueEntries,
     refetchInterval: getSaleRefetchDelay,
   });
 }

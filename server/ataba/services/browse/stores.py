@@ -29,7 +29,14 @@ from ataba.services.browse.store_responses import (
 from ataba.services.core.autocommit import enable_autocommit
 from ataba.services.core.transactions import get_row
 from ataba.services.search.paging import OffsetPage
-from ataba.services.search.stores import DISTANCE_KM, IS_LISTED, MATCHES_FILTERS, MATCHES_TEXT, RATING
+from ataba.services.search.stores import (
+    DISTANCE_KM,
+    IS_CLOSE_MATCH,
+    IS_LISTED,
+    MATCHES_FILTERS,
+    MATCHES_TEXT,
+    RATING,
+)
 
 MAX_CACHED_SECTION_LIST_COUNT = 500
 
@@ -88,7 +95,7 @@ def get_store_details(store_id: UUID, query: OptionalPointQuery) -> StoreDetailR
 def _build_store_list_statement(sort: StoreSort, *, has_text: bool) -> Select[UUID, str]:
     statement = SELECT_STORE_VERSIONS.where(MATCHES_FILTERS)
     if has_text:
-        statement = statement.where(MATCHES_TEXT)
+        statement = statement.where(MATCHES_TEXT).order_by(IS_CLOSE_MATCH.desc())
     if sort is StoreSort.RATING:
         statement = statement.order_by(RATING.desc(), Store.rating_count.desc())
     return statement.order_by(DISTANCE_KM, Store.id).limit(bindparam("row_count", type_=Integer))

@@ -39,6 +39,7 @@ MIN_RELAXED_WORD_LENGTH = 6
 QUERY_TEXT = bindparam("query_text", type_=Text)
 FIRST_WORD = bindparam("first_word", type_=Text)
 
+# The settings last until the transaction ends, so a search must not run in autocommit mode.
 PREPARE_SEARCH = select(
     normalize_search_text(QUERY_TEXT),
     func.set_config(THRESHOLD_SETTING, str(MIN_WORD_SIMILARITY), True),

@@ -19,7 +19,7 @@ from ataba.domain.enums import ApprovalStatus
 from ataba.domain.geo import EARTH_RADIUS_KM
 from ataba.models.catalog.store import Store
 from ataba.models.city import City
-from ataba.services.search.text import build_text_match, normalize_search_text
+from ataba.services.search.text import build_substring_match, build_text_match, normalize_search_text
 
 
 def _build_haversine(degrees: SQLColumnExpression[float]) -> ColumnElement[float]:
@@ -35,17 +35,13 @@ def _build_distance_km() -> ColumnElement[float]:
     return 2 * EARTH_RADIUS_KM * func.asin(func.least(1, func.sqrt(haversine)), type_=Double)
 
 
-def _build_name_or_cuisine_match() -> ColumnElement[bool]:
-    query_text = bindparam("q", type_=Text)
+def _build_cuisine_match(query_text: ColumnElement[str]) -> ColumnElement[bool]:
     keywords_by_cuisine = literal(CUISINE_KEYWORDS, JSONB)
     cuisines = func.jsonb_each_text(keywords_by_cuisine).table_valued("key", "value")
     matching_cuisines = select(func.array_agg(cuisines.c.key)).where(
         build_text_match(normalize_search_text(cuisines.c.value), query_text)
     )
-    return or_(
-        Store.cuisines.overlap(matching_cuisines.scalar_subquery()),
-        build_text_match(Store.search_text, query_text),
-    )
+    return Store.cuisines.bool_op("&&")(matching_cuisines.scalar_subquery())
 
 
 DISTANCE_KM = _build_distance_km()
@@ -70,4 +66,8 @@ MATCHES_FILTERS = and_(
         bindparam("max_km", type_=Double) >= DISTANCE_KM,
     ),
 )
-MATCHES_TEXT = _build_name_or_cuisine_match()
+
+QUERY_TEXT = bindparam("q", type_=Text)
+MATCHES_CUISINE_TEXT = _build_cuisine_match(QUERY_TEXT)
+MATCHES_TEXT = or_(MATCHES_CUISINE_TEXT, build_text_match(Store.search_text, QUERY_TEXT))
+IS_CLOSE_MATCH = or_(build_substring_match(Store.search_text, QUERY_TEXT), MATCHES_CUISINE_TEXT).is_(True)

@@ -41,7 +41,9 @@ export default function StoreScreen({ navigation, route }) {
   const [pressedItem, setPressedItem] = useState(null);
   const [isInformationOpen, setIsInformationOpen] = useState(false);
   const store = storeQuery.data;
-  const openItem = pressedItem ?? linkedItemQuery.data ?? itemsQuery.data?.find(({ id }) => id === itemId);
+  // The menu's copy is preferred because it reloads when a sale ends, and is available offline.
+  const menuItem = itemsQuery.data?.find(({ id }) => id === (pressedItem?.id ?? itemId));
+  const openItem = menuItem ?? pressedItem ?? linkedItemQuery.data;
   const isLinkedItemMissing = linkedItemQuery.error?.code === 'not_found';
 
   useEffect(() => {
