@@ -109,4 +109,8 @@ test('catalog import', async ({ openApp }) => {
   await page.unrouteAll({ behavior: 'wait' });
   await page.getByText('Tuna feteer').waitFor();
   await captureScreen(page, 'catalog/import-done');
+
+  await getButton(page, 'View catalog').click();
+  await page.getByRole('switch', { name: 'Honey feteer in stock' }).click();
+  await captureScreen(page, 'catalog/items-without-photos');
 });

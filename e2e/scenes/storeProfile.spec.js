@@ -80,7 +80,7 @@ test('declined store application', async ({ openApp }) => {
     reason: 'The pin is not at your address',
   });
   const page = await openApp({ account: { ...account, user: await account.api.get('/me') } });
-  await page.getByRole('button', { name: /application/i }).click();
+  await page.getByRole('button', { name: 'Edit and resubmit' }).click();
   await page.getByText('What to fix').waitFor();
   await captureScreen(page, 'storeProfile/application-declined');
 });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import CatalogImportScreen from '../../src/screens/store/catalog/CatalogImportScreen';
 import openApiDocument from '../../../server/openapi.json';
 import englishTexts from '../../src/locales/en/catalogImport.json';
+import CatalogImportScreen from '../../src/screens/store/catalog/CatalogImportScreen';
 import { buildFixture } from '../support/contract';
 import { buildPage } from '../support/inMemoryServer';
 import { adapters, advanceTime, server } from '../support/render';

@@ -24,7 +24,11 @@ function CatalogItemRow({ item, storeType, onEdit }) {
 
   return (
     <Card padded={false} style={styles.card}>
-      <Touchable aria-label={joinDetails(name, price)} style={styles.details} onPress={() => onEdit(item)}>
+      <Touchable
+        aria-label={joinDetails(name, price, !item.inStock && t('catalog.soldOut'))}
+        style={styles.details}
+        onPress={() => onEdit(item)}
+      >
         <Photo
           url={item.photoUrl}
           storeType={storeType}

@@ -25,7 +25,7 @@ export default function SectionRow({ section, isFirst, isLast, onEdit, onMove })
   return (
     <Card padded={false} style={styles.card}>
       <Touchable aria-label={joinDetails(name, itemCount)} style={styles.details} onPress={onEdit}>
-        <IconTile name="pencil" />
+        <IconTile name="create" />
         <Column grow>
           <Text variant="label">{name}</Text>
           <Text variant="caption" color="hint">

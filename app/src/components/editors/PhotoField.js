@@ -17,43 +17,49 @@ export default function PhotoField({ url, storeType, onChange }) {
   const styles = useStyles();
   const upload = usePhotoUpload(onChange);
 
-  return (
-    <Photo url={url} size="detail" storeType={storeType} artSize={72} style={styles.photo}>
-      {upload.progress === null ? (
-        <Row style={styles.actions}>
-          {Boolean(url) && (
-            <IconButton
-              variant="floating"
-              icon="trash-outline"
-              color="error"
-              label={t('catalog.photo.remove')}
-              onPress={() => onChange(null)}
-            />
-          )}
-          {url ? (
-            <IconButton
-              variant="floating"
-              icon="camera"
-              label={t('catalog.photo.change')}
-              onPress={() => upload.mutate()}
-            />
-          ) : (
-            <Button
-              compact
-              variant="secondary"
-              icon="camera"
-              label={t('catalog.photo.add')}
-              style={styles.addButton}
-              onPress={upload.mutate}
-            />
-          )}
-        </Row>
-      ) : (
+  function renderControls() {
+    if (upload.progress !== null) {
+      return (
         <View style={styles.progressPanel}>
           <Text variant="label">{t('catalog.photo.uploading')}</Text>
           <ProgressBar fraction={upload.progress} label={t('catalog.photo.uploading')} />
         </View>
-      )}
+      );
+    }
+    if (!url) {
+      return (
+        <Button
+          compact
+          variant="secondary"
+          icon="camera"
+          label={t('catalog.photo.add')}
+          style={styles.addButton}
+          onPress={upload.mutate}
+        />
+      );
+    }
+    return (
+      <Row style={styles.actions}>
+        <IconButton
+          variant="floating"
+          icon="trash-outline"
+          color="error"
+          label={t('catalog.photo.remove')}
+          onPress={() => onChange(null)}
+        />
+        <IconButton
+          variant="floating"
+          icon="camera"
+          label={t('catalog.photo.change')}
+          onPress={() => upload.mutate()}
+        />
+      </Row>
+    );
+  }
+
+  return (
+    <Photo url={url} size="detail" storeType={storeType} artSize={72} style={styles.photo}>
+      {renderControls()}
     </Photo>
   );
 }
@@ -61,7 +67,12 @@ export default function PhotoField({ url, storeType, onChange }) {
 const useStyles = createStylesHook(({ colors }) => ({
   photo: { height: 168, borderRadius: 0 },
   actions: { position: 'absolute', bottom: spacing.md, end: spacing.md },
-  addButton: { borderRadius: radius.full, backgroundColor: colors.surface, ...floatingShadow },
+  addButton: {
+    marginTop: spacing.sm,
+    borderRadius: radius.full,
+    backgroundColor: colors.surface,
+    ...floatingShadow,
+  },
   progressPanel: {
     position: 'absolute',
     bottom: spacing.md,

@@ -45,8 +45,10 @@ def _decode_image(content: bytes) -> Image.Image:
         with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
             if image.width * image.height > MAX_PHOTO_MEGAPIXELS * 1_000_000:
                 raise Image.DecompressionBombError
-            upright_image = ImageOps.exif_transpose(image)
-            return upright_image.convert("RGBA" if upright_image.has_transparency_data else "RGB")
+            # Lets the JPEG decoder skip the resolution that no size needs.
+            image.draft(None, (MAX_SIDE_PIXELS[PhotoSize.DETAIL],) * 2)
+            ImageOps.exif_transpose(image, in_place=True)
+            return image.convert("RGBA" if image.has_transparency_data else "RGB")
     except Image.DecompressionBombError as error:
         raise RefusalError(
             ReasonCode.PHOTO_TOO_LARGE, f"file must have at most {MAX_PHOTO_MEGAPIXELS} megapixels"

@@ -5,7 +5,6 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from decimal import Decimal
 from io import BytesIO, StringIO
-from itertools import islice
 from typing import Any, NamedTuple
 from zipfile import ZipFile
 
@@ -18,7 +17,6 @@ from ataba.domain.spreadsheets import unescape_csv_text
 
 MAX_FILE_MEGABYTES = 20
 MAX_UNPACKED_MEGABYTES = 200
-MAX_WORKSHEET_ROW_COUNT = 2**20
 ZIP_SIGNATURE = b"PK\x03\x04"
 # Strictest first: any bytes are valid Windows-1256, so it also fits a UTF-8 file.
 ENCODINGS = ["utf_8", "utf_16", "cp1256"]
@@ -86,7 +84,7 @@ def _iterate_worksheet_rows(worksheet: Any) -> Iterator[list[str]]:
     # Some programs declare a smaller range than they write.
     worksheet.reset_dimensions()
     with _refuse_damaged_workbook():
-        for values in islice(worksheet.iter_rows(values_only=True), MAX_WORKSHEET_ROW_COUNT):
+        for values in worksheet.iter_rows(values_only=True):
             yield [_format_cell(value) for value in values]
 
 

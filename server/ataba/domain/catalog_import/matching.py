@@ -1,7 +1,7 @@
 """Decides which existing item each row updates: by Ataba's id, then by SKU, then by name and section."""
 
 from collections import defaultdict
-from collections.abc import Hashable, Sequence
+from collections.abc import Hashable, Iterator, Sequence
 
 from ataba.domain.catalog_import.catalog import CatalogItem
 from ataba.domain.catalog_import.enums import ImportField, RefusalCause
@@ -10,21 +10,37 @@ from ataba.domain.catalog_import.rows import ItemRow
 from ataba.domain.catalog_import.sections import DEFAULT_SECTION_KEY, SectionIndex
 from ataba.domain.catalog_import.text import fold_text
 
+# Values of "section", "name_en", "name_ar" and "sku". Names are folded.
+Attributes = dict[str, str]
+
+
+class ItemIndex:
+    """Finds items by any combination of attributes, building one hash index per combination."""
+
+    def __init__(self, entries: Sequence[tuple[Attributes, CatalogItem]]) -> None:
+        self.entries = entries
+        self.indexes: dict[tuple[str, ...], dict[tuple[str, ...], list[CatalogItem]]] = {}
+
+    def find_items(self, criteria: Attributes) -> list[CatalogItem]:
+        names = tuple(criteria)
+        if names not in self.indexes:
+            self.indexes[names] = defaultdict(list)
+            for attributes, item in self.entries:
+                self.indexes[names][tuple(attributes[name] for name in names)].append(item)
+        return self.indexes[names].get(tuple(criteria.values()), [])
+
 
 class ItemMatcher:
     def __init__(self, rows: Sequence[ItemRow], items: Sequence[CatalogItem], sections: SectionIndex) -> None:
         self.sections = sections
         self.items_by_id = {str(item.id): item for item in items}
         self.items_by_sku = {item.sku: item for item in items if item.sku}
-        # The section key is empty in the entries that span all sections.
-        self.items_by_section_and_name: dict[tuple[str, str], list[CatalogItem]] = defaultdict(list)
         self.first_row_numbers: dict[Hashable, int] = {}
-
         # An item that any row names by id or SKU cannot be taken by another row's name.
         reserved_ids = {item.id for row in rows if (item := self._find_by_code(row))}
-        for item in items:
-            if item.id not in reserved_ids:
-                self._index_names(item)
+        self.unreserved_items = ItemIndex(
+            [(self._get_attributes(item), item) for item in items if item.id not in reserved_ids]
+        )
 
     def match_row(self, row: ItemRow) -> CatalogItem | None:
         """Return the item that `row` updates, or None for a new item. Call it once per row, in file order."""
@@ -41,10 +57,13 @@ class ItemMatcher:
             self._claim_identity(row, row.name_field, names)
         return item or self._claim_by_name(row)
 
-    def _index_names(self, item: CatalogItem) -> None:
-        for name in {fold_text(item.name_en), fold_text(item.name_ar)} - {""}:
-            for section_key in {"", self.sections.keys_by_id[item.section_id]}:
-                self.items_by_section_and_name[section_key, name].append(item)
+    def _get_attributes(self, item: CatalogItem) -> Attributes:
+        return {
+            "section": self.sections.keys_by_id[item.section_id],
+            "name_en": fold_text(item.name_en),
+            "name_ar": fold_text(item.name_ar),
+            "sku": item.sku or "",
+        }
 
     def _find_by_code(self, row: ItemRow) -> CatalogItem | None:
         return self.items_by_id.get(row.item_id) or self.items_by_sku.get(row.sku)
@@ -55,26 +74,35 @@ class ItemMatcher:
             raise RowError(RefusalCause.DUPLICATE_ROW, field, first_row_number)
 
     def _claim_by_name(self, row: ItemRow) -> CatalogItem | None:
-        """A name in another section is another item, as Mango is under both Juices and Ice cream."""
-        candidates = self._list_candidates(row, self.sections.get_row_key(row)) or self._list_candidates(
-            row, DEFAULT_SECTION_KEY
-        )
-        if len(candidates) > 1:
-            candidates = [item for item in candidates if fold_text(item.name_ar) == fold_text(row.name_ar)]
-            if len(candidates) != 1:
+        for criteria in self._iterate_criteria(row):
+            items = self.unreserved_items.find_items(criteria)
+            if len(items) > 1:
                 raise RowError(RefusalCause.AMBIGUOUS_ITEM, row.name_field)
-        if not candidates:
-            return None
-        self._claim_identity(row, row.name_field, candidates[0].id)
-        return candidates[0]
+            # An item that an earlier row has claimed leaves a row with its own SKU to be a new item.
+            if items and not (row.sku and items[0].id in self.first_row_numbers):
+                self._claim_identity(row, row.name_field, items[0].id)
+                return items[0]
+        return None
 
-    def _list_candidates(self, row: ItemRow, section_key: str) -> list[CatalogItem]:
-        """Return the items with the row's English name or, where one side has none, its Arabic name."""
-        items = self.items_by_section_and_name.get((section_key, fold_text(row.name_en))) or [
-            item
-            for item in self.items_by_section_and_name.get((section_key, fold_text(row.name_ar)), [])
-            if not (item.name_en and row.name_en)
-        ]
-        if row.sku:
-            return [item for item in items if not item.sku and item.id not in self.first_row_numbers]
-        return items
+    def _iterate_criteria(self, row: ItemRow) -> Iterator[Attributes]:
+        """Yield the attributes of the item that `row` may mean, most specific first.
+
+        A name in another section is another item, as Mango is under both Juices and Ice cream.
+        """
+        name_en, name_ar = fold_text(row.name_en), fold_text(row.name_ar)
+        if name_en and name_ar:
+            name_criteria = [
+                {"name_en": name_en, "name_ar": name_ar},
+                {"name_en": name_en},
+                {"name_en": "", "name_ar": name_ar},
+            ]
+        else:
+            name_criteria = [{"name_en": name_en} if name_en else {"name_ar": name_ar}]
+        section_key = self.sections.get_row_key(row)
+        section_criteria = (
+            [{"section": section_key}, {"section": DEFAULT_SECTION_KEY}] if section_key else [{}]
+        )
+        sku_criterion = {"sku": ""} if row.sku else {}
+        for section_criterion in section_criteria:
+            for name_criterion in name_criteria:
+                yield section_criterion | name_criterion | sku_criterion

@@ -35,13 +35,17 @@ class RowResult(NamedTuple):
             return RowOutcome.NEW
         return RowOutcome.UNCHANGED if self.item == self.previous_item else RowOutcome.CHANGED
 
+    def get_changed_values(self) -> dict[str, object]:
+        """Return the attributes of `item` that differ from `previous_item`, if the row has both."""
+        if self.item is None or self.previous_item is None:
+            return {}
+        values = self.item._asdict()
+        return {name: value for name, value in values.items() if value != getattr(self.previous_item, name)}
+
 
 class ImportPlan(NamedTuple):
     results: Sequence[RowResult]
     new_sections: Sequence[CatalogSection]
-
-    def list_items(self, outcome: RowOutcome) -> list[CatalogItem]:
-        return [result.item for result in self.results if result.item and result.outcome is outcome]
 
     def count_outcomes(self) -> dict[RowOutcome, int]:
         outcomes = [result.outcome for result in self.results]
@@ -115,4 +119,5 @@ class ItemBuilder:
 
 
 def _merge_text(current_text: str, row_text: str) -> str:
-    return current_text if row_text in ("", clean_text(current_text)) else row_text
+    is_unchanged = row_text in ("", current_text) or (current_text and row_text == clean_text(current_text))
+    return current_text if is_unchanged else row_text

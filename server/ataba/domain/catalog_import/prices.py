@@ -72,7 +72,7 @@ class PriceParser:
 
     def _find_decimal_separator(self, column_texts: Iterable[str]) -> str | None:
         """Return the separator of the unambiguous prices: a point by default, None if they differ."""
-        texts = map(self._normalize_text, set(column_texts))
+        texts = map(self._normalize_text, column_texts)
         matches = [_match_number(text) for text in texts if not AMBIGUOUS_PATTERN.fullmatch(text)]
         separators = {match["separator"] for match in matches if match and match["separator"]} or {"."}
         return separators.pop() if len(separators) == 1 else None

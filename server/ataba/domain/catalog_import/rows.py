@@ -1,8 +1,9 @@
 """Turns the cells of one row into the values of an item."""
 
 import re
-from dataclasses import dataclass
 from decimal import Decimal
+from functools import cache
+from typing import NamedTuple
 
 from openpyxl.cell.cell import ERROR_CODES
 
@@ -16,7 +17,7 @@ from ataba.domain.catalog_import.text import fold_text
 from ataba.domain.errors import ReasonCode, RefusalError
 from ataba.domain.text import normalize_digits
 
-MAX_LENGTHS = {
+MAX_LENGTHS: dict[str, int] = {
     ImportField.NAME_EN: limits.MAX_NAME_LENGTH,
     ImportField.NAME_AR: limits.MAX_NAME_LENGTH,
     ImportField.SECTION_EN: limits.MAX_SECTION_NAME_LENGTH,
@@ -39,21 +40,20 @@ QUANTITY_PATTERN = re.compile(r"-?[0-9]+([.,][0-9]+)?")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?E\+[0-9]+")
 
 
-@dataclass(frozen=True, slots=True)
-class ItemRow:
+class ItemRow(NamedTuple):
     """Empty text and None mean that the file does not give the value."""
 
     number: int
-    name_en: str
-    name_ar: str
-    section_en: str
-    section_ar: str
-    description_en: str
-    description_ar: str
-    sku: str
-    item_id: str
     price: Decimal
     in_stock: bool | None
+    name_en: str = ""
+    name_ar: str = ""
+    section_en: str = ""
+    section_ar: str = ""
+    description_en: str = ""
+    description_ar: str = ""
+    sku: str = ""
+    item_id: str = ""
 
     @property
     def name_field(self) -> ImportField:
@@ -77,9 +77,9 @@ class RowParser:
         validate_required_columns(mapping)
         self.table = table
         self.mapping = mapping
-        self.price_parser = PriceParser(
-            currency, (self.get_cell(row, ImportField.PRICE) for row in table.rows)
-        )
+        self.text_columns = [(field.value, index) for field, index in mapping.items() if field in MAX_LENGTHS]
+        price_texts = {row.get_cell(mapping[ImportField.PRICE]) for row in table.rows}
+        self.parse_price = cache(PriceParser(currency, price_texts).parse_price)
         # Some programs end every row but the header with a delimiter.
         self.padded_cell_count = min((len(row.cells) for row in table.rows), default=0)
 
@@ -88,18 +88,10 @@ class RowParser:
 
     def parse_row(self, row: Row) -> ItemRow:
         self._validate_shape(row)
-        texts = {field.value: self._parse_text(row, field) for field in MAX_LENGTHS}
-        if not (texts[ImportField.NAME_EN] or texts[ImportField.NAME_AR]):
-            name_field = ImportField.NAME_EN if ImportField.NAME_EN in self.mapping else ImportField.NAME_AR
-            raise RowError(RefusalCause.MISSING_NAME, name_field)
-        if SCIENTIFIC_NOTATION_PATTERN.fullmatch(texts[ImportField.SKU]):
-            raise RowError(RefusalCause.ROUNDED_SKU, ImportField.SKU)
-        return ItemRow(
-            number=row.number,
-            price=self.price_parser.parse_price(self.get_cell(row, ImportField.PRICE)),
-            in_stock=_parse_stock(self.get_cell(row, ImportField.IN_STOCK)),
-            **texts,
-        )
+        texts = {field_name: row.get_cell(index) for field_name, index in self.text_columns}
+        self._validate_texts(texts)
+        price = self.parse_price(self.get_cell(row, ImportField.PRICE))
+        return ItemRow(row.number, price, _parse_stock(self.get_cell(row, ImportField.IN_STOCK)), **texts)
 
     def _validate_shape(self, row: Row) -> None:
         # An unquoted "12,5" would otherwise be read as 12.
@@ -112,13 +104,17 @@ class RowParser:
             if fold_text(label).rstrip(":") in TOTAL_LABELS:
                 raise RowError(RefusalCause.TOTAL_ROW, None)
 
-    def _parse_text(self, row: Row, field: ImportField) -> str:
-        text = self.get_cell(row, field)
-        if len(text) > MAX_LENGTHS[field]:
-            raise RowError(RefusalCause.TEXT_TOO_LONG, field, MAX_LENGTHS[field])
-        if text in ERROR_CODES:
-            raise RowError(RefusalCause.FORMULA_ERROR, field)
-        return text
+    def _validate_texts(self, texts: dict[str, str]) -> None:
+        for field_name, text in texts.items():
+            if len(text) > MAX_LENGTHS[field_name]:
+                raise RowError(RefusalCause.TEXT_TOO_LONG, ImportField(field_name), MAX_LENGTHS[field_name])
+            if text in ERROR_CODES:
+                raise RowError(RefusalCause.FORMULA_ERROR, ImportField(field_name))
+        if not (texts.get("name_en") or texts.get("name_ar")):
+            name_field = ImportField.NAME_EN if ImportField.NAME_EN in self.mapping else ImportField.NAME_AR
+            raise RowError(RefusalCause.MISSING_NAME, name_field)
+        if SCIENTIFIC_NOTATION_PATTERN.fullmatch(texts.get("sku", "")):
+            raise RowError(RefusalCause.ROUNDED_SKU, ImportField.SKU)
 
 
 def _parse_stock(text: str) -> bool | None:

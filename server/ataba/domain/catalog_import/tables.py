@@ -17,6 +17,8 @@ from ataba.domain.errors import ReasonCode, RefusalError
 
 HEADER_SEARCH_ROW_COUNT = 30
 MAX_COLUMN_COUNT = 300
+# Excel's last row. Blank rows count only toward this limit.
+MAX_ROW_NUMBER = 2**20
 # A name and a price.
 MIN_COLUMN_COUNT = 2
 NUMBER_PATTERN = re.compile(r"\d[\d.,٫/ ]*")
@@ -98,6 +100,8 @@ def _find_header(start: SheetStart) -> tuple[list[str], int]:
 
 def _iterate_filled_rows(sheet: Sheet) -> Iterator[Row]:
     for number, cells in enumerate(sheet.rows, start=1):
+        if number > MAX_ROW_NUMBER:
+            raise RefusalError(ReasonCode.TOO_MANY_ROWS, f"file must end by row {MAX_ROW_NUMBER}")
         cleaned_cells = [cell and clean_text(cell) for cell in cells[:MAX_COLUMN_COUNT]]
         if any(cleaned_cells):
             yield Row(number, cleaned_cells)

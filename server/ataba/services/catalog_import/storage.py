@@ -6,7 +6,7 @@ from sqlalchemy import insert, select, update
 
 from ataba.domain.catalog_import.catalog import Catalog, CatalogItem, CatalogSection
 from ataba.domain.catalog_import.enums import RowOutcome
-from ataba.domain.catalog_import.plan import ImportPlan
+from ataba.domain.catalog_import.plan import ImportPlan, RowResult
 from ataba.models.catalog.item import Item, MenuSection
 from ataba.models.catalog.store import Store
 from ataba.models.database import db_session
@@ -42,11 +42,11 @@ def write_import_plan(
         db_session.execute(insert(MenuSection), sections)
     written_count = 0
     for outcome in (RowOutcome.CHANGED, RowOutcome.NEW):
-        items = plan.list_items(outcome)
-        for start in range(0, len(items), BATCH_SIZE):
-            batch = items[start : start + BATCH_SIZE]
+        results = [result for result in plan.results if result.outcome is outcome]
+        for start in range(0, len(results), BATCH_SIZE):
+            batch = results[start : start + BATCH_SIZE]
             if outcome is RowOutcome.NEW:
-                _insert_items(store, batch)
+                _insert_items(store, [result.item for result in batch if result.item])
             else:
                 _update_items(batch)
             written_count += len(batch)
@@ -61,5 +61,7 @@ def _insert_items(store: Store, items: Sequence[CatalogItem]) -> None:
     )
 
 
-def _update_items(items: Sequence[CatalogItem]) -> None:
-    db_session.execute(update(Item), [item._asdict() for item in items])
+def _update_items(results: Sequence[RowResult]) -> None:
+    # Setting only the changed columns spares PostgreSQL from generating `search_text` again.
+    changes = [{"id": result.item.id, **result.get_changed_values()} for result in results if result.item]
+    db_session.execute(update(Item), changes)

@@ -10,15 +10,8 @@ from ataba.schemas.own_store.imports import ImportColumn, ImportRowResponse, Row
 
 SAMPLE_COUNT = 3
 MAX_EXCERPT_LENGTH = 150
-ITEM_ATTRIBUTES_BY_FIELD = {
-    ImportField.PRICE: "price",
-    ImportField.NAME_EN: "name_en",
-    ImportField.NAME_AR: "name_ar",
-    ImportField.SECTION_EN: "section_id",
-    ImportField.DESCRIPTION_EN: "description_en",
-    ImportField.DESCRIPTION_AR: "description_ar",
-    ImportField.IN_STOCK: "in_stock",
-    ImportField.SKU: "sku",
+FIELDS_BY_ITEM_ATTRIBUTE = {"section_id": ImportField.SECTION_EN} | {
+    field.value: field for field in ImportField
 }
 
 
@@ -57,12 +50,10 @@ def describe_row(result: RowResult, mapping: ColumnMapping, currency: str) -> Im
         summary.refusal = RowRefusal(
             cause=error.cause, column_index=column_index, value=get_excerpt(column_index), number=error.number
         )
-    if item and previous_item:
-        summary.changed_fields = [
-            field
-            for field, attribute in ITEM_ATTRIBUTES_BY_FIELD.items()
-            if getattr(item, attribute) != getattr(previous_item, attribute)
-        ]
-        if item.price != previous_item.price:
-            summary.previous_price = format_money(previous_item.price, currency)
+    changed_values = result.get_changed_values()
+    summary.changed_fields = [
+        field for name, field in FIELDS_BY_ITEM_ATTRIBUTE.items() if name in changed_values
+    ]
+    if previous_item and "price" in changed_values:
+        summary.previous_price = format_money(previous_item.price, currency)
     return summary

@@ -1,8 +1,10 @@
+from contextlib import suppress
 from decimal import Decimal
 from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
+from hypothesis import given, strategies
 
 from ataba.domain.catalog_import.plan import read_catalog_file
 from ataba.domain.errors import RefusalError
@@ -132,3 +134,14 @@ def test_workbook_over_200_megabytes_unpacked_is_refused():
         archive.writestr("xl/sharedStrings.xml", bytes(201 * 1024 * 1024))
 
     assert get_refusal(output.getvalue()).code == "file_too_large"
+
+
+@given(
+    header=strategies.sampled_from(
+        ["", "Name,Price,Stock\n", "Handle,Title,Price\n", "Type,Name,Regular price,Parent\n"]
+    ),
+    body=strategies.text('015٣.,;"\n\t -/aش<&\x00', max_size=60),
+)
+def test_any_text_is_planned_or_refused(header, body):
+    with suppress(RefusalError):
+        assert all(price > 0 for (price,) in list_item_values(plan_import(header + body), "price"))

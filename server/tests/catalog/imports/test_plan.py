@@ -58,6 +58,20 @@ def test_name_matches_despite_case_and_letter_variants(content):
     assert list_item_values(plan_import(content, [item]), "id", "price") == [(item.id, Decimal(12))]
 
 
+def test_row_adds_the_english_name_of_an_arabic_item():
+    item = build_catalog_item(name_en="", name_ar="شاي")
+
+    plan = plan_import("Name,الاسم,Price\nTea,شاي,10\n", [item])
+
+    assert list_item_values(plan, "id", "name_en") == [(item.id, "Tea")]
+
+
+def test_item_without_a_sku_goes_to_the_first_row_with_its_name():
+    plan = plan_import("SKU,Name,Price\nA1,Tea,10\nA2,Tea,12\n", [build_catalog_item()])
+
+    assert list_outcomes(plan) == ["changed", "new"]
+
+
 def test_same_name_with_another_sku_is_a_new_item():
     assert list_outcomes(plan_import("SKU,Name,Price\nA2,Tea,10\n", [build_catalog_item(sku="A1")])) == [
         "new"

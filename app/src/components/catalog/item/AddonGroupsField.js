@@ -8,7 +8,6 @@ import Button from '../../controls/Button';
 import ListRow from '../../data/ListRow';
 import RowGroup from '../../data/RowGroup';
 import FormCard from '../../editors/FormCard';
-import Tag from '../../ui/Tag';
 import AddonGroupSheet from './AddonGroupSheet';
 
 /** The `addonGroups` field of `form`. */
@@ -24,15 +23,13 @@ export default function AddonGroupsField({ form, currency }) {
           {groups.entries.map((group, index) => (
             <ListRow
               key={index}
-              title={getTranslation(group)}
+              title={joinDetails(
+                getTranslation(group),
+                t(group.min > 0 ? 'catalog.addons.required' : 'catalog.addons.optional'),
+              )}
               subtitle={joinDetails(...group.options.map((option) => getTranslation(option)))}
               onPress={() => groups.editEntry(index)}
-            >
-              <Tag
-                tone={group.min > 0 ? 'primary' : 'secondary'}
-                label={t(group.min > 0 ? 'catalog.addons.required' : 'catalog.addons.optional')}
-              />
-            </ListRow>
+            />
           ))}
         </RowGroup>
       )}

@@ -7,6 +7,7 @@ import { radius, spacing } from '../../../constants/theme';
 import { useTheme } from '../../../context/ThemeContext';
 import Touchable from '../../controls/Touchable';
 import Art from '../../ui/Art';
+import Icon from '../../ui/Icon';
 import Notice from '../../ui/Notice';
 import Row from '../../ui/Row';
 import Text from '../../ui/Text';
@@ -20,32 +21,28 @@ export default function StoreTypeField({ form }) {
 
   return (
     <>
-      <Row role="radiogroup" align="flex-start" wrap>
+      <Row role="radiogroup" align="stretch" wrap>
         {Object.entries(STORE_TYPE_ART).map(([type, { art, tint }]) => (
           <Touchable
             key={type}
             role="radio"
             aria-label={t(`common.storeTypes.${type}`)}
             aria-checked={type === value}
-            style={styles.option}
+            style={[
+              styles.option,
+              { backgroundColor: colors[tint], borderColor: colors[type === value ? 'primaryFill' : tint] },
+            ]}
             onPress={() => onChange(type)}
           >
-            <View
-              style={[
-                styles.tile,
-                { backgroundColor: colors[tint], borderColor: colors[type === value ? 'primaryFill' : tint] },
-              ]}
-            >
-              <Art name={art} size={40} />
-            </View>
-            <Text
-              variant="caption"
-              weight="semibold"
-              color={type === value ? 'primary' : 'text'}
-              align="center"
-            >
+            <Art name={art} size={40} />
+            <Text variant="label" align="center">
               {t(`common.storeTypes.${type}`)}
             </Text>
+            {type === value && (
+              <View style={styles.checkMark}>
+                <Icon name="checkmark-circle" color="primary" />
+              </View>
+            )}
           </Touchable>
         ))}
       </Row>
@@ -57,12 +54,13 @@ export default function StoreTypeField({ form }) {
 }
 
 const styles = StyleSheet.create({
-  option: { flexGrow: 1, gap: spacing.xs },
-  tile: {
-    height: 64,
+  option: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    alignItems: 'center',
+    padding: spacing.sm,
     borderWidth: 2,
     borderRadius: radius.card,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
+  checkMark: { position: 'absolute', top: spacing.sm, end: spacing.sm },
 });

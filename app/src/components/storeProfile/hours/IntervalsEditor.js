@@ -13,7 +13,6 @@ import {
 } from '../../../utils/storeProfile/hours';
 import Button from '../../controls/Button';
 import ChipSelector from '../../controls/ChipSelector';
-import IconButton from '../../controls/IconButton';
 import DateTimeField from '../../forms/DateTimeField';
 import Column from '../../ui/Column';
 import Row from '../../ui/Row';
@@ -34,7 +33,7 @@ export default function IntervalsEditor({ intervals, onChange }) {
 
   const renderInterval = (interval, index) => (
     <Column key={index} gap="sm">
-      <Row align="flex-end">
+      <Row>
         {['open', 'close'].map((boundary) => (
           <DateTimeField
             key={boundary}
@@ -45,18 +44,21 @@ export default function IntervalsEditor({ intervals, onChange }) {
             onChange={(time) => onChange(replaceAtIndex(intervals, index, { ...interval, [boundary]: time }))}
           />
         ))}
-        {intervals.length > 1 && (
-          <IconButton
-            icon="trash-outline"
-            color="error"
-            label={t('storeProfile.hours.removeInterval')}
-            style={styles.removeButton}
-            onPress={() => onChange(removeAtIndex(intervals, index))}
-          />
-        )}
       </Row>
-      {isOvernight(interval) && (
-        <Tag tone="info" icon="moon" label={t('storeProfile.hours.overnight')} style={styles.tag} />
+      {(isOvernight(interval) || intervals.length > 1) && (
+        <Row wrap>
+          {isOvernight(interval) && <Tag tone="info" icon="moon" label={t('storeProfile.hours.overnight')} />}
+          {intervals.length > 1 && (
+            <Button
+              compact
+              variant="destructiveText"
+              icon="trash-outline"
+              label={t('common.remove')}
+              style={styles.removeButton}
+              onPress={() => onChange(removeAtIndex(intervals, index))}
+            />
+          )}
+        </Row>
       )}
     </Column>
   );
@@ -88,6 +90,5 @@ export default function IntervalsEditor({ intervals, onChange }) {
 
 const styles = StyleSheet.create({
   field: { flex: 1 },
-  removeButton: { marginBottom: spacing.xs, marginHorizontal: -spacing.sm },
-  tag: { alignSelf: 'flex-start' },
+  removeButton: { marginStart: 'auto', marginVertical: -spacing.sm, paddingHorizontal: spacing.xs },
 });

@@ -26,7 +26,7 @@ function DayRow({ day, intervals, onPress }) {
       <Text variant="label">{formatWeekday(day)}</Text>
       <Column grow align="flex-end">
         {lines.map((line, index) => (
-          <Text key={index} color={isOpen ? 'secondary' : 'hint'}>
+          <Text key={index} align="end" color={isOpen ? 'secondary' : 'hint'}>
             {line}
           </Text>
         ))}

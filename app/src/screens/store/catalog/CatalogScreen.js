@@ -65,8 +65,13 @@ export default function CatalogScreen({ navigation }) {
       actions={actions}
     >
       {sections.length > 0 && (
-        <Column gap="sm" style={styles.filters}>
-          <SearchField placeholder={t('catalog.search')} value={search.text} onChangeText={search.setText} />
+        <Column gap="sm">
+          <SearchField
+            style={styles.search}
+            placeholder={t('catalog.search')}
+            value={search.text}
+            onChangeText={search.setText}
+          />
           {!search.q && <ChipSelector options={chips} value={chip.value} onChange={setChipValue} />}
         </Column>
       )}
@@ -92,6 +97,6 @@ export default function CatalogScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   list: { gap: spacing.sm },
 });

@@ -13,6 +13,7 @@ import StoreCoverCard from '../../../components/storeProfile/StoreCoverCard';
 import Column from '../../../components/ui/Column';
 import { useFormat } from '../../../hooks/core/useFormat';
 import { useOwnStore } from '../../../hooks/store/useOwnStore';
+import { isZeroAmount } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 
 const SKELETON = (
@@ -48,7 +49,9 @@ export default function StoreProfileScreen({ navigation }) {
           tone="success"
           title={t('storeProfile.delivery.title')}
           subtitle={joinDetails(
-            formatPrice(store.deliveryFee, store.currency),
+            isZeroAmount(store.deliveryFee)
+              ? t('storeProfile.delivery.free')
+              : formatPrice(store.deliveryFee, store.currency),
             formatMinutes(store.prepMinutes),
             formatDistance(store.deliveryRadiusKm),
           )}
