@@ -19,7 +19,7 @@ async function startNewCity() {
   await renderAdminScreen(CityEditorScreen);
   await userEvent.paste(await screen.findByLabelText(/English/), 'Giza');
   await userEvent.paste(screen.getByLabelText(/Arabic/), 'الجيزة');
-  await pressControl('button', 'Country');
+  await pressControl('button', /^Country/);
   await pressControl('radio', 'Egypt');
 }
 

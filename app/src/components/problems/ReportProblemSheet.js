@@ -56,7 +56,7 @@ export default function ReportProblemSheet({ order, onClose }) {
       footer={<Button label={t('problems.send')} loading={form.isSubmitting} onPress={submitReport} />}
       onClose={onClose}
     >
-      <Notice tone="info" art="chat" message={t('problems.introduction', { number: order.number })} />
+      <Notice tone="info" icon="chatbubbles" message={t('problems.introduction', { number: order.number })} />
       <Column>
         {[...listCategories(role, order), 'other'].map((value) => (
           <OptionRow

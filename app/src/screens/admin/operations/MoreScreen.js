@@ -8,6 +8,13 @@ import Screen from '../../../components/layout/Screen';
 import Row from '../../../components/ui/Row';
 import { useUser } from '../../../hooks/account/useAccount';
 
+const LINKS = [
+  { routeName: 'Settlement', textKey: 'settlement', icon: 'cash', tone: 'success' },
+  { routeName: 'AdminReviews', textKey: 'reviews', icon: 'star', tone: 'warning' },
+  { routeName: 'AuditLog', textKey: 'audit', icon: 'reader', tone: 'info' },
+  { routeName: 'Settings', textKey: 'settings', icon: 'settings', tone: 'secondary' },
+];
+
 export default function MoreScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
@@ -30,36 +37,15 @@ export default function MoreScreen({ navigation }) {
         />
       </Row>
       <RowGroup>
-        <ListRow
-          icon="cash"
-          tone="success"
-          title={t('admin.more.settlement')}
-          subtitle={t('admin.more.settlementHint')}
-          onPress={createOpenHandler('Settlement')}
-        />
-        <ListRow
-          icon="star"
-          tone="warning"
-          title={t('partners.reviews.title')}
-          subtitle={t('admin.more.reviewsHint')}
-          onPress={createOpenHandler('AdminReviews')}
-        />
-        <ListRow
-          icon="reader"
-          tone="info"
-          title={t('admin.audit.title')}
-          subtitle={t('admin.more.auditHint')}
-          onPress={createOpenHandler('AuditLog')}
-        />
-      </RowGroup>
-      <RowGroup>
-        <ListRow
-          icon="settings"
-          tone="secondary"
-          title={t('settings.title')}
-          subtitle={t('admin.more.settingsHint')}
-          onPress={createOpenHandler('Settings')}
-        />
+        {LINKS.map(({ routeName, textKey, ...iconProps }) => (
+          <ListRow
+            key={routeName}
+            title={t(`admin.more.${textKey}`)}
+            subtitle={t(`admin.more.${textKey}Hint`)}
+            onPress={createOpenHandler(routeName)}
+            {...iconProps}
+          />
+        ))}
       </RowGroup>
     </Screen>
   );
