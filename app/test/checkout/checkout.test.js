@@ -114,7 +114,7 @@ test('without an address the customer chooses one first', async () => {
   await renderCheckout();
 
   await pressControl('button', 'Choose an address');
-  await pressControl('radio', /^Home/);
+  await pressControl('radio', /Home/);
 
   expect(await screen.findByRole('button', { name: /^Place order · EGP/ })).toBeEnabled();
 });
@@ -140,6 +140,16 @@ test('only cash is offered without a gateway', async () => {
 
   expect(screen.getByRole('radio')).toHaveAccessibleName('Cash');
   expect(screen.getByRole('radio')).toBeChecked();
+});
+
+test('saved methods that failed to load can be loaded again', async () => {
+  server.setRoutes({ 'GET /payment-methods': buildRefusal('rate_limited', {}, 429) });
+  await renderCheckout();
+  server.setRoutes({ 'GET /payment-methods': buildPage([CARD]) });
+
+  await pressControl('button', 'Load my cards and wallets');
+
+  expect(await screen.findByRole('radio', { name: /4242/ })).toBeOnTheScreen();
 });
 
 test('ordering is blocked while offline', async () => {

@@ -20,7 +20,7 @@ const PARCEL = {
   recipientPhone: '+201223456789',
 };
 
-async function submitForm(dropoffName = /^Office/) {
+async function submitForm(dropoffName = /Office/) {
   const result = await renderScreen(ParcelScreen, { user: buildUser() });
   await pressControl('button', /^Drop-off/);
   await pressControl('radio', dropoffName);
@@ -58,7 +58,7 @@ test('a complete form shows its price and opens checkout', async () => {
 });
 
 test('the drop-off must differ from the pickup', async () => {
-  await submitForm(/^Home/);
+  await submitForm(/Home/);
 
   expect(screen.getByText('Choose a drop-off that differs from the pickup')).toBeOnTheScreen();
 });

@@ -11,6 +11,7 @@ import Button from '../controls/Button';
 import OptionRow from '../controls/OptionRow';
 import Touchable from '../controls/Touchable';
 import Sheet from '../overlays/Sheet';
+import Skeleton from '../states/Skeleton';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import PaymentNote from './PaymentNote';
@@ -23,6 +24,8 @@ export default function PaymentSelector({
   selectedMethod,
   selectMethod,
   isLoading,
+  hasLoadFailed,
+  reloadMethods,
 }) {
   const { t } = useTranslation();
   const addMutation = useAddPaymentMethod();
@@ -50,12 +53,20 @@ export default function PaymentSelector({
         aria-label={joinDetails(typeName, method && formatMethodName(method))}
         selected={type === selectedType}
         loading={addMutation.isPending && addMutation.variables === type}
-        disabled={isLoading || addMutation.isPending}
+        disabled={addMutation.isPending}
         onPress={() => (method || type === 'cash' ? chooseMethod(method) : addMethod(type))}
       />
     );
   }
 
+  if (isLoading) {
+    return (
+      <TitledCard title={t('checkout.payWith')}>
+        <Skeleton height={76} shape="control" />
+        <Skeleton width="70%" />
+      </TitledCard>
+    );
+  }
   const changeButton = selectedMethod && (
     <Touchable hitSlop={spacing.md} onPress={() => setIsSheetOpen(true)}>
       <Text variant="label" color="primary">
@@ -73,6 +84,15 @@ export default function PaymentSelector({
         <PaymentNote icon="lock-closed" message={t('checkout.chargeNote')} />
       ) : (
         <PaymentNote icon="information-circle" message={t(`checkout.cashNote.${kind}`)} />
+      )}
+      {hasLoadFailed && (
+        <Button
+          compact
+          variant="secondary"
+          icon="refresh"
+          label={t('payments.reload')}
+          onPress={reloadMethods}
+        />
       )}
       {isSheetOpen && selectedMethod && (
         <Sheet

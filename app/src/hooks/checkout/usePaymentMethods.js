@@ -32,6 +32,8 @@ export function usePaymentChoice() {
     selectedMethod: savedMethods.find((method) => method.id === paymentMethodId) ?? null,
     selectMethod: (method) => setChoices({ paymentMethodId: method?.id ?? null }),
     isLoading: configQuery.isLoading || methodsQuery.isLoading,
+    hasLoadFailed: configQuery.isLoadingError || methodsQuery.isLoadingError,
+    reloadMethods: () => Promise.all([configQuery.refetch(), methodsQuery.refetch()]),
   };
 }
 
