@@ -47,8 +47,11 @@ test('a guest who signs up by phone returns to the cart', async ({ openApp }) =>
   const nationalNumber = `100${String(Date.now()).slice(-7)}`;
   const page = await openApp({ city: await getCity() });
   await clickButton(page, /^Green Basket/);
-  await clickButton(page, /^Add /);
+  await clickButton(page, 'Add Tomatoes');
   await clickButton(page, /^View cart/);
+  // Three units reach the store's minimum order.
+  await clickButton(page, 'One more Tomatoes');
+  await clickButton(page, 'One more Tomatoes');
   await clickButton(page, /^Sign in to order/);
 
   await page.getByLabel('Phone number').fill(`0${nationalNumber}`);
@@ -68,7 +71,7 @@ test('signing in on a new device restores the saved address', async ({ openApp }
 
   await enterCode(page, await requestEmailCode(page, customer.user.email));
 
-  await expect(page.getByRole('button', { name: /^Deliver to/ })).toContainText(customer.address.line);
+  await expect(page.getByRole('button', { name: /^Deliver to/ })).toContainText(customer.address.label);
 });
 
 test('signing out revokes the session and returns to browsing as a guest', async ({ openApp }) => {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { STORAGE_KEYS } from '../../src/constants/storageKeys';
 import SignInScreen from '../../src/screens/shared/account/SignInScreen';
@@ -8,6 +9,9 @@ import { adapters, advanceTime, renderScreen, server } from '../support/render';
 import { enterText, listRequestBodies, pressButton, pressRadio } from './fixtures';
 
 const SESSION = { token: 'new-token', user: buildUser() };
+
+const emitKeyboardEvent = (eventName) =>
+  act(async () => DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 500, height: 300 } }));
 
 async function submitPhone(text = '1001234567') {
   await enterText('Phone number', text);
@@ -28,6 +32,8 @@ beforeEach(() => {
 });
 
 describe('identity step', () => {
+  afterEach(() => emitKeyboardEvent('keyboardDidHide'));
+
   test('Arabic-Indic digits are sent with the calling code of the city', async () => {
     await renderScreen(SignInScreen);
 
@@ -54,6 +60,15 @@ describe('identity step', () => {
 
     expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
     expect(screen.queryByRole('radio', { name: 'Phone' })).toBeNull();
+  });
+
+  test('the brand hero is hidden while the keyboard is open', async () => {
+    await renderScreen(SignInScreen);
+    const tagline = screen.getByText('Your city, at your doorstep');
+
+    await emitKeyboardEvent('keyboardDidShow');
+
+    expect(tagline).not.toBeOnTheScreen();
   });
 
   test('a refused number shows the reason', async () => {

@@ -13,6 +13,7 @@ from ataba.domain.enums import ApprovalStatus, OrderStatus, Role
 from ataba.models.accounts.sign_in import SignInChallenge
 from ataba.models.base import Base
 from ataba.models.browse.favorite import Favorite
+from ataba.models.catalog.catalog_import import CatalogImport
 from ataba.models.catalog.photo import Photo
 from ataba.models.deals.rewards import LedgerEntry, RewardBalance
 from ataba.models.deals.settlement import PayableBalance
@@ -163,6 +164,7 @@ def create_store_operator_data():
     order = OrderFactory(store=store, status=OrderStatus.REJECTED, dropoff_lng=31.2, **PICKUP)
     insert_rows(
         PayableBalance(party_id=store.id, amount=85),
+        CatalogImport(store_id=store.id, file_name=TEXT, content=b""),
         OrderEvent(order_id=order.id, status=order.status, actor="store", actor_id=owner.id, reason=TEXT),
     )
     return owner

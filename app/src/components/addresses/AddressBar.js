@@ -24,7 +24,8 @@ export default function AddressBar() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { describeLabel } = useAddressLabels();
   const name = address ? describeLabel(address.label).text : getTranslation(city);
-  const detail = address?.line ?? t(point ? 'addresses.nearYou' : 'addresses.cityCenter');
+  const street = address?.line.split(/[,،]/)[0];
+  const detail = street ?? t(point ? 'addresses.nearYou' : 'addresses.cityCenter');
 
   return (
     <>

@@ -90,11 +90,13 @@ export default function CodeStep({ challenge, onChallenge, onSignIn, onBack }) {
         footer={
           <>
             {requestNotice}
-            <ResendButton resendAt={lockedUntil} {...resendProps} />
+            <Button label={t('signIn.locked.changeIdentity')} onPress={onBack} />
           </>
         }
         onBack={onBack}
-      />
+      >
+        <ResendButton variant="tinted" resendAt={lockedUntil} {...resendProps} />
+      </BrandScreen>
     );
   }
   return (

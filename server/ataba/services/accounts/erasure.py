@@ -10,6 +10,7 @@ from ataba.models.accounts.deletion import DeletedIdentity
 from ataba.models.accounts.sign_in import SignInChallenge, UserSession
 from ataba.models.accounts.user import User, generate_referral_code
 from ataba.models.browse.favorite import Favorite
+from ataba.models.catalog.catalog_import import CatalogImport
 from ataba.models.catalog.item import Item
 from ataba.models.catalog.photo import Photo
 from ataba.models.catalog.store import Store
@@ -68,6 +69,7 @@ def _erase_store(store: Store) -> None:
         .where(Item.photo_id == Photo.id, Photo.uploader_id == store.owner_id)
         .values(photo_id=None)
     )
+    db_session.execute(delete(CatalogImport).filter_by(store_id=store.id))
     mark_catalog_changed(store.id)
 
 
