@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useTheme } from '../../context/ThemeContext';
 import { useAuditText } from '../../hooks/admin/useAuditText';
 import { useFormat } from '../../hooks/core/useFormat';
 import { isolateText, joinDetails } from '../../utils/text';
@@ -45,6 +46,9 @@ export default function AuditEntryCard({ entry }) {
   const navigation = useNavigation();
   const { formatDayAndTime } = useFormat();
   const { getTitle, getSubject, getDetails } = useAuditText();
+  const { isRtl } = useTheme();
+  // In Arabic, an amount would otherwise join the direction of a Latin name before it.
+  const subject = isRtl ? isolateText(getSubject(entry)) : getSubject(entry);
   const actionWords = entry.action.split('_');
   const openOrder = entry.orderId
     ? () => navigation.navigate('AdminOrder', { orderId: entry.orderId })
@@ -59,7 +63,7 @@ export default function AuditEntryCard({ entry }) {
         />
         <Column grow>
           <Text variant="label">{getTitle(entry)}</Text>
-          <Text color="secondary">{joinDetails(isolateText(getSubject(entry)), getDetails(entry))}</Text>
+          <Text color="secondary">{joinDetails(subject, getDetails(entry))}</Text>
           <Text variant="caption" color="hint">
             {joinDetails(formatDayAndTime(entry.createdAt), t('admin.audit.by', { name: entry.adminName }))}
           </Text>

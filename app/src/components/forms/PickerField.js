@@ -6,7 +6,7 @@ import FieldFrame from './FieldFrame';
 /** A field that shows `valueText` and opens a picker when pressed. */
 export default function PickerField({ label, valueText, placeholder, icon = 'chevron-down', ...frameProps }) {
   return (
-    <FieldFrame label={label} aria-label={joinDetails(label, valueText)} {...frameProps}>
+    <FieldFrame label={label} aria-label={joinDetails(label, valueText || placeholder)} {...frameProps}>
       <Text variant="bodyLarge" color={valueText ? 'text' : 'hint'} numberOfLines={1} grow>
         {valueText || placeholder}
       </Text>
