@@ -49,12 +49,10 @@ export default function FlashSaleCard({ sale, compact = false, footer, onPress }
             </Text>
           </Row>
           <Row>
-            <ProgressBar
-              fraction={remainingCount / sale.stockCap}
-              label={remainingText}
-              style={styles.stock}
-            />
-            <Text aria-hidden variant="caption" color="hint">
+            <Column aria-hidden grow>
+              <ProgressBar fraction={remainingCount / sale.stockCap} label={remainingText} />
+            </Column>
+            <Text variant="caption" color="hint">
               {remainingText}
             </Text>
           </Row>
@@ -90,6 +88,5 @@ const styles = StyleSheet.create({
   compactPhoto: { width: 68, height: 68, borderRadius: radius.control },
   prices: { rowGap: 0 },
   regularPrice: { textDecorationLine: 'line-through' },
-  stock: { flex: 1 },
   footer: { paddingHorizontal: spacing.md, paddingVertical: 10 },
 });
