@@ -26,12 +26,12 @@ function drawIcon(name, centerX, centerY, size) {
 function drawPicture({ color, icons }) {
   const { tint, deep } = COLORS[color];
   const isCover = icons.length > 1;
-  const [width, height] = isCover ? [1080, 600] : [640, 480];
+  const [width, height] = isCover ? [1080, 600] : [640, 340];
   const content = isCover
     ? drawIcon(icons[0], 280, 335, 220) +
       drawIcon(icons[2], 800, 335, 220) +
       drawIcon(icons[1], 540, 300, 320)
-    : drawIcon(icons[0], 320, 235, 300);
+    : drawIcon(icons[0], 320, 168, 225);
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
     <radialGradient id="ground" r="0.7"><stop stop-color="${tint}"/><stop offset="1" stop-color="${isCover ? deep : tint}"/></radialGradient>
     <radialGradient id="shadow"><stop stop-opacity="0.2"/><stop offset="1" stop-opacity="0"/></radialGradient>

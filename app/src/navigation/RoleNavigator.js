@@ -13,7 +13,6 @@ const SCREEN_OPTIONS = { headerShown: false };
  */
 export default function RoleNavigator({ tabs, screens, banner }) {
   const stackRouteNames = Object.keys(screens).filter((name) => !tabs.some((tab) => tab.name === name));
-  const availableTabs = tabs.filter((tab) => screens[tab.name]);
 
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
@@ -21,9 +20,9 @@ export default function RoleNavigator({ tabs, screens, banner }) {
         {() => (
           <Tabs.Navigator
             screenOptions={SCREEN_OPTIONS}
-            tabBar={(tabBarProps) => <TabBar tabs={availableTabs} banner={banner} {...tabBarProps} />}
+            tabBar={(tabBarProps) => <TabBar tabs={tabs} banner={banner} {...tabBarProps} />}
           >
-            {availableTabs.map(({ name }) => (
+            {tabs.map(({ name }) => (
               <Tabs.Screen key={name} name={name} component={screens[name]} />
             ))}
           </Tabs.Navigator>

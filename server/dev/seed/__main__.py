@@ -44,7 +44,7 @@ def seed_database() -> None:
     create_coupons(cities["cairo"], stores)
     db_session.commit()
     db_session.remove()
-    create_history(stores, addresses, riders)
+    create_history(stores, addresses, riders, admin)
     for city in cities.values():
         refresh_city_statistics(city.id)
 

@@ -1,14 +1,16 @@
 """Past orders and reviews. They go through the real routes at past times, so the ledgers agree."""
 
 from datetime import datetime, time, timedelta
+from decimal import Decimal
 from functools import cache
 from itertools import cycle
+from math import ceil
 from typing import Any
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
 import time_machine
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from ataba.domain.clock import get_current_time
 from ataba.models.accounts.address import Address
@@ -26,29 +28,59 @@ from dev.seed.data_files import Record, read_data_file
 
 # Every seeded store is open at this local time.
 ORDER_TIME = time(13, 5)
-HISTORY_DAY_COUNT = 9
+HISTORY_DAY_COUNT = 7
 DEFAULT_ORDER_COUNT = 2
-ORDER_COUNTS = {TEST_STORE_KEY: 12, "bayt-al-sham": 6, "green-basket": 4, "koi-kitchen": 3, "forno-nile": 3}
+ORDER_COUNTS = {TEST_STORE_KEY: 9, "bayt-al-sham": 4, "koi-kitchen": 3}
+# These stores never close, so they take the orders of the last few hours.
+RECENT_STORE_KEYS = [TEST_STORE_KEY, "bayt-al-sham", "green-basket", "forno-nile"]
+RECENT_ORDER_AGES_MINUTES = [560, 470, 440, 350, 330, 310, 250, 190, 170, 150, 130, 90, 70, 50]
 
 
-def create_history(stores: dict[str, Store], addresses: list[Address], riders: list[Rider]) -> None:
+def create_history(
+    stores: dict[str, Store], addresses: list[Address], riders: list[Rider], admin: User
+) -> None:
     reviews = cycle(read_data_file("reviews.toml")["reviews"])
-    ordered_stores = [
-        store for key, store in stores.items() for _ in range(ORDER_COUNTS.get(key, DEFAULT_ORDER_COUNT))
-    ]
-    for index, store in enumerate(ordered_stores):
-        city_addresses = [address for address in addresses if address.city_id == store.city_id]
-        city_riders = [rider for rider in riders if rider.city_id == store.city_id][:3]
-        order_date = get_current_time().date() - timedelta(days=1 + index % HISTORY_DAY_COUNT)
-        placed_at = datetime.combine(order_date, ORDER_TIME, ZoneInfo(store.city.time_zone)) + timedelta(
-            minutes=index
-        )
-        address = city_addresses[index % len(city_addresses)]
-        with time_machine.travel(placed_at.timestamp()) as clock:
-            order_id = _place_order(store, address, line_count=2 + index % 2)
-            _deliver_order(order_id, store, city_riders[index % len(city_riders)], clock)
-            _review_order(order_id, address.user_id, next(reviews))
+
+    def create_orders(schedule: list[tuple[Store, datetime]]) -> None:
+        for index, (store, placed_at) in enumerate(schedule):
+            city_addresses = [address for address in addresses if address.city_id == store.city_id]
+            city_riders = [rider for rider in riders if rider.city_id == store.city_id][:3]
+            address = city_addresses[index % len(city_addresses)]
+            with time_machine.travel(placed_at.timestamp()) as clock:
+                order_id = _place_order(store, address, first_item_index=index % 2)
+                _deliver_order(order_id, store, city_riders[index % len(city_riders)], clock)
+                _review_order(order_id, address.user_id, next(reviews))
+
+    create_orders(_schedule_past_orders(stores))
+    with time_machine.travel(get_current_time() - timedelta(hours=10)):
+        _deposit_cash(admin)
+    create_orders(_schedule_recent_orders(stores))
     db_session.execute(update(Rider).values(is_available=False))
+
+
+def _schedule_past_orders(stores: dict[str, Store]) -> list[tuple[Store, datetime]]:
+    schedule: list[tuple[Store, datetime]] = []
+    for store_key, store in stores.items():
+        for _ in range(ORDER_COUNTS.get(store_key, DEFAULT_ORDER_COUNT)):
+            index = len(schedule)
+            order_date = get_current_time().date() - timedelta(days=1 + index % HISTORY_DAY_COUNT)
+            placed_at = datetime.combine(order_date, ORDER_TIME, ZoneInfo(store.city.time_zone))
+            schedule.append((store, placed_at + timedelta(minutes=index)))
+    return schedule
+
+
+def _schedule_recent_orders(stores: dict[str, Store]) -> list[tuple[Store, datetime]]:
+    return [
+        (stores[store_key], get_current_time() - timedelta(minutes=age_minutes))
+        for store_key, age_minutes in zip(cycle(RECENT_STORE_KEYS), RECENT_ORDER_AGES_MINUTES)
+    ]
+
+
+def _deposit_cash(admin: User) -> None:
+    balances = db_session.execute(select(Rider.user_id, Rider.cash_balance).where(Rider.cash_balance > 0))
+    for rider_id, cash_balance in balances.all():
+        transfer = {"idempotencyKey": uuid4(), "kind": "cash_deposit", "amount": cash_balance}
+        _call_api(admin.id, "POST", f"/admin/settlement-accounts/{rider_id}/transfers", transfer)
 
 
 @cache
@@ -67,15 +99,15 @@ def _call_api(user_id: UUID, method: str, path: str, body: object = None) -> Any
     return response.json if response.data else None
 
 
-def _place_order(store: Store, address: Address, line_count: int) -> str:
+def _place_order(store: Store, address: Address, first_item_index: int) -> str:
     items = _call_api(address.user_id, "GET", f"/stores/{store.id}/items")["items"]
     lines = [
         {
             "itemId": item["id"],
-            "qty": 2,
+            "qty": max(1, ceil(store.min_order / 2 / Decimal(item["price"]))),
             "addons": [group["options"][0]["id"] for group in item["addonGroups"] if group["min"]],
         }
-        for item in items[:line_count]
+        for item in items[first_item_index : first_item_index + 2]
     ]
     cart = {"storeId": store.id, "addressId": address.id, "lines": lines}
     total = _call_api(address.user_id, "POST", "/orders/quote", cart)["total"]
