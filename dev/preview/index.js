@@ -8,8 +8,11 @@ import { queryClient } from '../../app/src/services/queryClient';
 import { useSettingsStore } from '../../app/src/state/settingsStore';
 import { previewAdapters } from './adapters';
 
-const apiPort = new URLSearchParams(window.location.search).get('apiPort') ?? 5001;
+const searchParams = new URLSearchParams(window.location.search);
+const apiPort = searchParams.get('apiPort') ?? 5001;
 const apiUrl = `http://${window.location.hostname}:${Number(apiPort)}`;
+// With ?map=off the preview behaves like an Android build that has no Maps key.
+const adapters = searchParams.get('map') === 'off' ? { ...previewAdapters, MapView: null } : previewAdapters;
 
 // The screenshot capture drives appearance and query states through this handle.
 window.atabaPreview = { queryClient, settingsStore: useSettingsStore };
@@ -18,7 +21,7 @@ function Preview() {
   const language = useSettingsStore((state) => state.language);
   return (
     <View dir={language === 'ar' ? 'rtl' : 'ltr'} lang={language} style={styles.root}>
-      <App apiUrl={apiUrl} adapters={previewAdapters} />
+      <App apiUrl={apiUrl} adapters={adapters} />
     </View>
   );
 }

@@ -18,7 +18,7 @@ async function openCart(page, store, lines) {
   const savedCart = JSON.stringify({ state: { store, lines }, version: 1 });
   await page.evaluate(([key, value]) => localStorage.setItem(key, value), [STORAGE_KEYS.cart, savedCart]);
   await page.reload();
-  await getButton(page, /^View cart/).click();
+  await getButton(page, /View cart/).click();
 }
 
 /** Presses `trigger`, then picks the test card or wallet with `lastDigits` on the gateway's page. */

@@ -9,24 +9,40 @@ const { API_PORT } = require('./addresses');
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'screenshots');
 const GAP = 16;
 const NARROW_VIEWPORT = { width: 320, height: 640 };
+// Consecutive entries differ in one setting, which halves the number of text layouts.
 const APPEARANCES = [
   { language: 'en', theme: 'light' },
-  { language: 'ar', theme: 'light' },
   { language: 'en', theme: 'dark' },
   { language: 'ar', theme: 'dark' },
+  { language: 'ar', theme: 'light' },
 ];
+// Layout callbacks and the renders that they cause finish within this many frames.
+const SETTLING_FRAME_COUNT = 4;
+
+const devtoolsByPage = new WeakMap();
 
 const isDataRequest = (url) => url.port === String(API_PORT) && !/^\/(health|photos)/.test(url.pathname);
 const setAppearance = (page, appearance) =>
   page.evaluate((state) => window.atabaPreview.settingsStore.setState(state), appearance);
 const resetQueries = (page) => page.evaluate(() => void window.atabaPreview.queryClient.resetQueries());
 
+const waitForQueries = (page) =>
+  page.waitForFunction(() => window.atabaPreview.queryClient.isFetching() === 0);
+
 async function takeScreenshot(page) {
-  await page.waitForTimeout(150);
-  await page.waitForFunction(() =>
-    [...document.images].every((image) => image.complete || image.loading === 'lazy'),
-  );
-  return page.screenshot();
+  await page.evaluate(async (frameCount) => {
+    for (let index = 0; index < frameCount; index += 1) await new Promise(requestAnimationFrame);
+    const visibleImages = [...document.images].filter((image) => {
+      const { top, bottom, left, right } = image.getBoundingClientRect();
+      return bottom > 0 && right > 0 && top < window.innerHeight && left < window.innerWidth;
+    });
+    await Promise.allSettled(visibleImages.filter((image) => !image.complete).map((image) => image.decode()));
+  }, SETTLING_FRAME_COUNT);
+
+  // page.screenshot() has no option for fast PNG encoding.
+  if (!devtoolsByPage.has(page)) devtoolsByPage.set(page, await page.context().newCDPSession(page));
+  const { data } = await devtoolsByPage.get(page).send('Page.captureScreenshot', { optimizeForSpeed: true });
+  return Buffer.from(data, 'base64');
 }
 
 async function captureAppearances(page) {
@@ -55,15 +71,18 @@ async function writeContactSheet(name, rows, { width, height }) {
     })),
   );
   mkdirSync(path.dirname(outputPath), { recursive: true });
-  await sharp({ create: canvas }).composite(tiles).toFile(outputPath);
+  await sharp({ create: canvas }).composite(tiles).png({ compressionLevel: 1 }).toFile(outputPath);
 }
 
 async function checkAccessibility(page, name) {
-  // Keyboard focus on scroll views is a browser concern; a phone's screen reader scrolls them by gesture.
-  const { violations } = await new AxeBuilder({ page })
+  // An empty statement as axeSource reuses the injected copy, which is slow to compile.
+  const isAxeInjected = await page.evaluate(() => 'axe' in window);
+  const { violations } = await new AxeBuilder({ page, axeSource: isAxeInjected ? ';' : undefined })
     .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     // react-native-web removes the role of a sheet while a second sheet covers it.
     .exclude('[aria-modal]:not([role])')
+    // Keyboard focus on scroll views is a browser concern; a phone's screen reader scrolls them by gesture.
     .disableRules('scrollable-region-focusable')
     .analyze();
   const findings = violations
@@ -75,6 +94,7 @@ async function checkAccessibility(page, name) {
 /** Saves the current screen in both languages and themes, and 320 dp wide, as one contact sheet. */
 async function captureScreen(page, name) {
   const viewport = page.viewportSize();
+  await waitForQueries(page);
   const screenshots = await captureAppearances(page);
   await page.setViewportSize(NARROW_VIEWPORT);
   screenshots.push(await takeScreenshot(page));
@@ -94,8 +114,9 @@ async function captureQueryStates(page, name) {
   const loadingRow = await captureAppearances(page);
 
   await page.route(isDataRequest, (route) => route.abort());
+  await page.evaluate(() => window.atabaPreview.queryClient.setQueryDefaults([], { retryDelay: 0 }));
   await resetQueries(page);
-  await page.waitForFunction(() => window.atabaPreview.queryClient.isFetching() === 0);
+  await waitForQueries(page);
   const failedRow = await captureAppearances(page);
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });

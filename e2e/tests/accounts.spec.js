@@ -48,7 +48,7 @@ test('a guest who signs up by phone returns to the cart', async ({ openApp }) =>
   const page = await openApp({ city: await getCity() });
   await clickButton(page, /^Green Basket/);
   await clickButton(page, 'Add Tomatoes');
-  await clickButton(page, /^View cart/);
+  await clickButton(page, /View cart/);
   // Three units reach the store's minimum order.
   await clickButton(page, 'One more Tomatoes');
   await clickButton(page, 'One more Tomatoes');

@@ -45,7 +45,7 @@ test('acceptance 3: an item from another store replaces the cart after confirmat
   await expect(page.getByText('Your cart has items from Bayt Al Sham.')).toBeVisible();
   await getButton(page, 'Replace cart').click();
 
-  await getButton(page, /^View cart/).click();
+  await getButton(page, /View cart/).click();
   await expect(page.getByRole('heading', { name: 'Cart' })).toBeVisible();
   await expect(getVisibleText(page, 'Strawberries 500 g')).toHaveCount(1);
   await expect(getVisibleText(page, 'Falafel plate')).toHaveCount(0);

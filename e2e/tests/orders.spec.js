@@ -42,7 +42,7 @@ test('customer, store and rider take one order to the door', async ({ openApp })
     .click();
   await customerPage.getByRole('radio', { name: 'Large' }).click();
   await getButton(customerPage, /^Add to cart/).click();
-  await getButton(customerPage, /^View cart/).click();
+  await getButton(customerPage, /View cart/).click();
   await getButton(customerPage, /^Go to checkout/).click();
   await getButton(customerPage, /^Place order/).click();
   await expect(getCurrentStep(customerPage, 'Order placed')).toBeVisible();

@@ -27,7 +27,7 @@ test('quick add and the stepper update the cart bar', async () => {
   await pressControl('Add Falafel plate');
   await pressControl('One more Falafel plate');
 
-  expect(screen.getByRole('button', { name: 'View cart · EGP 140' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '2 · View cart · EGP 140' })).toBeOnTheScreen();
 });
 
 test('quick add opens the sheet of an item with add-ons', async () => {

@@ -8,6 +8,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/core/useFormat';
 import { useCartStore } from '../../state/cartStore';
 import { calculateSubtotal, countUnits } from '../../utils/cart';
+import { joinDetails } from '../../utils/text';
 import Button from '../controls/Button';
 import Text from '../ui/Text';
 
@@ -20,15 +21,18 @@ export default function CartBar() {
   const currency = useCartStore((state) => state.store?.currency);
 
   if (lines.length === 0) return null;
+  const unitCount = countUnits(lines);
+  const subtotal = formatPrice(calculateSubtotal(lines), currency);
   return (
     <Animated.View entering={FadeInDown.duration(180)}>
       <Button
+        aria-label={joinDetails(unitCount, t('cart.view'), subtotal)}
         label={t('cart.view')}
-        value={formatPrice(calculateSubtotal(lines), currency)}
+        value={subtotal}
         leading={
           <View style={[styles.unitCount, { backgroundColor: colors.onFill }]}>
             <Text variant="label" color="primaryFill" align="center">
-              {countUnits(lines)}
+              {unitCount}
             </Text>
           </View>
         }

@@ -11,8 +11,10 @@ import Text from '../ui/Text';
 /** A row of a RowGroup: an `icon` or a `leading` element, two lines of text, then `children`. */
 export default function ListRow({ icon, tone, leading, title, subtitle, onPress, children }) {
   const Container = onPress ? Touchable : View;
+  // A label would hide the text of `children` from screen readers.
+  const label = onPress && !children ? joinDetails(title, subtitle) : undefined;
   return (
-    <Container aria-label={onPress && joinDetails(title, subtitle)} style={styles.row} onPress={onPress}>
+    <Container aria-label={label} style={styles.row} onPress={onPress}>
       {icon ? <IconTile name={icon} tone={tone} /> : leading}
       <Column grow>
         <Text variant="label">{title}</Text>
