@@ -4,7 +4,7 @@ import Button from '../../src/components/controls/Button';
 import FormField from '../../src/components/forms/FormField';
 import Sheet from '../../src/components/overlays/Sheet';
 import { useUpdateAccount } from '../../src/hooks/account/useAccount';
-import { useApiForm } from '../../src/hooks/core/useApiForm';
+import { useApiForm } from '../../src/hooks/forms/useApiForm';
 import { buildUser } from '../support/fixtures';
 import { buildRefusal } from '../support/inMemoryServer';
 import { renderScreen, server } from '../support/render';

@@ -3,7 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import Screen from '../../src/components/layout/Screen';
 import QueryList from '../../src/components/states/QueryList';
 import Text from '../../src/components/ui/Text';
-import { useCities } from '../../src/hooks/useCities';
+import { useCities } from '../../src/hooks/addresses/useCities';
 import { CAIRO } from '../support/fixtures';
 import { buildPage, NETWORK_ERROR } from '../support/inMemoryServer';
 import { renderScreen, server, setOnline } from '../support/render';

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useDestination } from '../../hooks/addresses/useDestination';
+import { useConfig } from '../../hooks/core/useConfig';
 import { useFormat } from '../../hooks/core/useFormat';
-import { useConfig } from '../../hooks/useConfig';
 import { joinDetails } from '../../utils/text';
+import ArtTile from '../controls/ArtTile';
 import ListRow from '../data/ListRow';
 import RowGroup from '../data/RowGroup';
 import Row from '../ui/Row';
-import ArtTile from './ArtTile';
 
 /** The customer's part of the Account tab. For a guest, `user` is null and only the city is offered. */
 export default function CustomerLinks({ user }) {

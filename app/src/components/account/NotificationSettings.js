@@ -4,7 +4,7 @@ import { useUpdateAccount } from '../../hooks/account/useAccount';
 import Toggle from '../controls/Toggle';
 import ListRow from '../data/ListRow';
 import RowGroup from '../data/RowGroup';
-import Section from './Section';
+import Section from '../layout/Section';
 
 const ICONS_BY_FIELD = { notifyOffers: 'flash', notifyOrders: 'receipt', notifyChat: 'chatbubble-ellipses' };
 const FIELDS_BY_ROLE = {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAddresses, useDeleteAddress, useSaveAddress } from '../../hooks/addresses/useAddresses';
 import { useAddressLabels } from '../../hooks/addresses/useAddressLabels';
 import { useDestination } from '../../hooks/addresses/useDestination';
-import { useApiForm } from '../../hooks/core/useApiForm';
+import { useApiForm } from '../../hooks/forms/useApiForm';
 import { requestConfirmation } from '../../state/overlayStore';
 import Button from '../controls/Button';
 import Chip from '../controls/Chip';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { useCities } from '../../hooks/addresses/useCities';
 import { useFormat } from '../../hooks/core/useFormat';
-import { useCities } from '../../hooks/useCities';
 import { useDestinationStore } from '../../state/destinationStore';
 import { joinDetails } from '../../utils/text';
 import ListRow from '../data/ListRow';

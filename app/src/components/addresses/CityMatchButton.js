@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCityMatch } from '../../hooks/addresses/useCityMatch';
-import { useLocationPermission } from '../../hooks/rider/useLocationPermission';
+import { useLocationPermission } from '../../hooks/core/useLocationPermission';
 import Button from '../controls/Button';
 import CityMatchNotice from './CityMatchNotice';
 

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
-import { useIsKeyboardVisible } from '../../hooks/browse/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '../../hooks/core/useIsKeyboardVisible';
 import { useSettingsStore } from '../../state/settingsStore';
 import Chip from '../controls/Chip';
 import IconButton from '../controls/IconButton';

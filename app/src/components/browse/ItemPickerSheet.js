@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSearchText } from '../../hooks/browse/useSearchText';
 import { useStoreItems } from '../../hooks/browse/useStores';
 import { useFormat } from '../../hooks/core/useFormat';
+import { useSearchText } from '../../hooks/forms/useSearchText';
 import Tag from '../ui/Tag';
 import SearchPickerSheet from './SearchPickerSheet';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDestination } from '../../hooks/addresses/useDestination';
 import { useCheckoutText } from '../../hooks/checkout/useCheckoutText';
 import { useFormat } from '../../hooks/core/useFormat';
-import ChoiceTile from '../checkout/ChoiceTile';
+import ChoiceTile from '../controls/ChoiceTile';
 import Card from '../ui/Card';
 import Row from '../ui/Row';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
-import { useFileExport } from '../../hooks/core/useFileExport';
+import { useFileExport } from '../../hooks/files/useFileExport';
 import ListRow from '../data/ListRow';
 import RowGroup from '../data/RowGroup';
 import Sheet from '../overlays/Sheet';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useApiForm } from '../../hooks/core/useApiForm';
+import { useApiForm } from '../../hooks/forms/useApiForm';
 import { useDeleteSection, useSaveSection } from '../../hooks/store/useOwnCatalog';
 import NameFields from '../editors/NameFields';
 import SubmitFooter from '../editors/SubmitFooter';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CONTROL_HEIGHT, spacing } from '../../constants/theme';
-import { useDiscardGuard } from '../../hooks/core/useDiscardGuard';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import Chip from '../controls/Chip';
 import IconButton from '../controls/IconButton';
 import TextField from '../forms/TextField';

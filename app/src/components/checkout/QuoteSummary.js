@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../../hooks/core/useErrorMessage';
 import Button from '../controls/Button';
+import TitledCard from '../layout/TitledCard';
 import OrderBreakdown from '../orders/OrderBreakdown';
 import Skeleton from '../states/Skeleton';
 import Column from '../ui/Column';
@@ -9,7 +10,6 @@ import Notice from '../ui/Notice';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import EarningsNotice from './EarningsNotice';
-import TitledCard from './TitledCard';
 
 const SKELETON_ROW_HEIGHTS = [14, 14, 22];
 

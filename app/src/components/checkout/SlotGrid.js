@@ -5,13 +5,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/core/useFormat';
 import { groupSlotsByDayPart, listFirstSlotsOfDays } from '../../utils/checkout/slots';
+import ChoiceTile from '../controls/ChoiceTile';
 import HorizontalScroll from '../layout/HorizontalScroll';
 import Art from '../ui/Art';
 import Column from '../ui/Column';
 import Divider from '../ui/Divider';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
-import ChoiceTile from './ChoiceTile';
 
 const ART_BY_DAY_PART = { night: 'star', morning: 'alarmClock', afternoon: 'sun', evening: 'crescent' };
 

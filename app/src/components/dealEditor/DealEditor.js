@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDiscardGuard } from '../../hooks/core/useDiscardGuard';
 import { useEndDeal, useSaveDeal } from '../../hooks/deals/useManagedDeals';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { requestConfirmation, showToast } from '../../state/overlayStore';
 import Button from '../controls/Button';
 import SubmitFooter from '../editors/SubmitFooter';

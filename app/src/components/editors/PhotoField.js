@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { floatingShadow, radius, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
-import { usePhotoUpload } from '../../hooks/store/usePhotoUpload';
+import { usePhotoUpload } from '../../hooks/files/usePhotoUpload';
 import Button from '../controls/Button';
 import IconButton from '../controls/IconButton';
 import ProgressBar from '../data/ProgressBar';

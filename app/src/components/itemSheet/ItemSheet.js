@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { useAddToCart } from '../../hooks/browse/useAddToCart';
-import { useIsKeyboardVisible } from '../../hooks/browse/useIsKeyboardVisible';
 import { useFormat } from '../../hooks/core/useFormat';
+import { useIsKeyboardVisible } from '../../hooks/core/useIsKeyboardVisible';
 import { isGroupIncomplete, listSelectedOptions, toggleOption } from '../../utils/browse/addons';
 import { buildCartLine, calculateSubtotal } from '../../utils/cart';
 import ItemPrice from '../browse/ItemPrice';

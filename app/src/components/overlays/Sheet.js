@@ -15,7 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '../../constants/theme';
 import { createStylesHook, useTheme } from '../../context/ThemeContext';
-import { useDiscardConfirmation } from '../../hooks/core/useDiscardGuard';
+import { useDiscardConfirmation } from '../../hooks/forms/useDiscardGuard';
 import { closeDialog, useOverlayStore } from '../../state/overlayStore';
 import IconButton from '../controls/IconButton';
 import Footer from '../layout/Footer';

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useUser } from '../../hooks/account/useAccount';
-import { useApiForm } from '../../hooks/core/useApiForm';
+import { useApiForm } from '../../hooks/forms/useApiForm';
 import { useReportProblem } from '../../hooks/problems/useProblems';
 import { showToast } from '../../state/overlayStore';
 import Button from '../controls/Button';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLocationPermission } from '../../hooks/rider/useLocationPermission';
+import { useLocationPermission } from '../../hooks/core/useLocationPermission';
 import { useRiderLocationStore } from '../../state/riderLocationStore';
 import Button from '../controls/Button';
 import Notice from '../ui/Notice';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { useAdapters } from '../../context/ServicesContext';
 import { createStylesHook } from '../../context/ThemeContext';
-import { useLocationPermission, useRequestLocationPermission } from '../../hooks/rider/useLocationPermission';
+import { useLocationPermission, useRequestLocationPermission } from '../../hooks/core/useLocationPermission';
 import Button from '../controls/Button';
 import Sheet from '../overlays/Sheet';
 import Art from '../ui/Art';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useApiForm } from '../../hooks/core/useApiForm';
+import { useApiForm } from '../../hooks/forms/useApiForm';
 import { useAccountName } from '../../hooks/settlement/useAccountName';
 import { useBalanceFormat } from '../../hooks/settlement/useBalanceFormat';
 import { useRecordTransfer } from '../../hooks/settlement/useSettlement';

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRequestCode } from '../../hooks/account/useSignIn';
-import { useApiForm } from '../../hooks/core/useApiForm';
+import { useConfig } from '../../hooks/core/useConfig';
 import { useErrorMessage } from '../../hooks/core/useErrorMessage';
-import { useConfig } from '../../hooks/useConfig';
-import SegmentedControl from '../account/SegmentedControl';
+import { useApiForm } from '../../hooks/forms/useApiForm';
 import BrandScreen from '../brand/BrandScreen';
 import Button from '../controls/Button';
+import SegmentedControl from '../controls/SegmentedControl';
 import FormField from '../forms/FormField';
 import PhoneField from '../forms/PhoneField';
 import RequestNotice from './RequestNotice';

@@ -2,16 +2,16 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateAccount } from '../../hooks/account/useAccount';
-import { useApiForm } from '../../hooks/core/useApiForm';
 import { INLINE_ERROR } from '../../hooks/core/useMutationErrorToast';
+import { useApiForm } from '../../hooks/forms/useApiForm';
 import { useApplyReferralCode } from '../../hooks/wallet/useReferral';
 import inputRules from '../../services/generated/inputRules.json';
-import ArtSelector from '../account/ArtSelector';
 import ProfileFields from '../account/ProfileFields';
-import Section from '../account/Section';
 import BrandScreen from '../brand/BrandScreen';
+import ArtSelector from '../controls/ArtSelector';
 import Button from '../controls/Button';
 import FormField from '../forms/FormField';
+import Section from '../layout/Section';
 import Notice from '../ui/Notice';
 import RequestNotice from './RequestNotice';
 

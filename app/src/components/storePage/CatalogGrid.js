@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useSearchText } from '../../hooks/browse/useSearchText';
 import { MENU_PAGE_SIZE, useStoreItems } from '../../hooks/browse/useStores';
 import { useFormat } from '../../hooks/core/useFormat';
+import { useSearchText } from '../../hooks/forms/useSearchText';
 import { formatNumber } from '../../utils/format';
 import BrowseScreen from '../browse/BrowseScreen';
 import SearchField from '../forms/SearchField';

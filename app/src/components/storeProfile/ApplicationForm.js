@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useApiForm } from '../../hooks/core/useApiForm';
-import { useDiscardGuard } from '../../hooks/core/useDiscardGuard';
 import { useFormat } from '../../hooks/core/useFormat';
+import { useApiForm } from '../../hooks/forms/useApiForm';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useSubmitStoreApplication } from '../../hooks/store/useOwnStore';
 import { useDestinationStore } from '../../state/destinationStore';
 import { DEFAULT_INTERVAL, replaceDayIntervals, WEEKDAYS } from '../../utils/storeProfile/hours';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useDiscardGuard } from '../../hooks/core/useDiscardGuard';
 import { INLINE_ERROR } from '../../hooks/core/useMutationErrorToast';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useUpdateOwnStore } from '../../hooks/store/useOwnStore';
 import { showToast } from '../../state/overlayStore';
 import SubmitFooter from '../editors/SubmitFooter';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useApiForm } from '../../hooks/core/useApiForm';
+import { useApiForm } from '../../hooks/forms/useApiForm';
 import { useApplyReferralCode } from '../../hooks/wallet/useReferral';
 import { showToast } from '../../state/overlayStore';
 import Button from '../controls/Button';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../state/overlayStore';
 import { storeKeys } from '../browse/useStores';
-import { useApiForm } from '../core/useApiForm';
-import { useDiscardGuard } from '../core/useDiscardGuard';
+import { useApiForm } from '../forms/useApiForm';
+import { useDiscardGuard } from '../forms/useDiscardGuard';
 import { useUpdateAccount } from './useAccount';
 
 /** The form of a screen that edits the account fields in `defaultValues`. `saveProfile` saves and goes back. */

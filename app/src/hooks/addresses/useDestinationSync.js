@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 
 import { useDestinationStore } from '../../state/destinationStore';
 import { reconcileAddress, reconcileCity } from '../../utils/account/destination';
-import { useCities } from '../useCities';
 import { useAddresses } from './useAddresses';
+import { useCities } from './useCities';
 
 // A list restored from the device's cache may be older than the saved destination.
 const getFetchedData = (query) => (query.isFetchedAfterMount && query.isSuccess ? query.data : undefined);

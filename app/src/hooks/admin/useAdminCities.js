@@ -2,8 +2,8 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '../../context/ServicesContext';
 import { REFETCH_INTERVAL_MS } from '../../services/queryClient';
+import { cityKeys } from '../addresses/useCities';
 import { INLINE_ERROR } from '../core/useMutationErrorToast';
-import { cityKeys } from '../useCities';
 import { ADMIN_KEY, useAdminMutation } from './useAdminMutation';
 
 const adminCityKeys = { all: [ADMIN_KEY, 'cities'], countries: ['countries'] };

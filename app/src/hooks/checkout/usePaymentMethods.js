@@ -4,7 +4,7 @@ import { useAdapters, useApi } from '../../context/ServicesContext';
 import { PERSISTED_QUERY } from '../../services/queryPersistence';
 import { useCheckoutStore } from '../../state/checkoutStore';
 import { useUser } from '../account/useAccount';
-import { useConfig } from '../useConfig';
+import { useConfig } from '../core/useConfig';
 
 const paymentMethodKeys = { all: ['paymentMethods'] };
 

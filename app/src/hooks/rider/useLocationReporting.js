@@ -6,7 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { emitEvent } from '../../services/socketRequests';
 import { useRiderLocationStore } from '../../state/riderLocationStore';
-import { useLocationPermission } from './useLocationPermission';
+import { useLocationPermission } from '../core/useLocationPermission';
 
 /** Reports the rider's location while available or on a job, and stops on sign-out. Mount it once. */
 export function useLocationReporting({ isAvailable, hasJob }) {

@@ -6,10 +6,10 @@ import { REFETCH_INTERVAL_MS } from '../../services/queryClient';
 import { PERSISTED_QUERY } from '../../services/queryPersistence';
 import { DEFAULT_PERIOD_KEY, listSalesPeriods } from '../../utils/deals/salesPeriods';
 import { getLocalDate } from '../../utils/format';
-import { useFileExport } from '../core/useFileExport';
 import { usePagedQuery } from '../core/usePagedQuery';
 import { useServerTime } from '../core/useServerTime';
 import { useSocketEvent } from '../core/useSocketEvent';
+import { useFileExport } from '../files/useFileExport';
 
 const buildKey = (resourceName, { startDate, endDate }) => ['sales', resourceName, startDate, endDate];
 const buildParams = ({ startDate, endDate }) => ({ startDate, endDate });

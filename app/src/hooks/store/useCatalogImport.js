@@ -2,8 +2,8 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useAdapters, useApi } from '../../context/ServicesContext';
-import { useFileUpload } from '../core/useFileUpload';
 import { usePagedQuery } from '../core/usePagedQuery';
+import { useFileUpload } from '../files/useFileUpload';
 import { ownCatalogKeys } from './useOwnCatalog';
 
 const POLL_INTERVAL_MS = 700;

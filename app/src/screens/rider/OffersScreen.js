@@ -13,8 +13,8 @@ import EmptyState from '../../components/states/EmptyState';
 import QueryView from '../../components/states/QueryView';
 import Notice from '../../components/ui/Notice';
 import { useFormat } from '../../hooks/core/useFormat';
+import { useLocationPermission } from '../../hooks/core/useLocationPermission';
 import { useActiveJob } from '../../hooks/rider/useJob';
-import { useLocationPermission } from '../../hooks/rider/useLocationPermission';
 import { useOffers } from '../../hooks/rider/useOffers';
 import { useRiderStatus, useUpdateAvailability } from '../../hooks/rider/useRider';
 

@@ -3,14 +3,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveCity } from '../../../hooks/admin/useAdminCities';
-import { useApiForm } from '../../../hooks/core/useApiForm';
-import { useDiscardGuard } from '../../../hooks/core/useDiscardGuard';
+import { useApiForm } from '../../../hooks/forms/useApiForm';
+import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
 import { showToast } from '../../../state/overlayStore';
 import { buildCityFormValues } from '../../../utils/admin/cityForm';
-import IntroCard from '../../account/IntroCard';
 import FormCard from '../../editors/FormCard';
 import NameFields from '../../editors/NameFields';
 import SubmitFooter from '../../editors/SubmitFooter';
+import IntroCard from '../../layout/IntroCard';
 import Screen from '../../layout/Screen';
 import CountryFields from './CountryFields';
 import ServiceAreaCard from './ServiceAreaCard';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOrderSearch } from '../../../hooks/admin/useAdminOrders';
-import { useSearchText } from '../../../hooks/browse/useSearchText';
+import { useSearchText } from '../../../hooks/forms/useSearchText';
 import EmptyState from '../../states/EmptyState';
 import QueryList from '../../states/QueryList';
 import RowsSkeleton from '../../states/RowsSkeleton';

@@ -4,12 +4,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useOrderAction } from '../../../hooks/admin/useAdminOrders';
-import { useApiForm } from '../../../hooks/core/useApiForm';
 import { useFormat } from '../../../hooks/core/useFormat';
 import { INLINE_ERROR } from '../../../hooks/core/useMutationErrorToast';
+import { useApiForm } from '../../../hooks/forms/useApiForm';
 import { showToast } from '../../../state/overlayStore';
 import { compareAmounts, isZeroAmount } from '../../../utils/money';
-import ArtSelector from '../../account/ArtSelector';
+import ArtSelector from '../../controls/ArtSelector';
 import Chip from '../../controls/Chip';
 import SubmitFooter from '../../editors/SubmitFooter';
 import FormField from '../../forms/FormField';

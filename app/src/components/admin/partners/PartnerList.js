@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPartnerCounts, usePartners } from '../../../hooks/admin/usePartners';
-import { useSearchText } from '../../../hooks/browse/useSearchText';
+import { useSearchText } from '../../../hooks/forms/useSearchText';
 import { formatNumber } from '../../../utils/format';
 import EmptyState from '../../states/EmptyState';
 import QueryList from '../../states/QueryList';

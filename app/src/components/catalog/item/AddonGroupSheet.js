@@ -2,7 +2,7 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useApiForm } from '../../../hooks/core/useApiForm';
+import { useApiForm } from '../../../hooks/forms/useApiForm';
 import { clampChoiceRange, EMPTY_OPTION } from '../../../utils/catalog/addons';
 import Button from '../../controls/Button';
 import QuantityStepper from '../../controls/QuantityStepper';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../../hooks/core/useFormat';
-import { useListField } from '../../../hooks/store/useListField';
+import { useListField } from '../../../hooks/forms/useListField';
 import { EMPTY_GROUP } from '../../../utils/catalog/addons';
 import { joinDetails } from '../../../utils/text';
 import Button from '../../controls/Button';

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useApiForm } from '../../../hooks/core/useApiForm';
-import { useDiscardGuard } from '../../../hooks/core/useDiscardGuard';
+import { useIsUploadingPhoto } from '../../../hooks/files/usePhotoUpload';
+import { useApiForm } from '../../../hooks/forms/useApiForm';
+import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
 import { useDeleteItem, useSaveItem } from '../../../hooks/store/useOwnCatalog';
-import { useIsUploadingPhoto } from '../../../hooks/store/usePhotoUpload';
 import { showToast } from '../../../state/overlayStore';
 import Toggle from '../../controls/Toggle';
 import ListRow from '../../data/ListRow';

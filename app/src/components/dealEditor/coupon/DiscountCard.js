@@ -2,9 +2,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import ChipSelector from '../../controls/ChipSelector';
+import FieldPair from '../../editors/FieldPair';
 import FormCard from '../../editors/FormCard';
 import FormField from '../../forms/FormField';
-import FieldPair from '../FieldPair';
 
 const DISCOUNT_TYPES = ['percent', 'fixed'];
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import FieldPair from '../../editors/FieldPair';
 import FormCard from '../../editors/FormCard';
 import FormField from '../../forms/FormField';
-import FieldPair from '../FieldPair';
 
 export default function LimitsCard({ form, currency, usedCount }) {
   const { t } = useTranslation();

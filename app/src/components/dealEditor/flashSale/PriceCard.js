@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../../hooks/core/useFormat';
 import { calculateSaleCost } from '../../../utils/deals/flashSaleForm';
+import FieldPair from '../../editors/FieldPair';
 import FormCard from '../../editors/FormCard';
 import FormField from '../../forms/FormField';
 import Notice from '../../ui/Notice';
-import FieldPair from '../FieldPair';
 
 /** The price and stock of a sale, and what it can cost the platform. `sale` is undefined for a new one. */
 export default function PriceCard({ form, currency, sale }) {

@@ -2,7 +2,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useApiForm } from '../../../hooks/core/useApiForm';
+import { useApiForm } from '../../../hooks/forms/useApiForm';
 import Button from '../../controls/Button';
 import DateTimeField from '../../forms/DateTimeField';
 import FormField from '../../forms/FormField';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { useListField } from '../../../hooks/forms/useListField';
 import { useHoursFormat } from '../../../hooks/store/useHoursFormat';
-import { useListField } from '../../../hooks/store/useListField';
 import { getServerTime } from '../../../services/serverClock';
 import { getLocalDate } from '../../../utils/format';
 import { DEFAULT_INTERVAL } from '../../../utils/storeProfile/hours';

@@ -5,8 +5,8 @@ import FlashSalePreview from '../../../components/dealEditor/flashSale/FlashSale
 import ItemCard from '../../../components/dealEditor/flashSale/ItemCard';
 import PriceCard from '../../../components/dealEditor/flashSale/PriceCard';
 import PeriodCard from '../../../components/dealEditor/PeriodCard';
-import { useApiForm } from '../../../hooks/core/useApiForm';
 import { dealPaths } from '../../../hooks/deals/useManagedDeals';
+import { useApiForm } from '../../../hooks/forms/useApiForm';
 import { getServerTime } from '../../../services/serverClock';
 import { buildDefaultFlashSale, buildFlashSaleInput } from '../../../utils/deals/flashSaleForm';
 

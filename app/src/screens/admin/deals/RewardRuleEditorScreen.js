@@ -1,19 +1,19 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import FieldPair from '../../../components/dealEditor/FieldPair';
 import PreviewFrame from '../../../components/dealEditor/PreviewFrame';
 import RewardRulePreview from '../../../components/dealEditor/rewardRule/RewardRulePreview';
+import FieldPair from '../../../components/editors/FieldPair';
 import FormCard from '../../../components/editors/FormCard';
 import SubmitFooter from '../../../components/editors/SubmitFooter';
 import FormField from '../../../components/forms/FormField';
 import Screen from '../../../components/layout/Screen';
 import Card from '../../../components/ui/Card';
 import ReferralOffer from '../../../components/wallet/ReferralOffer';
-import { useApiForm } from '../../../hooks/core/useApiForm';
-import { useDiscardGuard } from '../../../hooks/core/useDiscardGuard';
 import { useFormat } from '../../../hooks/core/useFormat';
 import { useUpdateRewardRule } from '../../../hooks/deals/useRewardRule';
+import { useApiForm } from '../../../hooks/forms/useApiForm';
+import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
 import { showToast } from '../../../state/overlayStore';
 import { parseTypedAmount } from '../../../utils/deals/amounts';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import AccountCard from '../../../components/account/AccountCard';
-import ArtTile from '../../../components/account/ArtTile';
+import ArtTile from '../../../components/controls/ArtTile';
 import ListRow from '../../../components/data/ListRow';
 import RowGroup from '../../../components/data/RowGroup';
 import Screen from '../../../components/layout/Screen';

@@ -11,7 +11,7 @@ import PayableCard from '../../../components/settlement/PayableCard';
 import EmptyState from '../../../components/states/EmptyState';
 import GroupedQueryList from '../../../components/states/GroupedQueryList';
 import BalanceSkeleton from '../../../components/wallet/BalanceSkeleton';
-import { useSearchText } from '../../../hooks/browse/useSearchText';
+import { useSearchText } from '../../../hooks/forms/useSearchText';
 import { useSettlementAccounts, useSettlementTotals } from '../../../hooks/settlement/useSettlement';
 import { combineListQuery } from '../../../utils/queries';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import IntroCard from '../../../components/account/IntroCard';
 import CityList from '../../../components/addresses/CityList';
 import CityMatchButton from '../../../components/addresses/CityMatchButton';
+import IntroCard from '../../../components/layout/IntroCard';
 import Screen from '../../../components/layout/Screen';
 
 export default function CityPickerScreen({ navigation }) {

@@ -5,7 +5,7 @@ import CityMatchButton from '../../../components/addresses/CityMatchButton';
 import BrandScreen from '../../../components/brand/BrandScreen';
 import Chip from '../../../components/controls/Chip';
 import { useUser } from '../../../hooks/account/useAccount';
-import { useCities } from '../../../hooks/useCities';
+import { useCities } from '../../../hooks/addresses/useCities';
 
 /** The first run. It offers sign-in because riders, store operators and admins need no city. */
 export default function WelcomeScreen({ navigation }) {

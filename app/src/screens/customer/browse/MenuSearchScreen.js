@@ -12,8 +12,8 @@ import EmptyMenu from '../../../components/storePage/EmptyMenu';
 import MenuItemRow, { MenuSkeleton } from '../../../components/storePage/MenuItemRow';
 import Row from '../../../components/ui/Row';
 import { spacing } from '../../../constants/theme';
-import { useSearchText } from '../../../hooks/browse/useSearchText';
 import { MENU_PAGE_SIZE, useStore, useStoreItems } from '../../../hooks/browse/useStores';
+import { useSearchText } from '../../../hooks/forms/useSearchText';
 
 export default function MenuSearchScreen({ navigation, route }) {
   const { storeId } = route.params;

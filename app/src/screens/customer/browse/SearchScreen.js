@@ -13,8 +13,8 @@ import EmptyState from '../../../components/states/EmptyState';
 import Column from '../../../components/ui/Column';
 import Row from '../../../components/ui/Row';
 import { spacing } from '../../../constants/theme';
-import { useSearchText } from '../../../hooks/browse/useSearchText';
 import { useDeliveryArea, useStores } from '../../../hooks/browse/useStores';
+import { useSearchText } from '../../../hooks/forms/useSearchText';
 import { useRecentSearchStore } from '../../../state/recentSearchStore';
 
 /** Navigating here with params (`category`, `shouldFocus`) starts a new search. The tab resumes the last one. */

@@ -2,14 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import ChoiceTile from '../../../components/checkout/ChoiceTile';
-import TitledCard from '../../../components/checkout/TitledCard';
 import Button from '../../../components/controls/Button';
+import ChoiceTile from '../../../components/controls/ChoiceTile';
 import RowGroup from '../../../components/data/RowGroup';
 import FieldError from '../../../components/forms/FieldError';
 import FormField from '../../../components/forms/FormField';
 import PhoneField from '../../../components/forms/PhoneField';
 import Screen from '../../../components/layout/Screen';
+import TitledCard from '../../../components/layout/TitledCard';
 import ParcelAddressRow from '../../../components/parcel/ParcelAddressRow';
 import ParcelBanner from '../../../components/parcel/ParcelBanner';
 import SignInPrompt from '../../../components/states/SignInPrompt';
@@ -17,10 +17,10 @@ import Row from '../../../components/ui/Row';
 import { useUser } from '../../../hooks/account/useAccount';
 import { useDestination } from '../../../hooks/addresses/useDestination';
 import { useQuote, useValidateParcel } from '../../../hooks/checkout/useQuotes';
-import { useApiForm } from '../../../hooks/core/useApiForm';
-import { useDiscardGuard } from '../../../hooks/core/useDiscardGuard';
 import { useErrorMessage } from '../../../hooks/core/useErrorMessage';
 import { useFormat } from '../../../hooks/core/useFormat';
+import { useApiForm } from '../../../hooks/forms/useApiForm';
+import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
 
 const ART_BY_SIZE = { small: 'envelope', medium: 'parcel', large: 'suitcase' };
 

@@ -11,8 +11,8 @@ import Skeleton from '../../../components/states/Skeleton';
 import Column from '../../../components/ui/Column';
 import { useUser } from '../../../hooks/account/useAccount';
 import { useAddPaymentMethod, usePaymentMethods } from '../../../hooks/checkout/usePaymentMethods';
+import { useConfig } from '../../../hooks/core/useConfig';
 import { useIsOnline } from '../../../hooks/core/useIsOnline';
-import { useConfig } from '../../../hooks/useConfig';
 
 export default function PaymentMethodsScreen() {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import IntroCard from '../../../components/account/IntroCard';
 import Button from '../../../components/controls/Button';
 import Chip from '../../../components/controls/Chip';
+import IntroCard from '../../../components/layout/IntroCard';
 import Screen from '../../../components/layout/Screen';
 import Art from '../../../components/ui/Art';
 import Card from '../../../components/ui/Card';

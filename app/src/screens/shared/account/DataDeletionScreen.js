@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import IntroCard from '../../../components/account/IntroCard';
 import ProgressSteps from '../../../components/account/ProgressSteps';
 import TopicCard from '../../../components/account/TopicCard';
 import Button from '../../../components/controls/Button';
+import IntroCard from '../../../components/layout/IntroCard';
 import Screen from '../../../components/layout/Screen';
 import QueryView from '../../../components/states/QueryView';
 import RowsSkeleton from '../../../components/states/RowsSkeleton';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import IntroCard from '../../../components/account/IntroCard';
 import TopicCard from '../../../components/account/TopicCard';
+import IntroCard from '../../../components/layout/IntroCard';
 import Screen from '../../../components/layout/Screen';
 
 const TOPICS = [

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import ArtSelector from '../../../components/account/ArtSelector';
 import NotificationSettings from '../../../components/account/NotificationSettings';
 import PrivacyRow from '../../../components/account/PrivacyRow';
-import Section from '../../../components/account/Section';
-import SegmentedControl from '../../../components/account/SegmentedControl';
+import ArtSelector from '../../../components/controls/ArtSelector';
 import Button from '../../../components/controls/Button';
+import SegmentedControl from '../../../components/controls/SegmentedControl';
 import ListRow from '../../../components/data/ListRow';
 import RowGroup from '../../../components/data/RowGroup';
 import Screen from '../../../components/layout/Screen';
+import Section from '../../../components/layout/Section';
 import { useUser } from '../../../hooks/account/useAccount';
 import { useSignOut } from '../../../hooks/account/useSignOut';
 import { useSettingsStore } from '../../../state/settingsStore';

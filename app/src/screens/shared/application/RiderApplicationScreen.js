@@ -3,23 +3,23 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import ArtSelector from '../../../components/account/ArtSelector';
-import IntroCard from '../../../components/account/IntroCard';
+import ArtSelector from '../../../components/controls/ArtSelector';
 import Button from '../../../components/controls/Button';
 import FormCard from '../../../components/editors/FormCard';
 import FormField from '../../../components/forms/FormField';
 import SelectField from '../../../components/forms/SelectField';
+import IntroCard from '../../../components/layout/IntroCard';
 import Screen from '../../../components/layout/Screen';
 import EmptyState from '../../../components/states/EmptyState';
 import QueryView from '../../../components/states/QueryView';
 import { VEHICLE_ART } from '../../../constants/art';
 import { useUser } from '../../../hooks/account/useAccount';
 import { useRiderApplication, useSubmitRiderApplication } from '../../../hooks/account/useRiderApplication';
+import { useCities } from '../../../hooks/addresses/useCities';
 import { useDestination } from '../../../hooks/addresses/useDestination';
-import { useApiForm } from '../../../hooks/core/useApiForm';
-import { useDiscardGuard } from '../../../hooks/core/useDiscardGuard';
 import { useFormat } from '../../../hooks/core/useFormat';
-import { useCities } from '../../../hooks/useCities';
+import { useApiForm } from '../../../hooks/forms/useApiForm';
+import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
 
 function RiderApplicationForm({ application, cities }) {
   const { t } = useTranslation();

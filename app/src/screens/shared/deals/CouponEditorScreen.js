@@ -10,8 +10,8 @@ import DealEditor from '../../../components/dealEditor/DealEditor';
 import PeriodCard from '../../../components/dealEditor/PeriodCard';
 import StoreField from '../../../components/dealEditor/StoreField';
 import Notice from '../../../components/ui/Notice';
-import { useApiForm } from '../../../hooks/core/useApiForm';
 import { dealPaths } from '../../../hooks/deals/useManagedDeals';
+import { useApiForm } from '../../../hooks/forms/useApiForm';
 import { getServerTime } from '../../../services/serverClock';
 import { buildCouponFormValues, buildCouponInput, buildDefaultCoupon } from '../../../utils/deals/couponForm';
 

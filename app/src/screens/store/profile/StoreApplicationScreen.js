@@ -5,8 +5,8 @@ import EmptyState from '../../../components/states/EmptyState';
 import QueryView from '../../../components/states/QueryView';
 import ApplicationForm from '../../../components/storeProfile/ApplicationForm';
 import { useUser } from '../../../hooks/account/useAccount';
+import { useCities } from '../../../hooks/addresses/useCities';
 import { useOwnStore } from '../../../hooks/store/useOwnStore';
-import { useCities } from '../../../hooks/useCities';
 
 export default function StoreApplicationScreen() {
   const { t } = useTranslation();

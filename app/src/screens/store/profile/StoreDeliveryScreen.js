@@ -7,7 +7,7 @@ import FormField from '../../../components/forms/FormField';
 import StorePinField from '../../../components/storeProfile/fields/StorePinField';
 import StoreEditorFrame from '../../../components/storeProfile/StoreEditorFrame';
 import Row from '../../../components/ui/Row';
-import { useApiForm } from '../../../hooks/core/useApiForm';
+import { useApiForm } from '../../../hooks/forms/useApiForm';
 import { findViolation } from '../../../utils/validation';
 
 export default function StoreDeliveryScreen({ route }) {

@@ -5,7 +5,7 @@ import NameFields from '../../../components/editors/NameFields';
 import ContactFields from '../../../components/storeProfile/fields/ContactFields';
 import CuisinesField from '../../../components/storeProfile/fields/CuisinesField';
 import StoreEditorFrame from '../../../components/storeProfile/StoreEditorFrame';
-import { useApiForm } from '../../../hooks/core/useApiForm';
+import { useApiForm } from '../../../hooks/forms/useApiForm';
 
 export default function StoreDetailsScreen({ route }) {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import WeeklyHoursField from '../../../components/storeProfile/hours/WeeklyHours
 import StoreEditorFrame from '../../../components/storeProfile/StoreEditorFrame';
 import SectionTitle from '../../../components/ui/SectionTitle';
 import Text from '../../../components/ui/Text';
-import { useApiForm } from '../../../hooks/core/useApiForm';
 import { useFormat } from '../../../hooks/core/useFormat';
+import { useApiForm } from '../../../hooks/forms/useApiForm';
 
 export default function StoreHoursScreen({ route }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../services/apiClient';
 import inputRules from '../../services/generated/inputRules.json';
 import { parseFormValues } from '../../utils/validation';
-import { useErrorMessage } from './useErrorMessage';
+import { useErrorMessage } from '../core/useErrorMessage';
 
 /**
  * A react-hook-form form for the request model `schemaName` of the OpenAPI file, whose rules FormField applies.

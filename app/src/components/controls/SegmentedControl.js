@@ -1,9 +1,9 @@
 import { MIN_TARGET_SIZE, radius, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
-import Touchable from '../controls/Touchable';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
+import Touchable from './Touchable';
 
 /** A single choice among two or three `options`, each `{ value, label, icon }`. */
 export default function SegmentedControl({ options, value, onChange }) {

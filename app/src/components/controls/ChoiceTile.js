@@ -4,10 +4,10 @@ import { ActivityIndicator } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { createStylesHook, useTheme } from '../../context/ThemeContext';
 import { joinDetails } from '../../utils/text';
-import Touchable from '../controls/Touchable';
 import Art from '../ui/Art';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
+import Touchable from './Touchable';
 
 /** One of a few radio options side by side, with an `icon` or `art` above its label. */
 export default function ChoiceTile({

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useApi } from '../context/ServicesContext';
-import { PERSISTED_QUERY } from '../services/queryPersistence';
-import { synchronizeClock } from '../services/serverClock';
+import { useApi } from '../../context/ServicesContext';
+import { PERSISTED_QUERY } from '../../services/queryPersistence';
+import { synchronizeClock } from '../../services/serverClock';
 
-/** @returns {import('@tanstack/react-query').UseQueryResult<import('../services/generated/api').ConfigResponse>} */
+/** @returns {import('@tanstack/react-query').UseQueryResult<import('../../services/generated/api').ConfigResponse>} */
 export function useConfig() {
   const api = useApi();
 

@@ -1,7 +1,7 @@
 import { useIsMutating } from '@tanstack/react-query';
 
 import { useAdapters } from '../../context/ServicesContext';
-import { useFileUpload } from '../core/useFileUpload';
+import { useFileUpload } from './useFileUpload';
 
 const mutationKey = ['photoUpload'];
 
