@@ -1,5 +1,6 @@
 export const STORAGE_KEYS = {
   token: 'ataba.token',
+  unrevokedTokens: 'ataba.unrevokedTokens',
   session: 'ataba.session',
   settings: 'ataba.settings',
   destination: 'ataba.destination',

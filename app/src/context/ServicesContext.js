@@ -1,40 +1,29 @@
 import { createContext, use, useState } from 'react';
 
-import { STORAGE_KEYS } from '../constants/storageKeys';
 import { createApiClient } from '../services/apiClient';
-import { queryClient } from '../services/queryClient';
-import { persistOptions } from '../services/queryPersistence';
+import { i18n } from '../services/i18n';
 import { createSocketClient } from '../services/socketClient';
-import { clearUserState } from '../state/persistedStore';
+import { showToast } from '../state/overlayStore';
 import { useSessionStore } from '../state/sessionStore';
+import { createSessionActions } from './session';
 
 const ServicesContext = createContext(null);
 
 function createServices(apiUrl, adapters) {
   const getToken = () => useSessionStore.getState().token;
+  const sessionActions = createSessionActions({ apiUrl, secureStorage: adapters.secureStorage });
 
-  async function startSession({ token, user }) {
-    await adapters.secureStorage.setItem(STORAGE_KEYS.token, token);
-    useSessionStore.setState({ token, user });
-    queryClient.invalidateQueries();
-  }
-
-  async function endSession() {
-    clearUserState();
-    queryClient.clear();
-    await Promise.all([
-      adapters.secureStorage.removeItem(STORAGE_KEYS.token),
-      persistOptions.persister.removeClient(),
-    ]);
+  async function handleUnauthorized() {
+    await sessionActions.endSession();
+    showToast({ tone: 'warning', message: i18n.t('errors.unauthorized') });
   }
 
   return {
+    ...sessionActions,
     apiUrl,
     adapters,
-    api: createApiClient({ apiUrl, getToken, onUnauthorized: endSession }),
+    api: createApiClient({ apiUrl, getToken, onUnauthorized: handleUnauthorized }),
     socket: createSocketClient({ apiUrl, getToken }),
-    startSession,
-    endSession,
   };
 }
 

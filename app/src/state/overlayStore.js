@@ -26,3 +26,7 @@ export function showToast({ title, message, tone = 'success', icon, action }) {
 export function hideToast() {
   useOverlayStore.setState({ toast: null });
 }
+
+export function hasOpenSheet() {
+  return useOverlayStore.getState().hostIds.length > 1;
+}

@@ -65,6 +65,8 @@ export function createFormatters({ language, t, getCurrentTime }) {
     /** A catalog price: an all-zero fraction is dropped in two-digit currencies. */
     formatPrice: (amount, currency) => formatMoney(amount.replace(/\.00$/, ''), currency),
     formatTime,
+    /** Omits the minutes of a whole hour. */
+    formatShortTime: (instant, timeZone) => formatTime(instant, timeZone).replace(':00', ''),
     /** Formats a local "HH:MM" time of day. */
     formatLocalTime: (localTime) => formatTime(`2000-01-01T${localTime}:00Z`, 'UTC'),
     formatLocalDate,

@@ -9,3 +9,8 @@ export function removeAtIndex(list, index) {
 export function swapElements(list, firstIndex, secondIndex) {
   return replaceAtIndex(replaceAtIndex(list, firstIndex, list[secondIndex]), secondIndex, list[firstIndex]);
 }
+
+/** Returns `list` without `value` if it has it, otherwise with `value` at its end. */
+export function toggleElement(list, value) {
+  return list.includes(value) ? list.filter((element) => element !== value) : [...list, value];
+}

@@ -8,3 +8,22 @@ export function combineListQuery(listQuery, headerQuery) {
     refetch: () => Promise.all([listQuery.refetch(), headerQuery.refetch()]),
   };
 }
+
+export function flattenPages(pagedData) {
+  return pagedData.pages.flatMap((page) => page.items);
+}
+
+/** Returns `pagedData` with `updateItems` applied to the items of each page, or undefined if it has not loaded. */
+export function updatePages(pagedData, updateItems) {
+  if (!pagedData) return undefined;
+  return {
+    ...pagedData,
+    pages: pagedData.pages.map((page) => ({ ...page, items: updateItems(page.items) })),
+  };
+}
+
+/** Sets the data of `queryKey`, after cancelling any request whose older response would overwrite it. */
+export async function replaceQueryData(queryClient, queryKey, data) {
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, data);
+}

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
 import { useAdminCity } from '../../hooks/admin/useAdminCity';
 import EmptyState from '../states/EmptyState';
-import QueryView from '../states/QueryView';
+import PaddedQueryView from '../states/PaddedQueryView';
 
 /** Renders `children(city)` for the admin's city, or the loading, failed or no-cities state. */
 export default function AdminCityView({ skeleton, children }) {
@@ -16,21 +14,15 @@ export default function AdminCityView({ skeleton, children }) {
 
   if (city) return <Fragment key={city.id}>{children(city)}</Fragment>;
   return (
-    <View style={styles.placeholder}>
-      <QueryView query={citiesQuery} skeleton={skeleton}>
-        {() => (
-          <EmptyState
-            illustration="city"
-            title={t('cities.empty.title')}
-            message={t('cities.empty.message')}
-            action={{ label: t('cities.add'), icon: 'add', onPress: () => navigation.navigate('CityEditor') }}
-          />
-        )}
-      </QueryView>
-    </View>
+    <PaddedQueryView query={citiesQuery} skeleton={skeleton}>
+      {() => (
+        <EmptyState
+          illustration="city"
+          title={t('cities.empty.title')}
+          message={t('cities.empty.message')}
+          action={{ label: t('cities.add'), icon: 'add', onPress: () => navigation.navigate('CityEditor') }}
+        />
+      )}
+    </PaddedQueryView>
   );
 }
-
-const styles = StyleSheet.create({
-  placeholder: { flex: 1, overflow: 'hidden', padding: spacing.lg, paddingTop: spacing.sm },
-});

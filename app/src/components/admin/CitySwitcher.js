@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { radius, spacing } from '../../constants/theme';
-import { createStylesHook } from '../../context/ThemeContext';
 import { useAdminCity } from '../../hooks/admin/useAdminCity';
 import { useFormat } from '../../hooks/core/useFormat';
 import { joinDetails } from '../../utils/text';
-import Touchable from '../controls/Touchable';
+import HeaderPill from '../controls/HeaderPill';
 import OptionSheet from '../forms/OptionSheet';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
@@ -14,7 +12,6 @@ import Text from '../ui/Text';
 /** The header pill that shows and changes the admin's city. */
 export default function CitySwitcher() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { getTranslation } = useFormat();
   const { city, cities, selectCity } = useAdminCity();
   const [isOpen, setIsOpen] = useState(false);
@@ -22,9 +19,8 @@ export default function CitySwitcher() {
   if (!city) return null;
   return (
     <>
-      <Touchable
+      <HeaderPill
         aria-label={joinDetails(t('cities.switcher'), getTranslation(city))}
-        hitSlop={spacing.xs}
         style={styles.pill}
         onPress={() => setIsOpen(true)}
       >
@@ -33,7 +29,7 @@ export default function CitySwitcher() {
           {getTranslation(city)}
         </Text>
         <Icon name="chevron-down" size={16} color="secondary" />
-      </Touchable>
+      </HeaderPill>
       {isOpen && (
         <OptionSheet
           title={t('cities.switcher')}
@@ -51,18 +47,4 @@ export default function CitySwitcher() {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    minHeight: 36,
-    maxWidth: 150,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.full,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  name: { flexShrink: 1 },
-}));
+const styles = StyleSheet.create({ pill: { maxWidth: 150 }, name: { flexShrink: 1 } });

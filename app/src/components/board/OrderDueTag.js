@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { MINUTE_MS } from '../../constants/time';
 import { useFormat } from '../../hooks/core/useFormat';
 import { useServerTime } from '../../hooks/core/useServerTime';
 import { isInPreparation } from '../../utils/orders/board';
@@ -7,7 +8,6 @@ import CountdownTag from '../orders/CountdownTag';
 import OrderStatusTag from '../orders/OrderStatusTag';
 import Tag from '../ui/Tag';
 
-const MINUTE_MS = 60_000;
 const TICK_INTERVAL_MS = 10_000;
 
 function PreparationTag({ readyAt }) {

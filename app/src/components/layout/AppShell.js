@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ServicesProvider } from '../../context/ServicesContext';
 import { ThemeProvider, useTheme } from '../../context/ThemeContext';
 import { useAccountSync } from '../../hooks/account/useAccount';
+import { useSessionRevocation } from '../../hooks/account/useSessionRevocation';
 import { useConfig } from '../../hooks/core/useConfig';
 import { useMutationErrorToast } from '../../hooks/core/useMutationErrorToast';
 import { useSocketConnection } from '../../hooks/core/useSocketConnection';
@@ -22,6 +23,7 @@ function RootView({ children }) {
   useSystemAppearance();
   useConfig();
   useAccountSync();
+  useSessionRevocation();
   useSocketConnection();
   useMutationErrorToast();
 

@@ -2,15 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
-import { spacing } from '../../constants/theme';
-import { createStylesHook } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/core/useFormat';
 import { useOrderText } from '../../hooks/orders/useOrderText';
 import { buildTimeline } from '../../utils/orders/stages';
 import { joinDetails } from '../../utils/text';
-import Column from '../ui/Column';
+import TimelineRow from '../data/TimelineRow';
 import Icon from '../ui/Icon';
-import Row from '../ui/Row';
 import Text from '../ui/Text';
 
 const APPEARANCES = {
@@ -22,7 +19,6 @@ const APPEARANCES = {
 
 function TimelineStep({ order, step: { status, state, event }, isLast }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { formatTime, formatDayAndTime } = useFormat();
   const { getStatusLabel, getReasonText } = useOrderText();
   const { icon, iconColor, text } = APPEARANCES[state];
@@ -32,29 +28,21 @@ function TimelineStep({ order, step: { status, state, event }, isLast }) {
   const reason = state === 'aborted' && event?.reason && getReasonText(event.reason);
 
   return (
-    <Row
-      accessible
+    <TimelineRow
       role="listitem"
       aria-label={joinDetails(label, t(`orders.stepStates.${state}`), reason, time)}
-      gap="md"
-      align="stretch"
-    >
-      <Column align="center">
+      marker={
         <Animated.View key={state} entering={ZoomIn}>
           <Icon name={icon} size={22} color={iconColor} />
         </Animated.View>
-        {!isLast && <View style={[styles.connector, state === 'done' && styles.doneConnector]} />}
-      </Column>
-      <Column grow style={!isLast && styles.label}>
-        <Text {...text}>{label}</Text>
-        {Boolean(reason) && <Text color="secondary">{reason}</Text>}
-      </Column>
-      {Boolean(time) && (
-        <Text variant="caption" color="hint" style={styles.time}>
-          {time}
-        </Text>
-      )}
-    </Row>
+      }
+      time={time}
+      isDone={state === 'done'}
+      isLast={isLast}
+    >
+      <Text {...text}>{label}</Text>
+      {Boolean(reason) && <Text color="secondary">{reason}</Text>}
+    </TimelineRow>
   );
 }
 
@@ -68,10 +56,3 @@ export default function OrderTimeline({ order }) {
     </View>
   );
 }
-
-const useStyles = createStylesHook(({ colors }) => ({
-  connector: { flex: 1, width: 2, marginVertical: -2, backgroundColor: colors.border },
-  doneConnector: { backgroundColor: colors.success },
-  label: { paddingBottom: spacing.md },
-  time: { paddingTop: 3 },
-}));

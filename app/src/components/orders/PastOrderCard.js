@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/core/useFormat';
+import { listActiveLines } from '../../utils/orders/lines';
 import { joinDetails } from '../../utils/text';
 import Button from '../controls/Button';
 import Touchable from '../controls/Touchable';
@@ -17,7 +18,7 @@ export default function PastOrderCard({ order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, getTranslation } = useFormat();
-  const lineNames = order.lines.filter((line) => !line.isRemoved).map((line) => getTranslation(line));
+  const lineNames = listActiveLines(order).map((line) => getTranslation(line));
 
   return (
     <Card>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/core/useFormat';
+import { listActiveLines } from '../../utils/orders/lines';
 import { joinDetails } from '../../utils/text';
 import Touchable from '../controls/Touchable';
 import OrderStatusTag from '../orders/OrderStatusTag';
@@ -12,7 +13,7 @@ import Text from '../ui/Text';
 export default function PastOrderRow({ order, onPress }) {
   const { t } = useTranslation();
   const { formatDayAndTime, formatMoney, getTranslation } = useFormat();
-  const itemNames = order.lines.filter((line) => !line.isRemoved).map((line) => getTranslation(line));
+  const itemNames = listActiveLines(order).map((line) => getTranslation(line));
 
   return (
     <Touchable style={styles.row} onPress={onPress}>

@@ -9,8 +9,8 @@ import { isZeroAmount } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 import StoreRating from '../browse/StoreRating';
 import Touchable from '../controls/Touchable';
+import Statistic from '../data/Statistic';
 import Card from '../ui/Card';
-import Column from '../ui/Column';
 import Divider from '../ui/Divider';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
@@ -18,19 +18,6 @@ import Text from '../ui/Text';
 import StoreStatusTag from './StoreStatusTag';
 
 const MAX_CUISINE_COUNT = 2;
-
-function Statistic({ value, label }) {
-  return (
-    <Column style={styles.statistic}>
-      <Text variant="subtitle" align="center">
-        {value}
-      </Text>
-      <Text variant="caption" color="hint" align="center">
-        {label}
-      </Text>
-    </Column>
-  );
-}
 
 export default function StoreSummaryCard({ store, onOpenInformation }) {
   const { t } = useTranslation();
@@ -69,9 +56,13 @@ export default function StoreSummaryCard({ store, onOpenInformation }) {
           </Text>
         </Touchable>
         <Divider vertical style={styles.divider} />
-        <Statistic value={formatEta(store)} label={t('storePage.deliveryTime')} />
+        <Statistic style={styles.statistic} value={formatEta(store)} label={t('storePage.deliveryTime')} />
         <Divider vertical style={styles.divider} />
-        <Statistic value={formatDeliveryFee(store)} label={t('storePage.deliveryFee')} />
+        <Statistic
+          style={styles.statistic}
+          value={formatDeliveryFee(store)}
+          label={t('storePage.deliveryFee')}
+        />
       </Row>
     </Card>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePartnerText } from '../../hooks/admin/usePartnerText';
 import { useFormat } from '../../hooks/core/useFormat';
 import { useApiForm } from '../../hooks/forms/useApiForm';
 import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
@@ -37,6 +38,7 @@ export default function ApplicationForm({ title, store, cities }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getTranslation } = useFormat();
+  const { getReasonText } = usePartnerText();
   const submitApplication = useSubmitStoreApplication();
   const browsedCity = useDestinationStore((state) => state.city);
   const [cityId, setCityId] = useState((store?.city ?? browsedCity)?.id);
@@ -69,7 +71,7 @@ export default function ApplicationForm({ title, store, cities }) {
       {store?.statusReason ? (
         <Notice
           icon="chatbox-ellipses"
-          message={t('storeProfile.application.declined', { reason: store.statusReason })}
+          message={t('storeProfile.application.declined', { reason: getReasonText(store.statusReason) })}
         />
       ) : (
         <Notice tone="primary" art="store" message={t('storeProfile.application.intro')} />

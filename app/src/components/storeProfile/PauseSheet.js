@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { MINUTE_MS } from '../../constants/time';
 import { useFormat } from '../../hooks/core/useFormat';
 import { useServerTime } from '../../hooks/core/useServerTime';
 import ListRow from '../data/ListRow';
@@ -8,13 +9,12 @@ import Sheet from '../overlays/Sheet';
 import Text from '../ui/Text';
 
 const PAUSE_MINUTES = [15, 30, 60, 120];
-const MS_PER_MINUTE = 60_000;
 
 /** Asks how long to stop orders for, and passes the matching store update to `onSelect`. */
 export default function PauseSheet({ timeZone, onSelect, onClose }) {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
-  const now = useServerTime(MS_PER_MINUTE);
+  const now = useServerTime(MINUTE_MS);
 
   function selectChanges(changes) {
     onClose();
@@ -32,7 +32,7 @@ export default function PauseSheet({ timeZone, onSelect, onClose }) {
             tone="warning"
             title={t(`storeProfile.durations.${pauseMinutes}`)}
             subtitle={t('storeProfile.pause.resumesAt', {
-              time: formatTime(now + pauseMinutes * MS_PER_MINUTE, timeZone),
+              time: formatTime(now + pauseMinutes * MINUTE_MS, timeZone),
             })}
             onPress={() => selectChanges({ pauseMinutes })}
           />

@@ -5,12 +5,11 @@ import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/core/useFormat';
 import { useUpdateOwnStore } from '../../hooks/store/useOwnStore';
 import { requestConfirmation } from '../../state/overlayStore';
-import { formatNumber } from '../../utils/format';
 import { joinDetails } from '../../utils/text';
+import StoreRating from '../browse/StoreRating';
 import PhotoField from '../editors/PhotoField';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
-import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
@@ -41,13 +40,7 @@ export default function StoreCoverCard({ store }) {
           <Text variant="title" grow>
             {getTranslation(store)}
           </Text>
-          {store.ratingCount > 0 && (
-            <>
-              <Icon name="star" size={14} color="star" />
-              <Text variant="label">{store.ratingAvg.toFixed(1)}</Text>
-              <Text variant="caption" color="hint">{`(${formatNumber(store.ratingCount)})`}</Text>
-            </>
-          )}
+          <StoreRating store={store} showCount />
         </Row>
         <Text color="hint">
           {joinDetails(

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useApi } from '../../context/ServicesContext';
 import { REFETCH_INTERVAL_MS } from '../../services/queryClient';
 import { useSessionStore } from '../../state/sessionStore';
+import { replaceQueryData } from '../../utils/queries';
 import { useSocketEvent } from '../core/useSocketEvent';
 
 export const accountKeys = { all: ['account'] };
@@ -13,9 +14,15 @@ export function useUser() {
   return useSessionStore((state) => state.user);
 }
 
+/** Ignores a response that arrives after its user has signed out. */
+function saveUser(user) {
+  if (useSessionStore.getState().user?.id === user.id) useSessionStore.setState({ user });
+}
+
 /** Keeps the saved user equal to the server's. Invalidate `accountKeys.all` to reload it. */
 export function useAccountSync() {
   const api = useApi();
+  const queryClient = useQueryClient();
   const isSignedIn = useSessionStore((state) => state.token !== null);
   const { data: user, refetch } = useQuery({
     queryKey: accountKeys.all,
@@ -25,10 +32,11 @@ export function useAccountSync() {
   });
 
   useEffect(() => {
-    if (user && useSessionStore.getState().user?.id === user.id) useSessionStore.setState({ user });
+    if (user) saveUser(user);
   }, [user]);
 
-  useSocketEvent('account.changed', () => refetch());
+  // An approval, a suspension or a deletion request also changes the user's store or rider status.
+  useSocketEvent('account.changed', () => queryClient.invalidateQueries());
   useSocketEvent('connect', () => refetch());
 }
 
@@ -46,9 +54,8 @@ export function useUpdateAccount(mutationOptions) {
     /** @param {import('../../services/generated/api').UserUpdate} changes */
     mutationFn: (changes) => api.patch('/me', changes),
     onSuccess: async (user) => {
-      await queryClient.cancelQueries({ queryKey: accountKeys.all });
-      queryClient.setQueryData(accountKeys.all, user);
-      useSessionStore.setState({ user });
+      await replaceQueryData(queryClient, accountKeys.all, user);
+      saveUser(user);
     },
     ...mutationOptions,
   });

@@ -1,33 +1,22 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext';
 import { requestConfirmation } from '../../state/overlayStore';
-import { INLINE_ERROR } from '../core/useMutationErrorToast';
 import { useUser } from './useAccount';
 
-const SIGN_OUT_TIMEOUT_MS = 5000;
-
-/** `confirmSignOut` asks first. The device is then signed out and cleared even if the server is unreachable. */
+/** Returns `confirmSignOut`, which asks and then signs the device out, also while offline. */
 export function useSignOut() {
   const { t } = useTranslation();
-  const { api, endSession } = useServices();
+  const { signOut } = useServices();
   const user = useUser();
-  const signOut = useMutation({
-    mutationFn: () => api.delete('/auth/session', { timeout: SIGN_OUT_TIMEOUT_MS }),
-    onSettled: endSession,
-    ...INLINE_ERROR,
-  });
 
-  async function confirmSignOut() {
+  return async function confirmSignOut() {
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOut.title'),
       message: t(`settings.signOut.messages.${user.role}`),
       confirmLabel: t('settings.signOut.action'),
       isDestructive: true,
     });
-    if (isConfirmed) signOut.mutate();
-  }
-
-  return { confirmSignOut, isSigningOut: signOut.isPending };
+    if (isConfirmed) await signOut();
+  };
 }

@@ -5,7 +5,7 @@ import { PERSISTED_QUERY } from '../../services/queryPersistence';
 import { useUser } from '../account/useAccount';
 import { INLINE_ERROR } from '../core/useMutationErrorToast';
 
-export const addressKeys = { all: ['addresses'] };
+const addressKeys = { all: ['addresses'] };
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<import('../../services/generated/api').AddressResponse[]>} */
 export function useAddresses() {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { MINUTE_MS } from '../../constants/time';
 import { useFormat } from '../core/useFormat';
 import { useServerTime } from '../core/useServerTime';
 
-const MS_PER_MINUTE = 60_000;
 const TICK_INTERVAL_MS = 15_000;
 const ERROR_KINDS = ['no_rider', 'rider_silent', 'payment_failed'];
 
@@ -15,7 +15,7 @@ export function useFlagText(timeZone) {
 
   return ({ kind, since }) => {
     const values = {
-      duration: formatMinutes(Math.round((currentTime - Date.parse(since)) / MS_PER_MINUTE)),
+      duration: formatMinutes(Math.round((currentTime - Date.parse(since)) / MINUTE_MS)),
       time: formatTime(since, timeZone),
       dayAndTime: formatDayAndTime(since, timeZone),
     };

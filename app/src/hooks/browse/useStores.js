@@ -6,6 +6,7 @@ import { REFETCH_INTERVAL_MS } from '../../services/queryClient';
 import { PERSISTED_QUERY } from '../../services/queryPersistence';
 import { getServerTime } from '../../services/serverClock';
 import { calculateSaleRefetchDelay } from '../../utils/browse/menu';
+import { flattenPages } from '../../utils/queries';
 import { useDestination } from '../addresses/useDestination';
 import { usePagedQuery } from '../core/usePagedQuery';
 
@@ -25,13 +26,13 @@ export const storeKeys = {
 const getPersistence = ({ q }) => (q ? {} : PERSISTED_QUERY);
 
 /** These lists are paged by rank, so an entry repeats if the ranking changes between two pages. */
-function listUniqueEntries({ pages }) {
-  const entries = pages.flatMap((page) => page.items);
+function listUniqueEntries(pagedData) {
+  const entries = flattenPages(pagedData);
   return [...new Map(entries.map((entry) => [entry.id, entry])).values()];
 }
 
 const getSaleRefetchDelay = ({ state }) =>
-  calculateSaleRefetchDelay(state.data?.pages.flatMap((page) => page.items) ?? [], getServerTime());
+  calculateSaleRefetchDelay(state.data ? flattenPages(state.data) : [], getServerTime());
 
 /** Returns the `{ cityId, lat, lng }` that the customer browses from. */
 export function useDeliveryArea() {

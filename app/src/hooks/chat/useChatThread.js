@@ -7,12 +7,13 @@ import { REFETCH_INTERVAL_MS } from '../../services/queryClient';
 import { PERSISTED_QUERY } from '../../services/queryPersistence';
 import { emitEvent } from '../../services/socketRequests';
 import { insertMessage } from '../../utils/chat/thread';
+import { flattenPages } from '../../utils/queries';
 import { usePagedQuery } from '../core/usePagedQuery';
 import { useSocketEvent } from '../core/useSocketEvent';
 
 const chatKeys = { all: ['chat'], thread: (orderId) => ['chat', orderId] };
 
-const selectThread = ({ pages }) => ({ ...pages[0], items: pages.flatMap((page) => page.items) });
+const selectThread = (pagedData) => ({ ...pagedData.pages[0], items: flattenPages(pagedData) });
 const subscribeToAppFocus = (listener) => focusManager.subscribe(listener);
 
 /** @returns {import('@tanstack/react-query').UseInfiniteQueryResult<import('../../services/generated/api').MessagePage>} */

@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
+import { HOUR_MS } from '../../constants/time';
 import { useApi } from '../../context/ServicesContext';
 import { getServerTime } from '../../services/serverClock';
 import { useCartStore } from '../../state/cartStore';
@@ -10,7 +11,7 @@ import { orderKeys } from '../orders/useOrders';
 import { ORDER_PATHS, quoteKeys } from './useQuotes';
 
 // After this long, the same cart is a new order rather than a retry.
-const ATTEMPT_LIFETIME_MS = 2 * 60 * 60_000;
+const ATTEMPT_LIFETIME_MS = 2 * HOUR_MS;
 
 const isOutcomeUnknown = (error) => error.isTransient || error.code === 'payment_in_progress';
 

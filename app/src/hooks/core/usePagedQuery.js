@@ -1,8 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { useApi } from '../../context/ServicesContext';
-
-const flattenPages = (data) => data.pages.flatMap((page) => page.items);
+import { flattenPages } from '../../utils/queries';
 
 /** Queries a `{ items, nextCursor }` list at `path`. Its `data` is the items of all loaded pages. */
 export function usePagedQuery({ path, params, ...queryOptions }) {

@@ -7,6 +7,7 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import { STORAGE_KEYS } from '../../constants/storageKeys';
+import { clearUserData } from '../../context/session';
 import { i18n } from '../../services/i18n';
 import { hydrateStores } from '../../state/persistedStore';
 import { useSessionStore } from '../../state/sessionStore';
@@ -27,8 +28,9 @@ async function restoreDeviceState(secureStorage) {
     hydrateStores(),
   ]);
   // The iOS keychain outlives an uninstall, so a token counts only together with its saved user.
-  const hasSession = token && useSessionStore.getState().user;
-  useSessionStore.setState(hasSession ? { token } : { token: null, user: null });
+  const { user } = useSessionStore.getState();
+  if (user && token) useSessionStore.setState({ token });
+  else if (user) await clearUserData();
   await i18n.changeLanguage(useSettingsStore.getState().language);
 }
 

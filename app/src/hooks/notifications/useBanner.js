@@ -2,7 +2,7 @@ import { NavigationContainerRefContext, StackActions } from '@react-navigation/n
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../state/overlayStore';
+import { hasOpenSheet, showToast } from '../../state/overlayStore';
 
 /**
  * Returns a function that shows an in-app notification leading to `route`, which is `{ name, params, isTab }`.
@@ -23,7 +23,8 @@ export function useBanner() {
     showToast({
       tone: 'primary',
       ...toast,
-      action: { label: t('common.view'), onPress: () => openRoute(route) },
+      // An open sheet would cover the route, and closing it could lose its input.
+      action: hasOpenSheet() ? undefined : { label: t('common.view'), onPress: () => openRoute(route) },
     });
   };
 }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { MINUTE_MS } from '../../constants/time';
 import { useServerTime } from '../core/useServerTime';
 import { useSocketEvent } from '../core/useSocketEvent';
 
-const MINUTE_MS = 60_000;
 const TICK_INTERVAL_MS = 5000;
 
 const isNewer = (location, other) => !other || Date.parse(location.at) > Date.parse(other.at);

@@ -3,9 +3,10 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../context/ServicesContext';
 import { REFETCH_INTERVAL_MS } from '../../services/queryClient';
 import { PERSISTED_QUERY } from '../../services/queryPersistence';
+import { flattenPages, updatePages } from '../../utils/queries';
 import { useUser } from '../account/useAccount';
 import { usePagedQuery } from '../core/usePagedQuery';
-import { useSocketEvent } from '../core/useSocketEvent';
+import { useRefetchOnEvent } from '../core/useRefetchOnEvent';
 
 /** @typedef {import('../../services/generated/api').OrderResponse} Order */
 
@@ -22,24 +23,18 @@ export const orderKeys = {
 function findListedOrder(queryClient, orderId) {
   return queryClient
     .getQueriesData({ queryKey: orderKeys.lists })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
+    .flatMap(([, pagedData]) => (pagedData ? flattenPages(pagedData) : []))
     .find((order) => order.id === orderId);
 }
 
 /** Shows `changedOrder` at once, so that a card does not offer the same action again until its list reloads. */
 function cacheOrder(queryClient, changedOrder) {
-  const updatePage = (page) => ({
-    ...page,
-    items: page.items
+  const updateOrders = (orders) =>
+    orders
       .map((order) => (order.id === changedOrder.id ? changedOrder : order))
-      .filter((order) => order.finishedAt === null),
-  });
+      .filter((order) => order.finishedAt === null);
   queryClient.setQueryData(orderKeys.detail(changedOrder.id), changedOrder);
-  queryClient.setQueryData(
-    orderKeys.list('active'),
-    (data) => data && { ...data, pages: data.pages.map(updatePage) },
-  );
+  queryClient.setQueryData(orderKeys.list('active'), (pagedData) => updatePages(pagedData, updateOrders));
 }
 
 /** Shows the order from a loaded list until its own response arrives, which also covers being offline. */
@@ -142,14 +137,5 @@ export function useAnswerReplacement() {
 
 /** Keeps every order query current. Mount it once, in the role's navigator. */
 export function useOrderEvents() {
-  const queryClient = useQueryClient();
-
-  async function refetchOrders() {
-    // Invalidation alone would reuse a first request that is in flight and may predate the event.
-    await queryClient.cancelQueries({ queryKey: orderKeys.all });
-    await queryClient.invalidateQueries({ queryKey: orderKeys.all });
-  }
-
-  useSocketEvent('order.status', refetchOrders);
-  useSocketEvent('connect', refetchOrders);
+  useRefetchOnEvent('order.status', orderKeys.all);
 }

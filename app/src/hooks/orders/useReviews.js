@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '../../context/ServicesContext';
+import { flattenPages } from '../../utils/queries';
 import { storeKeys } from '../browse/useStores';
 import { INLINE_ERROR } from '../core/useMutationErrorToast';
 import { usePagedQuery } from '../core/usePagedQuery';
@@ -11,10 +12,10 @@ const EDIT_CHECK_INTERVAL_MS = 60_000;
 
 const reviewKeys = { all: ['reviews'], forStore: (storeId) => ['reviews', storeId] };
 
-/** @param {{ pages: import('../../services/generated/api').StoreReviewPage[] }} data */
-const selectReviews = ({ pages }) => ({
-  summary: pages[0].summary,
-  items: pages.flatMap((page) => page.items),
+/** @param {{ pages: import('../../services/generated/api').StoreReviewPage[] }} pagedData */
+const selectReviews = (pagedData) => ({
+  summary: pagedData.pages[0].summary,
+  items: flattenPages(pagedData),
 });
 
 /** Returns the paged query of a store's reviews, with the rating `summary` beside its `data`. */

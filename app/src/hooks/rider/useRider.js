@@ -3,8 +3,9 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../context/ServicesContext';
 import { REFETCH_INTERVAL_MS } from '../../services/queryClient';
 import { PERSISTED_QUERY } from '../../services/queryPersistence';
+import { replaceQueryData } from '../../utils/queries';
 import { usePagedQuery } from '../core/usePagedQuery';
-import { useSocketEvent } from '../core/useSocketEvent';
+import { useRefetchOnEvent } from '../core/useRefetchOnEvent';
 
 export const riderKeys = {
   all: ['rider'],
@@ -30,10 +31,7 @@ export function useUpdateAvailability() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (isAvailable) => api.put('/rider/availability', { isAvailable }),
-    onSuccess: async (status) => {
-      await queryClient.cancelQueries({ queryKey: riderKeys.status });
-      queryClient.setQueryData(riderKeys.status, status);
-    },
+    onSuccess: (status) => replaceQueryData(queryClient, riderKeys.status, status),
   });
 }
 
@@ -59,13 +57,5 @@ export function useEarningEntries(period) {
 
 /** Keeps the rider's status, offers and earnings current. Mount it once. */
 export function useRiderEvents() {
-  const queryClient = useQueryClient();
-
-  async function refetchRiderQueries() {
-    await queryClient.cancelQueries({ queryKey: riderKeys.all });
-    await queryClient.invalidateQueries({ queryKey: riderKeys.all });
-  }
-
-  useSocketEvent('rider.changed', refetchRiderQueries);
-  useSocketEvent('connect', refetchRiderQueries);
+  useRefetchOnEvent('rider.changed', riderKeys.all);
 }

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { QueryObserver, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useAdapters, useApi } from '../../context/ServicesContext';
@@ -13,6 +13,23 @@ const importKeys = {
   detail: (importId) => ['catalogImports', importId],
   rows: (importId) => ['catalogImportRows', importId],
 };
+
+const buildImportQuery = (api, importId) => ({
+  queryKey: importKeys.detail(importId),
+  queryFn: () => api.get(`/my-store/imports/${importId}`),
+  enabled: importId !== null,
+  refetchInterval: ({ state }) => RUNNING_STATUSES.includes(state.data?.status) && POLL_INTERVAL_MS,
+});
+
+/** Reloads the catalog when the import ends. It observes outside React because the operator may leave the screen. */
+function reloadCatalogAfterImport(queryClient, api, importId) {
+  const observer = new QueryObserver(queryClient, buildImportQuery(api, importId));
+  observer.subscribe(({ data: catalogImport, isError }) => {
+    if (catalogImport?.status === 'applying' && !isError) return;
+    observer.destroy();
+    queryClient.invalidateQueries({ queryKey: ownCatalogKeys.all });
+  });
+}
 
 /** A mutation that picks and uploads a file, then passes the new import's id to `onCreated`. */
 export function useCreateImport(onCreated) {
@@ -37,18 +54,14 @@ export function useCreateImport(onCreated) {
 export function useCatalogImport(importId) {
   const api = useApi();
   const queryClient = useQueryClient();
-  const query = useQuery({
-    queryKey: importKeys.detail(importId),
-    queryFn: () => api.get(`/my-store/imports/${importId}`),
-    enabled: importId !== null,
-    refetchInterval: ({ state }) => RUNNING_STATUSES.includes(state.data?.status) && POLL_INTERVAL_MS,
-  });
+  const query = useQuery(buildImportQuery(api, importId));
   const status = query.data?.status;
 
   useEffect(() => {
     if (RUNNING_STATUSES.includes(status)) queryClient.removeQueries({ queryKey: importKeys.rows(importId) });
+    if (status === 'applying') reloadCatalogAfterImport(queryClient, api, importId);
     if (status === 'applied') queryClient.invalidateQueries({ queryKey: ownCatalogKeys.all });
-  }, [importId, queryClient, status]);
+  }, [api, importId, queryClient, status]);
 
   return query;
 }

@@ -1,6 +1,7 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '../../context/ServicesContext';
+import { replaceQueryData, updatePages } from '../../utils/queries';
 import { INLINE_ERROR } from '../core/useMutationErrorToast';
 import { usePagedQuery } from '../core/usePagedQuery';
 
@@ -56,10 +57,7 @@ export function useReorderSections() {
     scope: { id: 'sectionOrder' },
     mutationFn: (sections) =>
       api.put('/my-store/section-order', { sectionIds: sections.map(({ id }) => id) }),
-    onMutate: async (sections) => {
-      await queryClient.cancelQueries({ queryKey: ownCatalogKeys.sections });
-      queryClient.setQueryData(ownCatalogKeys.sections, sections);
-    },
+    onMutate: (sections) => replaceQueryData(queryClient, ownCatalogKeys.sections, sections),
     onSuccess: () => {
       queryClient.invalidateQueries({ queryKey: ownCatalogKeys.items });
     },
@@ -94,13 +92,9 @@ export function useSetItemStock(itemId) {
   const queryClient = useQueryClient();
 
   function setCachedStock(inStock) {
-    const updatePage = (page) => ({
-      ...page,
-      items: page.items.map((item) => (item.id === itemId ? { ...item, inStock } : item)),
-    });
-    queryClient.setQueriesData(
-      { queryKey: ownCatalogKeys.items },
-      (data) => data && { ...data, pages: data.pages.map(updatePage) },
+    const updateItems = (items) => items.map((item) => (item.id === itemId ? { ...item, inStock } : item));
+    queryClient.setQueriesData({ queryKey: ownCatalogKeys.items }, (pagedData) =>
+      updatePages(pagedData, updateItems),
     );
     // The sold-out list gains or loses the item when it is next opened.
     queryClient.invalidateQueries({ queryKey: ownCatalogKeys.items, refetchType: 'none' });

@@ -3,6 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../context/ServicesContext';
 import { REFETCH_INTERVAL_MS } from '../../services/queryClient';
 import { PERSISTED_QUERY } from '../../services/queryPersistence';
+import { replaceQueryData } from '../../utils/queries';
 import { accountKeys } from '../account/useAccount';
 import { INLINE_ERROR } from '../core/useMutationErrorToast';
 
@@ -26,10 +27,7 @@ export function useUpdateOwnStore(mutationOptions) {
   return useMutation({
     /** @param {import('../../services/generated/api').OwnStoreUpdate} changes */
     mutationFn: (changes) => api.patch('/my-store', changes),
-    onSuccess: async (store) => {
-      await queryClient.cancelQueries({ queryKey: ownStoreKeys.all });
-      queryClient.setQueryData(ownStoreKeys.all, store);
-    },
+    onSuccess: (store) => replaceQueryData(queryClient, ownStoreKeys.all, store),
     ...mutationOptions,
   });
 }

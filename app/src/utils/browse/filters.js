@@ -1,6 +1,6 @@
 import { CUISINES_BY_STORE_TYPE } from '../../constants/storeCuisines';
 
-const ALL_CUISINES = [...new Set(Object.values(CUISINES_BY_STORE_TYPE).flat())];
+export const ALL_CUISINES = [...new Set(Object.values(CUISINES_BY_STORE_TYPE).flat())];
 
 export const listCuisines = (category) => CUISINES_BY_STORE_TYPE[category] ?? ALL_CUISINES;
 

@@ -1,6 +1,8 @@
+import { DAY_MS } from '../../constants/time';
+
 const MIN_REFETCH_DELAY_MS = 5000;
 // A timer fires at once if its delay overflows 32 bits.
-const MAX_REFETCH_DELAY_MS = 24 * 60 * 60 * 1000;
+const MAX_REFETCH_DELAY_MS = DAY_MS;
 
 /** Returns the milliseconds from `currentTime` until the first flash sale of `items` ends, or false. */
 export function calculateSaleRefetchDelay(items, currentTime) {

@@ -1,14 +1,13 @@
+import { DAY_MS } from '../../constants/time';
 import { addLocalDays, formatNumber, getLocalDate } from '../format';
 import { isZeroAmount } from '../money';
 import { joinDetails } from '../text';
 
 const ETA_STEP_MINUTES = 5;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Returns the functions that describe a store in words. `formatters` is the result of createFormatters. */
 export function createStoreLabels({ t, formatters, getCurrentTime }) {
-  const { formatDistance, formatLocalDate, formatMinutes, formatPrice, formatTime } = formatters;
-  const formatShortTime = (instant, timeZone) => formatTime(instant, timeZone).replace(':00', '');
+  const { formatDistance, formatLocalDate, formatMinutes, formatPrice, formatShortTime } = formatters;
 
   function formatOpening({ opensAt, timeZone }) {
     // A saved store may have opened since it was loaded, so a past opening time is not shown.

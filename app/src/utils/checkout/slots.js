@@ -1,4 +1,6 @@
-const SLOT_DURATION_MS = 30 * 60_000;
+import { MINUTE_MS } from '../../constants/time';
+
+const SLOT_DURATION_MS = 30 * MINUTE_MS;
 const DAY_PARTS = ['night', 'morning', 'afternoon', 'evening'];
 const HOURS_PER_DAY_PART = 6;
 

@@ -1,9 +1,10 @@
+import { HOUR_MS } from '../../constants/time';
 import { compareAmounts, multiplyAmount, subtractAmounts } from '../money';
 import { parseTypedAmount, parseTypedNumber } from './amounts';
 import { truncateToMinute } from './localTime';
 
 const DEFAULT_STOCK_CAP = 50;
-const DEFAULT_DURATION_MS = 3 * 60 * 60 * 1000;
+const DEFAULT_DURATION_MS = 3 * HOUR_MS;
 
 export function buildDefaultFlashSale(now) {
   return {

@@ -1,6 +1,5 @@
+import { MINUTE_MS } from '../../constants/time';
 import { getLocalDate } from '../format';
-
-const MINUTE_MS = 60_000;
 
 /** Returns the time of day of `instant` in `timeZone` as HH:MM. */
 export function getLocalTime(instant, timeZone) {

@@ -10,14 +10,6 @@ export function getNextStop(job) {
     : { ...job.pickup, party: pickupParty };
 }
 
-export function listCarriedLines(job) {
-  return job.lines.filter((line) => !line.isRemoved);
-}
-
-export function countCarriedItems(job) {
-  return listCarriedLines(job).reduce((itemCount, line) => itemCount + line.qty, 0);
-}
-
 export function hasCashToCollect(job) {
   return job.paymentStatus === 'cash_due' && !isZeroAmount(job.total);
 }

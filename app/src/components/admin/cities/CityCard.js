@@ -7,6 +7,7 @@ import { formatNumber } from '../../../utils/format';
 import { isolateLeftToRight, joinDetails } from '../../../utils/text';
 import Toggle from '../../controls/Toggle';
 import Touchable from '../../controls/Touchable';
+import Statistic from '../../data/Statistic';
 import Card from '../../ui/Card';
 import Column from '../../ui/Column';
 import Divider from '../../ui/Divider';
@@ -14,17 +15,6 @@ import Icon from '../../ui/Icon';
 import Row from '../../ui/Row';
 import Text from '../../ui/Text';
 import ArtThumbnail from '../ArtThumbnail';
-
-function Figure({ label, value }) {
-  return (
-    <Column accessible align="center" grow>
-      <Text variant="subtitle">{value}</Text>
-      <Text variant="caption" color="hint" align="center">
-        {label}
-      </Text>
-    </Column>
-  );
-}
 
 export default function CityCard({ city, onEdit }) {
   const { t } = useTranslation();
@@ -60,11 +50,12 @@ export default function CityCard({ city, onEdit }) {
         </Row>
       </Touchable>
       <Row>
-        <Figure label={t('cities.card.stores')} value={formatNumber(city.storeCounts.approved)} />
+        <Statistic grow label={t('cities.card.stores')} value={formatNumber(city.storeCounts.approved)} />
         <Divider vertical />
-        <Figure label={t('cities.card.riders')} value={formatNumber(city.riderCounts.approved)} />
+        <Statistic grow label={t('cities.card.riders')} value={formatNumber(city.riderCounts.approved)} />
         <Divider vertical />
-        <Figure
+        <Statistic
+          grow
           label={t('cities.card.commission')}
           value={isolateLeftToRight(`${city.commissionPercent}%`)}
         />

@@ -11,10 +11,10 @@ import Text from '../../ui/Text';
 
 export default function HourlyOrdersCard({ board, timeZone }) {
   const { t } = useTranslation();
-  const { formatTime } = useFormat();
+  const { formatShortTime } = useFormat();
   const [selectedKey, setSelectedKey] = useState(null);
   const bars = board.hourlyOrderCounts.map(({ startsAt, orderCount }) => {
-    const label = formatTime(startsAt, timeZone).replace(':00', '');
+    const label = formatShortTime(startsAt, timeZone);
     const description = joinDetails(label, t('admin.live.orderCount', { count: orderCount }));
     return { key: startsAt, value: orderCount, label, description };
   });

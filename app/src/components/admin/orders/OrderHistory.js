@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing } from '../../../constants/theme';
-import { createStylesHook, useTheme } from '../../../context/ThemeContext';
+import { radius } from '../../../constants/theme';
+import { useTheme } from '../../../context/ThemeContext';
 import { useAuditText } from '../../../hooks/admin/useAuditText';
 import { useFormat } from '../../../hooks/core/useFormat';
 import { useOrderText } from '../../../hooks/orders/useOrderText';
 import { getLocalDate } from '../../../utils/format';
 import { isAborted } from '../../../utils/orders/stages';
 import { isolateText, joinDetails } from '../../../utils/text';
-import Column from '../../ui/Column';
+import TimelineRow from '../../data/TimelineRow';
 import Icon from '../../ui/Icon';
-import Row from '../../ui/Row';
 import Text from '../../ui/Text';
 
 /** Returns the order's status changes, offers and admin actions as one list, oldest first. */
@@ -50,7 +49,6 @@ function useHistoryEntries({ order, offers, auditEntries }) {
 }
 
 export default function OrderHistory({ details }) {
-  const styles = useStyles();
   const { colors } = useTheme();
   const { formatDayAndTime, formatTime } = useFormat();
   const entries = useHistoryEntries(details);
@@ -63,33 +61,28 @@ export default function OrderHistory({ details }) {
 
   return (
     <View>
-      {entries.map(({ createdAt, icon, tone, title, detail }, index) => {
-        const hasNext = index < entries.length - 1;
-        return (
-          <Row key={index} accessible gap="md" align="stretch">
-            <Column align="center">
-              <View style={[styles.marker, { backgroundColor: colors[`${tone}Tint`] }]}>
-                <Icon name={icon} size={15} color={tone} />
-              </View>
-              {hasNext && <View style={styles.connector} />}
-            </Column>
-            <Column grow style={hasNext && styles.spaced}>
-              <Text variant="label">{title}</Text>
-              <Text variant="caption" color="hint">
-                {detail}
-              </Text>
-            </Column>
-            <Text variant="caption" color="hint">
-              {formatEntryTime(createdAt)}
-            </Text>
-          </Row>
-        );
-      })}
+      {entries.map(({ createdAt, icon, tone, title, detail }, index) => (
+        <TimelineRow
+          key={index}
+          marker={
+            <View style={[styles.marker, { backgroundColor: colors[`${tone}Tint`] }]}>
+              <Icon name={icon} size={15} color={tone} />
+            </View>
+          }
+          time={formatEntryTime(createdAt)}
+          isLast={index === entries.length - 1}
+        >
+          <Text variant="label">{title}</Text>
+          <Text variant="caption" color="hint">
+            {detail}
+          </Text>
+        </TimelineRow>
+      ))}
     </View>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   marker: {
     width: 26,
     height: 26,
@@ -97,6 +90,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  connector: { flex: 1, width: 2, backgroundColor: colors.border },
-  spaced: { paddingBottom: spacing.md },
-}));
+});

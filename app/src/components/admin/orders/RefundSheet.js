@@ -9,6 +9,7 @@ import { INLINE_ERROR } from '../../../hooks/core/useMutationErrorToast';
 import { useApiForm } from '../../../hooks/forms/useApiForm';
 import { showToast } from '../../../state/overlayStore';
 import { compareAmounts, isZeroAmount } from '../../../utils/money';
+import { listActiveLines } from '../../../utils/orders/lines';
 import ArtSelector from '../../controls/ArtSelector';
 import Chip from '../../controls/Chip';
 import SubmitFooter from '../../editors/SubmitFooter';
@@ -24,7 +25,7 @@ const ART_BY_BEARER = { platform: 'moneyBag', store: 'store', rider: 'scooter' }
 function AmountSuggestions({ order, refundableAmount, value, onChange }) {
   const { t } = useTranslation();
   const { getTranslation } = useFormat();
-  const lines = order.lines.filter((line) => !line.isRemoved).slice(0, MAX_LINE_SUGGESTION_COUNT);
+  const lines = listActiveLines(order).slice(0, MAX_LINE_SUGGESTION_COUNT);
   const suggestions = [
     { key: 'everything', label: t('admin.refund.everything'), amount: refundableAmount },
     { key: 'deliveryFee', label: t('orders.breakdown.deliveryFee'), amount: order.deliveryFee },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../../hooks/core/useFormat';
+import { useBalanceFormat } from '../../../hooks/settlement/useBalanceFormat';
 import { joinDetails } from '../../../utils/text';
 import ListRow from '../../data/ListRow';
 import Card from '../../ui/Card';
@@ -8,14 +9,14 @@ import Text from '../../ui/Text';
 
 export default function EarningRow({ entry, timeZone, onPress }) {
   const { t } = useTranslation();
-  const { formatDayAndTime, formatDistance, formatMoney, getTranslation } = useFormat();
+  const { formatDayAndTime, formatDistance, getTranslation } = useFormat();
+  const formatBalance = useBalanceFormat(entry.currency);
   const isParcel = entry.orderKind === 'parcel';
   const isCharge = entry.kind === 'refund_charge';
   const detail =
     entry.kind === 'delivery_pay'
       ? formatDistance(entry.distanceKm)
       : t(`rider.earnings.kinds.${entry.kind}`);
-  const amount = formatMoney(entry.amount.replace('-', ''), entry.currency);
 
   return (
     <Card padded={false} onPress={onPress}>
@@ -26,7 +27,7 @@ export default function EarningRow({ entry, timeZone, onPress }) {
         subtitle={joinDetails(formatDayAndTime(entry.createdAt, timeZone), detail)}
       >
         <Text variant="label" color={isCharge ? 'error' : 'success'}>
-          {isCharge ? `− ${amount}` : amount}
+          {formatBalance(entry.amount)}
         </Text>
       </ListRow>
     </Card>

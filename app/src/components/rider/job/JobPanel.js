@@ -8,7 +8,9 @@ import { useFormat } from '../../../hooks/core/useFormat';
 import { usePhoneCall } from '../../../hooks/core/usePhoneCall';
 import { useLeaveJob } from '../../../hooks/rider/useJob';
 import { requestConfirmation } from '../../../state/overlayStore';
-import { countCarriedItems, getNextStop, hasCashToCollect } from '../../../utils/rider/job';
+import { countUnits } from '../../../utils/cart';
+import { listActiveLines } from '../../../utils/orders/lines';
+import { getNextStop, hasCashToCollect } from '../../../utils/rider/job';
 import Button from '../../controls/Button';
 import Chip from '../../controls/Chip';
 import HorizontalScroll from '../../layout/HorizontalScroll';
@@ -55,7 +57,11 @@ export default function JobPanel({ job }) {
         <HorizontalScroll style={styles.actions}>
           <Chip
             icon={job.parcel ? 'cube-outline' : 'bag-handle-outline'}
-            label={job.parcel ? t('common.parcel') : t('common.itemCount', { count: countCarriedItems(job) })}
+            label={
+              job.parcel
+                ? t('common.parcel')
+                : t('common.itemCount', { count: countUnits(listActiveLines(job)) })
+            }
             onPress={() => setOpenSheet('contents')}
           />
           {phone !== null && (

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../../hooks/core/useFormat';
 import { useTransitionOrder } from '../../../hooks/orders/useOrders';
-import { listCarriedLines } from '../../../utils/rider/job';
+import { toggleElement } from '../../../utils/lists';
+import { listActiveLines } from '../../../utils/orders/lines';
 import { isolateLeftToRight, joinDetails } from '../../../utils/text';
 import Button from '../../controls/Button';
 import OptionRow from '../../controls/OptionRow';
@@ -32,7 +33,7 @@ export default function PickupSheet({ job, onClose }) {
         },
         { id: 'packaging', label: t('rider.pickup.sealed') },
       ]
-    : listCarriedLines(job).map((line) => ({
+    : listActiveLines(job).map((line) => ({
         id: line.id,
         label: `${isolateLeftToRight(`${line.qty}×`)} ${getTranslation(line)}`,
         description: joinDetails(...line.addons.map((addon) => getTranslation(addon)), line.note),
@@ -44,7 +45,7 @@ export default function PickupSheet({ job, onClose }) {
 
   function toggleEntry(entryId) {
     selectionAsync();
-    setCheckedIds((ids) => (ids.includes(entryId) ? ids.filter((id) => id !== entryId) : [...ids, entryId]));
+    setCheckedIds((ids) => toggleElement(ids, entryId));
   }
 
   return (

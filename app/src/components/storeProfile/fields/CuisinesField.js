@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CUISINES_BY_STORE_TYPE } from '../../../constants/storeCuisines';
+import { toggleElement } from '../../../utils/lists';
 import Chip from '../../controls/Chip';
 import Row from '../../ui/Row';
 
@@ -14,11 +15,7 @@ export default function CuisinesField({ form, storeType }) {
 
   // Past the limit, the new choice replaces the oldest.
   function toggleCuisine(cuisine) {
-    onChange(
-      cuisines.includes(cuisine)
-        ? cuisines.filter((selected) => selected !== cuisine)
-        : [...cuisines, cuisine].slice(-form.rulesByField.cuisines.maxItems),
-    );
+    onChange(toggleElement(cuisines, cuisine).slice(-form.rulesByField.cuisines.maxItems));
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import CityList from '../../../components/addresses/CityList';
@@ -11,6 +12,7 @@ import { useCities } from '../../../hooks/addresses/useCities';
 export default function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
+  const isFocused = useIsFocused();
   const hasCities = useCities().data?.length > 0;
 
   const accountChip = user ? (
@@ -28,7 +30,8 @@ export default function WelcomeScreen({ navigation }) {
       title={hasCities ? t('addresses.city.welcomeTitle') : null}
       message={t('addresses.city.welcomeMessage')}
       startAction={accountChip}
-      footer={hasCities && <CityMatchButton isAutomatic />}
+      // A match replaces this navigator, so remounting drops one that would interrupt sign-in.
+      footer={hasCities && <CityMatchButton key={isFocused} isAutomatic={isFocused} />}
     >
       <CityList />
     </BrandScreen>

@@ -12,9 +12,11 @@ import Text from '../../../components/ui/Text';
 import { CUISINES_BY_STORE_TYPE } from '../../../constants/storeCuisines';
 import { useUser } from '../../../hooks/account/useAccount';
 import { useProfileForm } from '../../../hooks/account/useProfileForm';
+import { ALL_CUISINES } from '../../../utils/browse/filters';
+import { toggleElement } from '../../../utils/lists';
 
 const FOOD_CUISINES = CUISINES_BY_STORE_TYPE.restaurant;
-const ALL_CUISINES = [...new Set(Object.values(CUISINES_BY_STORE_TYPE).flat())];
+
 const GROUPS = [
   { key: 'food', art: 'burger', cuisines: FOOD_CUISINES },
   {
@@ -31,12 +33,7 @@ export default function CuisinePreferencesScreen() {
     field: { value: selectedCuisines, onChange },
   } = useController({ control: form.control, name: 'preferredCuisines' });
 
-  const toggleCuisine = (cuisine) =>
-    onChange(
-      selectedCuisines.includes(cuisine)
-        ? selectedCuisines.filter((selectedCuisine) => selectedCuisine !== cuisine)
-        : [...selectedCuisines, cuisine],
-    );
+  const toggleCuisine = (cuisine) => onChange(toggleElement(selectedCuisines, cuisine));
 
   return (
     <Screen

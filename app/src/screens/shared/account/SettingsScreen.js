@@ -20,7 +20,7 @@ export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
   const { language, theme, changeSettings } = useSettingsStore();
-  const { confirmSignOut, isSigningOut } = useSignOut();
+  const confirmSignOut = useSignOut();
 
   return (
     <Screen title={t('settings.title')} scroll>
@@ -64,7 +64,6 @@ export default function SettingsScreen({ navigation }) {
           variant="secondary"
           icon="log-out-outline"
           label={t('settings.signOut.action')}
-          loading={isSigningOut}
           onPress={confirmSignOut}
         />
       )}

@@ -10,7 +10,7 @@ import { useSignOut } from '../../../hooks/account/useSignOut';
 /** Sign-in and onboarding. They are steps of one route, so that finishing returns to the screen that opened it. */
 export default function SignInScreen({ navigation }) {
   const user = useUser();
-  const { confirmSignOut } = useSignOut();
+  const confirmSignOut = useSignOut();
   const [step, setStep] = useState(user ? 'onboarding' : 'identity');
   const [challenge, setChallenge] = useState(null);
   const isComplete = Boolean(user?.name);
