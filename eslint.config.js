@@ -9,6 +9,14 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   from: LAYERS.slice(0, index + 1).map((upperLayer) => `./app/src/${upperLayer}`),
 }));
 
+// Node and Chromium have these, so only a phone would show that Hermes does not.
+const MISSING_ON_HERMES = [
+  ...['DisplayNames', 'DurationFormat', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  ...['formatRange', 'formatToParts'].map((property) => ({ property })),
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it on every platform.' }));
+
 module.exports = defineConfig([
   globalIgnores(['server/', '**/dist/', '**/.expo/', 'app/src/services/generated/', 'e2e/results/']),
   expoConfig,
@@ -37,6 +45,7 @@ module.exports = defineConfig([
     files: ['app/src/**'],
     ignores: ['app/src/constants/theme.js'],
     rules: {
+      'no-restricted-properties': ['error', ...MISSING_ON_HERMES],
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Use a color of the theme.' },

@@ -10,6 +10,7 @@ export function createFakeAdapters() {
   const secrets = new Map();
   return {
     alertSound: { startLoop: jest.fn(() => jest.fn()) },
+    appearance: { setTheme: jest.fn() },
     browser: { returnUrl: 'ataba://payment-setup', openSession: jest.fn(async () => true) },
     filePicker: { pickPhoto: jest.fn(async () => null), pickDocument: jest.fn(async () => null) },
     location: {

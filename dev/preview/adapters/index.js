@@ -16,6 +16,12 @@ const alertSound = {
   },
 };
 
+const appearance = {
+  setTheme(theme) {
+    document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+  },
+};
+
 const secureStorage = {
   getItem: async (key) => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
@@ -35,6 +41,7 @@ const sharing = {
 
 export const previewAdapters = {
   alertSound,
+  appearance,
   browser,
   filePicker,
   location,

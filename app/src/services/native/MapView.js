@@ -6,6 +6,7 @@ import NativeMapView, { AnimatedRegion, Circle, MarkerAnimated, Polyline } from 
 import { DARK_MAP_STYLE } from '../../constants/darkMapStyle';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+export const RECENTER_DELAY_MS = 15_000;
 
 // react-native-maps crashes an Android build that has no Google Maps key.
 export const isMapAvailable = Platform.OS === 'ios' || Boolean(Constants.expoConfig?.extra?.hasGoogleMapsKey);
@@ -30,7 +31,10 @@ function AnimatedMarker({ point: { lat, lng }, animationMs, children }) {
   );
 }
 
-/** Moves to `region` whenever its values change. See components/maps/GeoMap for the other props. */
+/**
+ * Moves to `region` whenever its values change, except within RECENTER_DELAY_MS of the user panning the map.
+ * See components/maps/GeoMap for the other props.
+ */
 export default function MapView({
   region,
   markers,
@@ -43,13 +47,14 @@ export default function MapView({
   onCenterChange,
 }) {
   const mapRef = useRef(null);
+  const lastPanTime = useRef(0);
   // Android throws if mapPadding is set before the map is ready.
   const [isReady, setIsReady] = useState(false);
   const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
 
   useEffect(() => {
-    if (isReady)
-      mapRef.current.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta }, animationMs);
+    if (!isReady || Date.now() - lastPanTime.current < RECENTER_DELAY_MS) return;
+    mapRef.current.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta }, animationMs);
   }, [isReady, latitude, longitude, latitudeDelta, longitudeDelta, animationMs]);
 
   return (
@@ -65,7 +70,11 @@ export default function MapView({
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
+      moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
+      onPanDrag={() => {
+        lastPanTime.current = Date.now();
+      }}
       onRegionChangeComplete={(center) => onCenterChange?.({ lat: center.latitude, lng: center.longitude })}
     >
       {circle && (

@@ -10,6 +10,8 @@ export const alertSound = {
     return () => {
       player.pause();
       player.remove();
+      // `remove` only unregisters the player. This frees its decoder.
+      player.release();
     };
   },
 };

@@ -1,4 +1,5 @@
 import { alertSound } from './alertSound';
+import { appearance } from './appearance';
 import { browser } from './browser';
 import DateTimePicker from './DateTimePicker';
 import { filePicker } from './filePicker';
@@ -9,6 +10,7 @@ import { sharing } from './sharing';
 
 export const nativeAdapters = {
   alertSound,
+  appearance,
   browser,
   filePicker,
   location,

@@ -1,7 +1,7 @@
 import { isRunningInExpoGo } from 'expo';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { AppState } from 'react-native';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
 
 import { API_URL } from '../../constants/environment';
 import { REPORT_INTERVALS_MS } from '../../constants/riderTracking';
@@ -14,11 +14,13 @@ const TASK_NAME = 'ataba.riderLocation';
 // `timeInterval` applies only on Android; iOS delivers about one fix a second. handleFix throttles both.
 const FIX_OPTIONS = { accuracy: Location.Accuracy.High, timeInterval: 5000, distanceInterval: 0 };
 const FIX_JITTER_MS = 500;
+const NOTIFICATION_PERMISSION_API_LEVEL = 33;
 
 // Null when the system runs the task without the app's screens.
 let trackingOptions = null;
 let lastReportTimestamp = 0;
 let foregroundSubscription = null;
+let hasRequestedNotifications = false;
 let lastOperation = Promise.resolve();
 
 /** Runs `operation` after the previous one, so that a stop cannot overtake a start. */
@@ -63,6 +65,24 @@ async function handleFix(fix) {
   else await uploadReport(buildReport(fix));
 }
 
+async function assertPreciseLocation() {
+  // Android would start without an error and then deliver no fix.
+  if (!(await Location.hasServicesEnabledAsync())) throw new Error('location services are disabled');
+  // An approximate fix is kilometers off, which would misprice offers and misplace the rider on the map.
+  const { android, ios } = await Location.getForegroundPermissionsAsync();
+  if (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced')
+    throw new Error('location permission is limited to approximate accuracy');
+}
+
+/** Android hides the foreground service's notification without this permission. Tracking works either way. */
+async function requestNotificationPermission() {
+  if (Platform.OS !== 'android' || Platform.Version < NOTIFICATION_PERMISSION_API_LEVEL) return;
+  // The prompt ends with a return to the foreground, which starts tracking again.
+  if (hasRequestedNotifications) return;
+  hasRequestedNotifications = true;
+  await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+}
+
 defineTask(TASK_NAME, async ({ data }) => {
   const latestFix = data?.locations?.at(-1);
   if (latestFix) await handleFix(latestFix);
@@ -76,12 +96,12 @@ export function startTracking(options) {
   trackingOptions = options;
   lastReportTimestamp = 0;
   return enqueueOperation(async () => {
-    // Android would start without an error and then deliver no fix.
-    if (!(await Location.hasServicesEnabledAsync())) throw new Error('location services are disabled');
+    await assertPreciseLocation();
     if (isRunningInExpoGo()) {
       foregroundSubscription ??= await Location.watchPositionAsync(FIX_OPTIONS, handleFix);
       return;
     }
+    await requestNotificationPermission();
     await Location.startLocationUpdatesAsync(TASK_NAME, {
       ...FIX_OPTIONS,
       activityType: Location.ActivityType.OtherNavigation,

@@ -1,3 +1,4 @@
+from urllib.parse import unquote
 from uuid import UUID
 
 from apiflask import APIBlueprint
@@ -36,9 +37,9 @@ def export_catalog(export_query: SpreadsheetQuery) -> Response:
 @blueprint.input(FileUpload, location="files", arg_name="upload")
 @blueprint.output(CatalogImportResponse, status_code=202)
 def create_import(upload: FileUpload) -> CatalogImportResponse:
-    catalog_import = requests.create_import(
-        get_current_user(), upload.file.filename or "", upload.file.read()
-    )
+    # React Native's FormData percent-encodes file names.
+    file_name = unquote(upload.file.filename or "")
+    catalog_import = requests.create_import(get_current_user(), file_name, upload.file.read())
     return CatalogImportResponse.model_validate(catalog_import)
 
 

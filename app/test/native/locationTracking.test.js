@@ -1,7 +1,7 @@
 import { isRunningInExpoGo } from 'expo';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { AppState } from 'react-native';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
 
 import { startTracking, stopTracking } from '../../src/services/native/locationTracking';
 import { secureStorage } from '../../src/services/native/secureStorage';
@@ -32,6 +32,7 @@ beforeEach(async () => {
   AppState.currentState = 'background';
   isRunningInExpoGo.mockReturnValue(false);
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   Location.hasStartedLocationUpdatesAsync.mockResolvedValue(true);
   secureStorage.getItem.mockResolvedValue('stored-token');
   server.setRoutes({ [UPLOAD_ROUTE]: { isTrackingRequired: true } });
@@ -42,6 +43,31 @@ test('tracking runs as a foreground service', () => {
   expect(Location.startLocationUpdatesAsync.mock.lastCall[1].foregroundService).toBe(
     OPTIONS.foregroundService,
   );
+});
+
+test('tracking is refused while location services are disabled', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+
+  await expect(startTracking(OPTIONS)).rejects.toThrow('disabled');
+});
+
+test.each([{ android: { accuracy: 'coarse' } }, { ios: { accuracy: 'reduced' } }])(
+  'tracking is refused with the approximate permission %j',
+  async (permission) => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue(permission);
+
+    await expect(startTracking(OPTIONS)).rejects.toThrow('approximate');
+  },
+);
+
+test('the notification permission is requested once, and only on Android', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
+  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+
+  await startTracking(OPTIONS);
+  await startTracking(OPTIONS);
+
+  expect(PermissionsAndroid.request).toHaveBeenCalledTimes(Platform.select({ android: 1, ios: 0 }));
 });
 
 test('a background fix is uploaded with the stored token', async () => {
