@@ -64,4 +64,6 @@ export const STORE_TYPE_ART = {
 
 export const PARCEL_ART = { art: 'parcel', tint: 'muted' };
 
+export const PARCEL_SIZE_ART = { small: 'envelope', medium: 'parcel', large: 'suitcase' };
+
 export const VEHICLE_ART = { motorcycle: 'scooter', bicycle: 'bicycle', car: 'car' };

@@ -58,6 +58,7 @@ const lightColors = {
   info: '#1D4ED8',
   infoTint: '#DBEAFE',
   chartBar: '#FBCFE8',
+  disabledOverlay: 'rgba(243, 244, 246, 0.7)',
 };
 
 const darkColors = {
@@ -81,6 +82,7 @@ const darkColors = {
   info: '#93C5FD',
   infoTint: '#1B2F52',
   chartBar: '#6B2748',
+  disabledOverlay: 'rgba(31, 41, 55, 0.78)',
 };
 
 export const floatingShadow = { boxShadow: '0 2px 10px rgba(3, 7, 18, 0.16)' };

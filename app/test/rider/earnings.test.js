@@ -71,5 +71,6 @@ test('a job opens its details', async () => {
 
   await pressButton(/Bayt Al Sham/);
 
-  expect(await screen.findByLabelText('Your pay EGP 38.00')).toBeVisible();
+  expect(await screen.findByText('Your pay')).toBeVisible();
+  expect(screen.getByText('EGP 38.00')).toBeVisible();
 });

@@ -31,7 +31,7 @@ export default function AccountCard({ user }) {
             {t('account.guest.message')}
           </Text>
         </Column>
-        <Button variant="tinted" label={t('common.signIn')} onPress={() => navigation.navigate('SignIn')} />
+        <Button variant="inverse" label={t('common.signIn')} onPress={() => navigation.navigate('SignIn')} />
       </Column>
     );
   }

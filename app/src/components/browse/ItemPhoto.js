@@ -30,7 +30,7 @@ export default function ItemPhoto({ item, storeType, size }) {
       )}
       {!item.inStock && (
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-          <Tag label={t('browse.soldOut')} />
+          <Tag filled label={t('browse.soldOut')} style={styles.soldOutTag} />
         </View>
       )}
     </Photo>
@@ -40,5 +40,6 @@ export default function ItemPhoto({ item, storeType, size }) {
 const useStyles = createStylesHook(({ colors }) => ({
   photo: { borderRadius: radius.control },
   saleTag: { position: 'absolute', top: 6, start: 6, gap: 2, paddingHorizontal: 5, paddingVertical: 1 },
-  overlay: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.backdrop },
+  overlay: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.disabledOverlay },
+  soldOutTag: { backgroundColor: colors.inkFill },
 }));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/core/useFormat';
@@ -23,13 +23,15 @@ export default function StoreCarousel({ title, stores, getSubtitle, onOpenStore,
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getTranslation } = useFormat();
+  const pageWidth = useWindowDimensions().width - 2 * spacing.lg;
+  const tileWidth = stores?.length === 1 ? pageWidth : TILE_WIDTH;
 
   function renderTile(store) {
     return (
       <Card
         key={store.id}
         padded={false}
-        style={styles.tile}
+        style={[styles.tile, { width: tileWidth }]}
         onPress={() => {
           onOpenStore?.();
           navigation.navigate('Store', { storeId: store.id });
@@ -68,6 +70,6 @@ export default function StoreCarousel({ title, stores, getSubtitle, onOpenStore,
 const styles = StyleSheet.create({
   title: { paddingStart: spacing.lg, paddingEnd: spacing.xs },
   // Reversed, so that screen readers start with the name.
-  tile: { flexDirection: 'column-reverse', width: TILE_WIDTH },
+  tile: { flexDirection: 'column-reverse' },
   details: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: 10 },
 });

@@ -17,7 +17,12 @@ export default function StoreCover({ store, height }) {
     <Photo url={store.photoUrl} storeType={store.type} artSize={72} style={{ height }}>
       {unavailability !== null && (
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-          <Tag icon={store.deliversToPoint ? 'moon' : 'location'} label={unavailability} />
+          <Tag
+            filled
+            style={styles.reason}
+            icon={store.deliversToPoint ? 'moon' : 'location'}
+            label={unavailability}
+          />
         </View>
       )}
       {badge !== null && <Tag filled label={badge} style={styles.badge} />}
@@ -30,7 +35,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.md,
-    backgroundColor: colors.backdrop,
+    backgroundColor: colors.disabledOverlay,
   },
+  reason: { backgroundColor: colors.inkFill },
   badge: { position: 'absolute', top: spacing.md, start: spacing.md, maxWidth: 202 },
 }));

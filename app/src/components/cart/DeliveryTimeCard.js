@@ -4,7 +4,7 @@ import { useDestination } from '../../hooks/addresses/useDestination';
 import { useCheckoutText } from '../../hooks/checkout/useCheckoutText';
 import { useFormat } from '../../hooks/core/useFormat';
 import ChoiceTile from '../controls/ChoiceTile';
-import Card from '../ui/Card';
+import TitledCard from '../layout/TitledCard';
 import Row from '../ui/Row';
 
 export default function DeliveryTimeCard({ scheduledFor, preview, onDeliverNow, onSchedule }) {
@@ -16,7 +16,7 @@ export default function DeliveryTimeCard({ scheduledFor, preview, onDeliverNow, 
   const isClosed = preview?.problems.includes('store_closed');
 
   return (
-    <Card>
+    <TitledCard title={t('checkout.time.title')}>
       <Row role="radiogroup" aria-label={t('checkout.time.title')} align="stretch">
         <ChoiceTile
           icon="time"
@@ -33,6 +33,6 @@ export default function DeliveryTimeCard({ scheduledFor, preview, onDeliverNow, 
           onPress={onSchedule}
         />
       </Row>
-    </Card>
+    </TitledCard>
   );
 }

@@ -1,20 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { radius, spacing } from '../../constants/theme';
+import { createStylesHook } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/core/useFormat';
 import { formatNumber } from '../../utils/format';
 import { joinDetails } from '../../utils/text';
 import IconButton from '../controls/IconButton';
 import Touchable from '../controls/Touchable';
-import Card from '../ui/Card';
-import Column from '../ui/Column';
-import IconTile from '../ui/IconTile';
+import Icon from '../ui/Icon';
+import Row from '../ui/Row';
 import Text from '../ui/Text';
 
-/** `onMove` receives -1 or 1. */
-export default function SectionRow({ section, isFirst, isLast, onEdit, onMove }) {
+/** `position` starts at 1. `onMove` receives -1 or 1. */
+export default function SectionRow({ section, position, isLast, onEdit, onMove }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { getTranslation } = useFormat();
   const name = getTranslation(section);
   const itemCount = t('catalog.itemCount', {
@@ -23,33 +24,52 @@ export default function SectionRow({ section, isFirst, isLast, onEdit, onMove })
   });
 
   return (
-    <Card padded={false} style={styles.card}>
+    <Row gap="xs" style={styles.row}>
+      <View aria-hidden style={styles.position}>
+        <Text variant="label" color="primary">
+          {position}
+        </Text>
+      </View>
       <Touchable aria-label={joinDetails(name, itemCount)} style={styles.details} onPress={onEdit}>
-        <IconTile name="create" />
-        <Column grow>
-          <Text variant="label">{name}</Text>
-          <Text variant="caption" color="hint">
-            {itemCount}
+        <Row gap="xs">
+          <Text variant="subtitle" style={styles.name}>
+            {name}
           </Text>
-        </Column>
+          <Icon name="create-outline" size={16} color="hint" />
+        </Row>
+        <Text variant="caption" color="hint">
+          {itemCount}
+        </Text>
       </Touchable>
       <IconButton
         icon="arrow-up"
         label={t('catalog.sections.moveUp', { name })}
-        disabled={isFirst}
+        disabled={position === 1}
+        style={styles.moveButton}
         onPress={() => onMove(-1)}
       />
       <IconButton
         icon="arrow-down"
         label={t('catalog.sections.moveDown', { name })}
         disabled={isLast}
+        style={styles.moveButton}
         onPress={() => onMove(1)}
       />
-    </Card>
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.sm },
-  details: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-});
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { paddingHorizontal: spacing.lg },
+  position: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    backgroundColor: colors.primaryTint,
+  },
+  details: { flex: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
+  name: { flexShrink: 1 },
+  moveButton: { borderRadius: radius.control, backgroundColor: colors.muted },
+}));

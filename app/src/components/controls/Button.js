@@ -13,6 +13,8 @@ const VARIANTS = {
   secondary: { fill: 'muted', color: 'text' },
   tinted: { fill: 'primaryTint', color: 'primary' },
   destructive: { fill: 'errorFill', color: 'onFill' },
+  destructiveTinted: { fill: 'errorTint', color: 'error' },
+  inverse: { fill: 'onFill', color: 'primaryFill' },
   text: { color: 'primary' },
   destructiveText: { color: 'error' },
 };

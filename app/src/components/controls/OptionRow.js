@@ -21,6 +21,7 @@ export default function OptionRow({
   checked,
   disabled,
   onPress,
+  style,
   children,
 }) {
   return (
@@ -29,7 +30,7 @@ export default function OptionRow({
       aria-label={joinDetails(label, description, detail)}
       aria-checked={checked}
       disabled={disabled}
-      style={[styles.row, disabled && styles.disabled]}
+      style={[styles.row, disabled && styles.disabled, style]}
       onPress={onPress}
     >
       <Icon
@@ -40,7 +41,7 @@ export default function OptionRow({
       <Column grow>
         <Text variant="bodyLarge">{label}</Text>
         {Boolean(description) && (
-          <Text variant="caption" color="hint">
+          <Text variant="caption" color="secondary">
             {description}
           </Text>
         )}

@@ -5,9 +5,12 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 import Touchable from './Touchable';
 
-/** A single choice among two or three `options`, each `{ value, label, icon }`. */
+const MAX_SEGMENTS_WITH_ICONS = 3;
+
+/** A single choice among a few `options`, each `{ value, label, shortLabel, icon }`. */
 export default function SegmentedControl({ options, value, onChange }) {
   const styles = useStyles();
+  const showsIcons = options.length <= MAX_SEGMENTS_WITH_ICONS;
   return (
     <Row gap={null} align="stretch" style={styles.track}>
       {options.map((option) => {
@@ -15,16 +18,16 @@ export default function SegmentedControl({ options, value, onChange }) {
         const color = isSelected ? 'primary' : 'secondary';
         return (
           <Touchable
-            key={option.value}
+            key={String(option.value)}
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
             style={[styles.segment, isSelected && styles.selected]}
             onPress={() => onChange(option.value)}
           >
-            {option.icon && <Icon name={option.icon} size={18} color={color} />}
-            <Text variant="label" color={color}>
-              {option.label}
+            {showsIcons && option.icon && <Icon name={option.icon} size={18} color={color} />}
+            <Text variant="label" color={color} align="center" style={styles.label}>
+              {option.shortLabel ?? option.label}
             </Text>
           </Touchable>
         );
@@ -34,7 +37,12 @@ export default function SegmentedControl({ options, value, onChange }) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  track: { padding: 2, borderRadius: radius.control + 2, backgroundColor: colors.border },
+  track: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+  },
   segment: {
     flex: 1,
     flexDirection: 'row',
@@ -42,7 +50,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: MIN_TARGET_SIZE,
+    margin: -1,
+    borderWidth: 2,
+    borderColor: 'transparent',
     borderRadius: radius.control,
   },
-  selected: { backgroundColor: colors.surface },
+  selected: { borderColor: colors.primaryFill, backgroundColor: colors.primaryTint },
+  label: { flexShrink: 1 },
 }));

@@ -4,12 +4,12 @@ import { radius, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import Divider from '../ui/Divider';
 
-/** The row at `index` of a virtualized list without gaps. Together the rows look like one RowGroup. */
-export default function RowGroupItem({ index, rowCount, children }) {
+/** A row of a virtualized list without gaps. The rows from `isFirst` to `isLast` look like one RowGroup. */
+export default function RowGroupItem({ isFirst, isLast, children }) {
   const styles = useStyles();
   return (
-    <View style={[styles.row, index === 0 && styles.first, index === rowCount - 1 && styles.last]}>
-      {index > 0 && <Divider style={styles.divider} />}
+    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Divider style={styles.divider} />}
       {children}
     </View>
   );

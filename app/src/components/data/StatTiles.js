@@ -1,17 +1,20 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import Card from '../ui/Card';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
+const MIN_REGULAR_WIDTH = 360;
+
 /** A row of figures, each `{ label, value }`. Tiles wrap instead of truncating a long value. */
 export default function StatTiles({ stats }) {
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   return (
-    <Row align="stretch" wrap>
+    <Row gap={isNarrow ? 'xs' : 'sm'} align="stretch" wrap>
       {stats.map(({ label, value }) => (
-        <Card key={label} accessible padded={false} style={styles.tile}>
-          <Text variant="title">{value}</Text>
+        <Card key={label} accessible padded={false} style={[styles.tile, isNarrow && styles.narrowTile]}>
+          <Text variant={isNarrow ? 'subtitle' : 'title'}>{value}</Text>
           <Text variant="caption" color="hint">
             {label}
           </Text>
@@ -21,4 +24,7 @@ export default function StatTiles({ stats }) {
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: 84, padding: spacing.md } });
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, minWidth: 84, padding: spacing.md },
+  narrowTile: { minWidth: 72, paddingHorizontal: spacing.sm },
+});

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import OptionCard from '../controls/OptionCard';
 import OptionRow from '../controls/OptionRow';
 import Sheet from '../overlays/Sheet';
 import Column from '../ui/Column';
@@ -17,6 +18,8 @@ export default function OptionSheet({ title, options, value, onChange, onClose }
   const matchingOptions = options.filter(({ label, description = '' }) =>
     `${label} ${description}`.toLowerCase().includes(searchText.trim().toLowerCase()),
   );
+  const isLongList = options.length > SEARCH_THRESHOLD;
+  const Option = isLongList ? OptionRow : OptionCard;
 
   function selectOption(option) {
     onClose();
@@ -25,12 +28,12 @@ export default function OptionSheet({ title, options, value, onChange, onClose }
 
   return (
     <Sheet title={title} onClose={onClose}>
-      {options.length > SEARCH_THRESHOLD && (
+      {isLongList && (
         <SearchField placeholder={t('common.search')} value={searchText} onChangeText={setSearchText} />
       )}
-      <Column gap="xs">
+      <Column gap="sm">
         {matchingOptions.slice(0, MAX_VISIBLE_OPTION_COUNT).map((option) => (
-          <OptionRow
+          <Option
             key={String(option.value)}
             label={option.label}
             description={option.description}

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import inputRules from '../../services/generated/inputRules.json';
 import Button from '../controls/Button';
-import OptionRow from '../controls/OptionRow';
+import OptionCard from '../controls/OptionCard';
 import Sheet from '../overlays/Sheet';
+import Column from '../ui/Column';
 import Text from '../ui/Text';
 import FieldError from './FieldError';
 import TextField from './TextField';
@@ -57,10 +57,10 @@ export default function ReasonSheet({
       onClose={onClose}
     >
       {Boolean(message) && <Text color="secondary">{message}</Text>}
-      <View role="radiogroup" aria-label={title}>
+      <Column gap="sm" role="radiogroup" aria-label={title}>
         {[...reasons, { value: OTHER, label: otherLabel ?? t('orders.reasonSheet.other') }].map(
           ({ value, label }) => (
-            <OptionRow
+            <OptionCard
               key={value}
               label={label}
               checked={value === selectedValue}
@@ -68,7 +68,7 @@ export default function ReasonSheet({
             />
           ),
         )}
-      </View>
+      </Column>
       {isTyped ? (
         <TextField
           autoFocus

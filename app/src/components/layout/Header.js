@@ -13,7 +13,14 @@ export default function Header({ title, subtitle, hasBackButton, actions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Row gap="xs" style={[styles.header, hasBackButton && styles.withBackButton]}>
+    <Row
+      gap="xs"
+      style={[
+        styles.header,
+        hasBackButton && styles.withBackButton,
+        Boolean(subtitle) && styles.withSubtitle,
+      ]}
+    >
       {hasBackButton && (
         <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />
       )}
@@ -36,5 +43,6 @@ export default function Header({ title, subtitle, hasBackButton, actions }) {
 
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  withSubtitle: { paddingBottom: spacing.sm },
   withBackButton: { paddingStart: spacing.xs },
 });

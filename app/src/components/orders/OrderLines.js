@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { PARCEL_SIZE_ART } from '../../constants/art';
 import { useFormat } from '../../hooks/core/useFormat';
 import { isolateLeftToRight, joinDetails } from '../../utils/text';
+import Art from '../ui/Art';
 import Column from '../ui/Column';
-import IconTile from '../ui/IconTile';
 import Notice from '../ui/Notice';
 import Row from '../ui/Row';
 import Tag from '../ui/Tag';
@@ -14,9 +15,9 @@ function ParcelContents({ parcel }) {
   const { t } = useTranslation();
   return (
     <Row gap="md">
-      <IconTile name="cube" />
+      <Art name={PARCEL_SIZE_ART[parcel.size]} size={56} />
       <Column grow>
-        <Text variant="label">{t(`orders.parcelSizes.${parcel.size}`)}</Text>
+        <Text variant="subtitle">{t(`orders.parcelSizes.${parcel.size}`)}</Text>
         {Boolean(parcel.description) && <Text color="hint">{parcel.description}</Text>}
       </Column>
     </Row>
@@ -58,7 +59,7 @@ export default function OrderLines({ order, showPrices = true, renderAction }) {
   return (
     <Column gap="md">
       {order.lines.map((line) => (
-        <Column key={line.id} gap="xs">
+        <Column key={line.id} gap="sm">
           <OrderLine
             line={line}
             price={showPrices && formatMoney(line.lineTotal, order.currency)}

@@ -7,7 +7,7 @@ import { formatMaskedNumber, formatMethodName } from '../../utils/checkout/payme
 import { joinDetails } from '../../utils/text';
 import Button from '../controls/Button';
 import ChoiceTile from '../controls/ChoiceTile';
-import OptionRow from '../controls/OptionRow';
+import OptionCard from '../controls/OptionCard';
 import Touchable from '../controls/Touchable';
 import TitledCard from '../layout/TitledCard';
 import Sheet from '../overlays/Sheet';
@@ -109,7 +109,7 @@ export default function PaymentSelector({
           onClose={() => setIsSheetOpen(false)}
         >
           {listMethods(selectedType).map((method) => (
-            <OptionRow
+            <OptionCard
               key={method.id}
               label={formatMethodName(method)}
               checked={method.id === selectedMethod.id}

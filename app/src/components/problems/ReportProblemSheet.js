@@ -1,17 +1,32 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useUser } from '../../hooks/account/useAccount';
 import { useApiForm } from '../../hooks/forms/useApiForm';
 import { useReportProblem } from '../../hooks/problems/useProblems';
 import { showToast } from '../../state/overlayStore';
 import Button from '../controls/Button';
-import OptionRow from '../controls/OptionRow';
+import ChoiceTile from '../controls/ChoiceTile';
 import FieldError from '../forms/FieldError';
 import FormField from '../forms/FormField';
 import Sheet from '../overlays/Sheet';
-import Column from '../ui/Column';
-import Notice from '../ui/Notice';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+
+const ICONS_BY_CATEGORY = {
+  missing_items: 'bag-remove',
+  wrong_items: 'swap-horizontal',
+  damaged: 'water',
+  late: 'time',
+  not_received: 'close-circle',
+  payment: 'card',
+  customer_unreachable: 'call',
+  wrong_address: 'location',
+  pin_unavailable: 'keypad',
+  vehicle_trouble: 'construct',
+  other: 'chatbubble-ellipses',
+};
 
 function listCategories(role, order) {
   if (role === 'rider') {
@@ -56,18 +71,20 @@ export default function ReportProblemSheet({ order, onClose }) {
       footer={<Button label={t('problems.send')} loading={form.isSubmitting} onPress={submitReport} />}
       onClose={onClose}
     >
-      <Notice tone="info" icon="chatbubbles" message={t('problems.introduction', { number: order.number })} />
-      <Column>
+      <Text color="secondary">{t('problems.introduction', { number: order.number })}</Text>
+      <Row role="radiogroup" aria-label={t('problems.title')} align="stretch" wrap>
         {[...listCategories(role, order), 'other'].map((value) => (
-          <OptionRow
+          <ChoiceTile
             key={value}
+            icon={ICONS_BY_CATEGORY[value]}
             label={t(`problems.categories.${value}`)}
-            checked={value === category.field.value}
+            selected={value === category.field.value}
+            style={styles.category}
             onPress={() => category.field.onChange(value)}
           />
         ))}
-        <FieldError message={category.fieldState.error?.message} />
-      </Column>
+      </Row>
+      <FieldError message={category.fieldState.error?.message} />
       <FormField
         multiline
         showCount
@@ -80,3 +97,5 @@ export default function ReportProblemSheet({ order, onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ category: { flexBasis: '45%' } });

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/core/useFormat';
 import Chip from '../controls/Chip';
-import OptionSheet from '../forms/OptionSheet';
 import HorizontalScroll from '../layout/HorizontalScroll';
-
-const MONTH_OPTIONS = { month: 'long', year: 'numeric' };
+import MonthSheet, { MONTH_AND_YEAR_OPTIONS } from './MonthSheet';
 
 /** Takes the result of useSalesPeriod. Recent days are chips, and months are in a sheet. */
 export default function PeriodSelector({ periods, period, selectPeriod }) {
@@ -14,9 +12,6 @@ export default function PeriodSelector({ periods, period, selectPeriod }) {
   const { formatLocalDate } = useFormat();
   const [isPickingMonth, setIsPickingMonth] = useState(false);
   const isMonthSelected = !period.dayCount;
-  const monthOptions = periods
-    .filter(({ dayCount }) => !dayCount)
-    .map(({ key, startDate }) => ({ value: key, label: formatLocalDate(startDate, MONTH_OPTIONS) }));
 
   return (
     <>
@@ -33,18 +28,19 @@ export default function PeriodSelector({ periods, period, selectPeriod }) {
             />
           ))}
         <Chip
-          label={isMonthSelected ? formatLocalDate(period.startDate, MONTH_OPTIONS) : t('sales.month')}
+          label={
+            isMonthSelected ? formatLocalDate(period.startDate, MONTH_AND_YEAR_OPTIONS) : t('sales.month')
+          }
           endIcon="chevron-down"
           selected={isMonthSelected}
           onPress={() => setIsPickingMonth(true)}
         />
       </HorizontalScroll>
       {isPickingMonth && (
-        <OptionSheet
-          title={t('sales.chooseMonth')}
-          options={monthOptions}
-          value={period.key}
-          onChange={selectPeriod}
+        <MonthSheet
+          months={periods.filter(({ dayCount }) => !dayCount)}
+          selectedKey={period.key}
+          onSelect={selectPeriod}
           onClose={() => setIsPickingMonth(false)}
         />
       )}

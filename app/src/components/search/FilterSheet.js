@@ -5,10 +5,11 @@ import { useFilterOptions } from '../../hooks/browse/useFilterOptions';
 import { updateFilter } from '../../utils/browse/filters';
 import Button from '../controls/Button';
 import ChipSelector from '../controls/ChipSelector';
+import SegmentedControl from '../controls/SegmentedControl';
+import Section from '../layout/Section';
 import Sheet from '../overlays/Sheet';
-import Column from '../ui/Column';
 import Row from '../ui/Row';
-import Text from '../ui/Text';
+import CategorySelector from './CategorySelector';
 
 export default function FilterSheet({ filters, onChange, onClose }) {
   const { t } = useTranslation();
@@ -20,6 +21,12 @@ export default function FilterSheet({ filters, onChange, onClose }) {
     onChange(newFilters);
   }
 
+  const getSelectorProps = (name) => ({
+    options: [{ value: undefined, label: t('common.all') }, ...optionsByFilter[name]],
+    value: draftFilters[name],
+    onChange: (value) => setDraftFilters(updateFilter(draftFilters, name, value)),
+  });
+
   const footer = (
     <Row>
       <Button variant="secondary" label={t('search.clearAll')} onPress={() => applyFilters({})} />
@@ -29,21 +36,18 @@ export default function FilterSheet({ filters, onChange, onClose }) {
 
   return (
     <Sheet title={t('search.filtersTitle')} footer={footer} onClose={onClose}>
-      <Column gap="lg">
-        {Object.entries(optionsByFilter).map(([name, options]) => (
-          <Column key={name} gap="sm">
-            <Text role="heading" variant="subtitle">
-              {t(`search.filters.${name}`)}
-            </Text>
-            <ChipSelector
-              wrap
-              options={[{ value: undefined, label: t('common.all') }, ...options]}
-              value={draftFilters[name]}
-              onChange={(value) => setDraftFilters(updateFilter(draftFilters, name, value))}
-            />
-          </Column>
-        ))}
-      </Column>
+      <Section title={t('search.filters.category')}>
+        <CategorySelector {...getSelectorProps('category')} />
+      </Section>
+      <Section title={t('search.filters.minRating')}>
+        <SegmentedControl {...getSelectorProps('minRating')} />
+      </Section>
+      <Section title={t('search.filters.maxKm')}>
+        <SegmentedControl {...getSelectorProps('maxKm')} />
+      </Section>
+      <Section title={t('search.filters.cuisine')}>
+        <ChipSelector wrap {...getSelectorProps('cuisine')} />
+      </Section>
     </Sheet>
   );
 }

@@ -10,7 +10,6 @@ import { isolateLeftToRight } from '../../utils/text';
 import Touchable from '../controls/Touchable';
 import Avatar from '../ui/Avatar';
 import Column from '../ui/Column';
-import Icon from '../ui/Icon';
 import IconTile from '../ui/IconTile';
 import Row from '../ui/Row';
 import Tag from '../ui/Tag';
@@ -24,45 +23,44 @@ export default function AccountRow({ account, onPress }) {
   const holdsCash = !isZeroAmount(account.cash);
 
   return (
-    <Touchable onPress={onPress}>
-      <Row gap="md" style={styles.row}>
-        {account.party === 'rider' ? <Avatar name={name} size={40} /> : <IconTile name="storefront" />}
-        <Column grow gap="xs">
-          <Row wrap justify="space-between" style={styles.heading}>
+    <Touchable style={styles.row} onPress={onPress}>
+      {account.party === 'rider' ? <Avatar name={name} size={40} /> : <IconTile name="storefront" />}
+      <Column grow gap="xs">
+        <Row>
+          <Column grow>
             <Text variant="label">{name}</Text>
-            {isZeroAmount(account.payable) && !holdsCash ? (
-              <Tag tone="success" icon="checkmark" label={t('settlement.settled')} />
-            ) : (
-              <Text variant="label" color={isNegativeAmount(account.payable) ? 'error' : 'text'}>
-                {formatBalance(account.payable)}
+            {account.phone !== null && (
+              <Text variant="caption" color="hint" numberOfLines={1}>
+                {isolateLeftToRight(account.phone)}
               </Text>
             )}
-          </Row>
-          {account.phone !== null && (
-            <Text variant="caption" color="hint">
-              {isolateLeftToRight(account.phone)}
+          </Column>
+          {isZeroAmount(account.payable) && !holdsCash ? (
+            <Tag tone="success" icon="checkmark" label={t('settlement.settled')} />
+          ) : (
+            <Text variant="label" color={isNegativeAmount(account.payable) ? 'error' : 'text'}>
+              {formatBalance(account.payable)}
             </Text>
           )}
-          {(holdsCash || account.isDeleted) && (
-            <Row wrap gap="xs">
-              {holdsCash && (
-                <Tag
-                  tone="warning"
-                  label={t('settlement.holdsCash', { amount: formatBalance(account.cash) })}
-                />
-              )}
-              {account.isOverCashLimit && <Tag tone="error" label={t('settlement.overLimit')} />}
-              {account.isDeleted && <Tag label={t('settlement.deleted')} />}
-            </Row>
-          )}
-        </Column>
-        <Icon name="chevron-forward" size={18} color="hint" />
-      </Row>
+        </Row>
+        {(holdsCash || account.isDeleted) && (
+          <Row wrap gap="xs">
+            {holdsCash && (
+              <Tag
+                tone="warning"
+                icon="cash-outline"
+                label={t('settlement.holdsCash', { amount: formatBalance(account.cash) })}
+              />
+            )}
+            {account.isOverCashLimit && <Tag tone="error" label={t('settlement.overLimit')} />}
+            {account.isDeleted && <Tag label={t('settlement.deleted')} />}
+          </Row>
+        )}
+      </Column>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  heading: { rowGap: 0 },
+  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

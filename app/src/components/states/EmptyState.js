@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
@@ -6,13 +6,16 @@ import Button from '../controls/Button';
 import Art from '../ui/Art';
 import Text from '../ui/Text';
 
+const MIN_REGULAR_HEIGHT = 700;
+
 /** `illustration` is a key of ART. `action` holds the props of a Button for the next step. */
 export default function EmptyState({ illustration, title, message, action, children }) {
   const styles = useStyles();
+  const isShort = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   return (
-    <View style={styles.container}>
-      <View style={styles.circle}>
-        <Art name={illustration} size={80} />
+    <View style={[styles.container, isShort && styles.shortContainer]}>
+      <View style={[styles.circle, isShort && styles.smallCircle]}>
+        <Art name={illustration} size={isShort ? 52 : 80} />
       </View>
       <Text role="heading" variant="title" align="center">
         {title}
@@ -45,5 +48,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  shortContainer: { padding: spacing.sm },
+  smallCircle: { width: 88, height: 88, marginBottom: spacing.xs },
   action: { marginTop: spacing.lg, paddingHorizontal: spacing.xl },
 }));

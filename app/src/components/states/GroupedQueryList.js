@@ -3,10 +3,38 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import RowGroupItem from '../data/RowGroupItem';
 import Column from '../ui/Column';
+import Text from '../ui/Text';
 import QueryList from './QueryList';
 
-/** A QueryList whose rows, each from `renderRow(item)`, form one card. */
-export default function GroupedQueryList({ query, header, renderRow, ...listProps }) {
+/**
+ * A QueryList whose rows, each from `renderRow(item, index)`, form one card. With `getGroupTitle(item)`, each run of rows
+ * with the same title forms its own card under that title.
+ */
+export default function GroupedQueryList({
+  query,
+  header,
+  getGroupTitle = () => null,
+  renderRow,
+  ...listProps
+}) {
+  function renderItem({ item, index }) {
+    const title = getGroupTitle(item);
+    const isInGroup = (neighbor) => neighbor !== undefined && getGroupTitle(neighbor) === title;
+    const isFirst = !isInGroup(query.data[index - 1]);
+    return (
+      <>
+        {isFirst && title !== null && (
+          <Text role="heading" variant="subtitle" style={[styles.title, index > 0 && styles.laterTitle]}>
+            {title}
+          </Text>
+        )}
+        <RowGroupItem isFirst={isFirst} isLast={!isInGroup(query.data[index + 1])}>
+          {renderRow(item, index)}
+        </RowGroupItem>
+      </>
+    );
+  }
+
   return (
     <QueryList
       query={query}
@@ -17,11 +45,7 @@ export default function GroupedQueryList({ query, header, renderRow, ...listProp
           </Column>
         )
       }
-      renderItem={({ item, index }) => (
-        <RowGroupItem index={index} rowCount={query.data.length}>
-          {renderRow(item)}
-        </RowGroupItem>
-      )}
+      renderItem={renderItem}
       contentContainerStyle={styles.content}
       ListFooterComponentStyle={styles.footer}
       {...listProps}
@@ -32,5 +56,7 @@ export default function GroupedQueryList({ query, header, renderRow, ...listProp
 const styles = StyleSheet.create({
   content: { gap: 0 },
   header: { marginBottom: spacing.md },
+  title: { marginBottom: spacing.sm },
+  laterTitle: { marginTop: spacing.lg },
   footer: { marginTop: spacing.md },
 });

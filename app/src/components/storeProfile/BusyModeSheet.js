@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/core/useFormat';
 import { useUpdateOwnStore } from '../../hooks/store/useOwnStore';
 import Button from '../controls/Button';
-import ChipSelector from '../controls/ChipSelector';
+import SegmentedControl from '../controls/SegmentedControl';
+import IntroCard from '../layout/IntroCard';
+import Section from '../layout/Section';
 import Sheet from '../overlays/Sheet';
-import Notice from '../ui/Notice';
-import Text from '../ui/Text';
 
 const EXTRA_MINUTES = [10, 15, 30, 45];
 const DURATION_MINUTES = [30, 60, 120, 240];
@@ -31,27 +31,28 @@ export default function BusyModeSheet({ prepMinutes, onClose }) {
 
   return (
     <Sheet title={t('storeProfile.busy.title')} footer={footer} onClose={onClose}>
-      <Text variant="subtitle">{t('storeProfile.busy.extraTime')}</Text>
-      <ChipSelector
-        wrap
-        options={EXTRA_MINUTES.map((value) => ({ value, label: formatMinutes(value) }))}
-        value={extraMinutes}
-        onChange={setExtraMinutes}
-      />
-      <Text variant="subtitle">{t('storeProfile.busy.duration')}</Text>
-      <ChipSelector
-        wrap
-        options={DURATION_MINUTES.map((value) => ({ value, label: t(`storeProfile.durations.${value}`) }))}
-        value={durationMinutes}
-        onChange={setDurationMinutes}
-      />
-      <Notice
+      <IntroCard
         art="cooking"
+        title={formatMinutes(prepMinutes + extraMinutes)}
         message={t('storeProfile.busy.preview', {
           busyTime: formatMinutes(prepMinutes + extraMinutes),
           usualTime: formatMinutes(prepMinutes),
         })}
       />
+      <Section title={t('storeProfile.busy.extraTime')}>
+        <SegmentedControl
+          options={EXTRA_MINUTES.map((value) => ({ value, label: formatMinutes(value) }))}
+          value={extraMinutes}
+          onChange={setExtraMinutes}
+        />
+      </Section>
+      <Section title={t('storeProfile.busy.duration')}>
+        <SegmentedControl
+          options={DURATION_MINUTES.map((value) => ({ value, label: t(`storeProfile.durations.${value}`) }))}
+          value={durationMinutes}
+          onChange={setDurationMinutes}
+        />
+      </Section>
     </Sheet>
   );
 }

@@ -17,7 +17,7 @@ export default function Notice({ message, tone = 'warning', icon, art, style, ch
     >
       {art && <Art name={art} size={24} />}
       {icon && <Icon name={icon} color={tone} />}
-      <Text variant="label" color={tone} grow>
+      <Text weight="medium" color={tone} grow>
         {message}
       </Text>
       {children}

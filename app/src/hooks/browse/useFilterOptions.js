@@ -4,7 +4,7 @@ import { CUISINES_BY_STORE_TYPE } from '../../constants/storeCuisines';
 import { listCuisines } from '../../utils/browse/filters';
 import { useFormat } from '../core/useFormat';
 
-const MIN_RATINGS = [4.5, 4, 3.5];
+const MIN_RATINGS = [3.5, 4, 4.5];
 const MAX_DISTANCES_KM = [1, 3, 5, 10];
 
 /** Returns the `{ value, label }` options of each store filter, by the filter's query parameter. */
@@ -25,6 +25,7 @@ export function useFilterOptions(category) {
     maxKm: MAX_DISTANCES_KM.map((value) => ({
       value,
       label: t('search.within', { distance: formatDistance(value) }),
+      shortLabel: formatDistance(value),
     })),
     cuisine: listCuisines(category).map((value) => ({ value, label: t(`common.cuisines.${value}`) })),
   };

@@ -1,23 +1,30 @@
 import { useTranslation } from 'react-i18next';
 
 import ChatButton from '../../components/chat/ChatButton';
-import AmountRow from '../../components/data/AmountRow';
+import StatTiles from '../../components/data/StatTiles';
 import Screen from '../../components/layout/Screen';
-import OrderStatusTag from '../../components/orders/OrderStatusTag';
+import OrderHeading from '../../components/orders/OrderHeading';
 import OrderTimeline from '../../components/orders/OrderTimeline';
 import ProblemOutcomes from '../../components/problems/ProblemOutcomes';
 import QueryView from '../../components/states/QueryView';
 import Card from '../../components/ui/Card';
 import Divider from '../../components/ui/Divider';
-import SectionTitle from '../../components/ui/SectionTitle';
+import BalanceCard from '../../components/wallet/BalanceCard';
+import BalanceSkeleton from '../../components/wallet/BalanceSkeleton';
 import { useFormat } from '../../hooks/core/useFormat';
 import { useOrder } from '../../hooks/orders/useOrders';
 
 export default function JobDetailsScreen({ route }) {
   const { t } = useTranslation();
-  const { formatDay, formatDistance, formatMoney, getTranslation } = useFormat();
+  const { formatDistance, formatMoney } = useFormat();
   const orderQuery = useOrder(route.params.orderId);
   const job = orderQuery.data;
+
+  function listStats() {
+    const distance = { label: t('rider.jobDetails.distance'), value: formatDistance(job.distanceKm) };
+    const cash = { label: t('rider.jobDetails.cash'), value: formatMoney(job.total, job.currency) };
+    return job.paymentStatus === 'cash_collected' ? [distance, cash] : [distance];
+  }
 
   return (
     <Screen
@@ -26,26 +33,18 @@ export default function JobDetailsScreen({ route }) {
       actions={job && <ChatButton order={job} />}
       onRefresh={orderQuery.refetch}
     >
-      <QueryView query={orderQuery}>
+      <QueryView query={orderQuery} skeleton={<BalanceSkeleton />}>
         {() => (
           <>
+            <BalanceCard
+              art="moneyBag"
+              label={t('rider.jobDetails.pay')}
+              amountText={formatMoney(job.riderPay, job.currency)}
+            />
+            <StatTiles stats={listStats()} />
             <Card>
-              <SectionTitle title={job.store ? getTranslation(job.store) : t('common.parcel')}>
-                <OrderStatusTag order={job} />
-              </SectionTitle>
-              <AmountRow label={t('rider.jobDetails.date')} value={formatDay(job.placedAt, job.timeZone)} />
-              <AmountRow label={t('rider.jobDetails.distance')} value={formatDistance(job.distanceKm)} />
-              {job.paymentStatus === 'cash_collected' && (
-                <AmountRow label={t('rider.jobDetails.cash')} value={formatMoney(job.total, job.currency)} />
-              )}
+              <OrderHeading order={job} />
               <Divider />
-              <AmountRow
-                isTotal
-                label={t('rider.jobDetails.pay')}
-                value={formatMoney(job.riderPay, job.currency)}
-              />
-            </Card>
-            <Card>
               <OrderTimeline order={job} />
             </Card>
             <ProblemOutcomes orderId={job.id} timeZone={job.timeZone} />

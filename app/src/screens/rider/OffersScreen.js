@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import StatTiles from '../../components/data/StatTiles';
 import Screen from '../../components/layout/Screen';
 import LocationNotice from '../../components/rider/LocationNotice';
 import LocationSheet from '../../components/rider/LocationSheet';
 import AvailabilityCard from '../../components/rider/offers/AvailabilityCard';
 import OfferList from '../../components/rider/offers/OfferList';
 import RiderSkeleton from '../../components/rider/RiderSkeleton';
+import TodayStats from '../../components/rider/TodayStats';
 import EmptyState from '../../components/states/EmptyState';
 import QueryView from '../../components/states/QueryView';
 import Notice from '../../components/ui/Notice';
@@ -82,18 +82,7 @@ export default function OffersScreen({ navigation }) {
               isSaving={updateAvailability.isPending}
               onChange={changeAvailability}
             />
-            {hasRoomForFigures && (
-              <StatTiles
-                stats={[
-                  {
-                    label: t('rider.earnedToday'),
-                    value: formatPrice(status.todayEarnings, status.currency),
-                  },
-                  { label: t('rider.deliveries'), value: status.todayDeliveryCount },
-                  { label: t('rider.cashInHand'), value: formatPrice(status.cashBalance, status.currency) },
-                ]}
-              />
-            )}
+            {hasRoomForFigures && <TodayStats />}
             {status.isAvailable && <LocationNotice />}
             {status.isOverCashLimit && (
               <Notice

@@ -6,7 +6,7 @@ import { useOrderAction, useRiderCandidates } from '../../../hooks/admin/useAdmi
 import { useFormat } from '../../../hooks/core/useFormat';
 import { showToast } from '../../../state/overlayStore';
 import Button from '../../controls/Button';
-import OptionRow from '../../controls/OptionRow';
+import OptionCard from '../../controls/OptionCard';
 import Sheet from '../../overlays/Sheet';
 import EmptyState from '../../states/EmptyState';
 import QueryView from '../../states/QueryView';
@@ -50,7 +50,7 @@ export default function AssignRiderSheet({ order, onClose }) {
       <>
         <Text color="secondary">{t('admin.assignment.introduction', { number: order.number })}</Text>
         {riders.map((rider) => (
-          <OptionRow
+          <OptionCard
             key={rider.id}
             label={rider.name}
             description={
@@ -63,7 +63,7 @@ export default function AssignRiderSheet({ order, onClose }) {
             onPress={() => setChosenId(rider.id)}
           >
             <Art name={VEHICLE_ART[rider.vehicleType]} size={36} />
-          </OptionRow>
+          </OptionCard>
         ))}
       </>
     );

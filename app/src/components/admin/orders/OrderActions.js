@@ -40,7 +40,11 @@ export default function OrderActions({ details: { order, allowedActions, refunda
       {otherActions.length > 0 && (
         <Row wrap>
           {otherActions.map((action) =>
-            renderButton(action, { variant: 'secondary', compact: true, style: styles.secondaryButton }),
+            renderButton(action, {
+              variant: action === 'cancel' ? 'destructiveTinted' : 'secondary',
+              compact: true,
+              style: styles.secondaryButton,
+            }),
           )}
         </Row>
       )}

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { normalizeDigits } from '../../../utils/text';
-import OptionRow from '../../controls/OptionRow';
+import OptionCard from '../../controls/OptionCard';
 import FormCard from '../../editors/FormCard';
 import FormField from '../../forms/FormField';
 
@@ -21,7 +21,7 @@ export default function RedemptionCard({ form, children }) {
   return (
     <FormCard icon="ticket" tone="success" title={t('dealEditor.redemption')}>
       {KINDS.map((value) => (
-        <OptionRow
+        <OptionCard
           key={value}
           label={t(`dealEditor.kinds.${value}.label`)}
           description={t(`dealEditor.kinds.${value}.description`)}

@@ -5,7 +5,7 @@ import { useFormat } from '../../../hooks/core/useFormat';
 import { useEarningEntries, useRiderStatus } from '../../../hooks/rider/useRider';
 import StatTiles from '../../data/StatTiles';
 import EmptyState from '../../states/EmptyState';
-import QueryList from '../../states/QueryList';
+import GroupedQueryList from '../../states/GroupedQueryList';
 import Column from '../../ui/Column';
 import SectionTitle from '../../ui/SectionTitle';
 import EarningRow from './EarningRow';
@@ -38,7 +38,7 @@ export default function WeekEarnings({ week, onRefresh, onOpenJob }) {
   );
 
   return (
-    <QueryList
+    <GroupedQueryList
       query={{ ...entriesQuery, refetch: refetchAll }}
       header={header}
       emptyState={
@@ -48,7 +48,7 @@ export default function WeekEarnings({ week, onRefresh, onOpenJob }) {
           message={t('rider.earnings.empty.message')}
         />
       }
-      renderItem={({ item }) => (
+      renderRow={(item) => (
         <EarningRow entry={item} timeZone={week.timeZone} onPress={() => onOpenJob(item.orderId)} />
       )}
     />

@@ -5,6 +5,7 @@ import { useOrder } from '../../../hooks/orders/useOrders';
 import ProblemOutcomes from '../../problems/ProblemOutcomes';
 import EmptyState from '../../states/EmptyState';
 import QueryView from '../../states/QueryView';
+import TodayStats from '../TodayStats';
 
 const ART_BY_OUTCOME = { delivered: 'party', cancelled: 'crossMark', unassigned: 'wave' };
 
@@ -37,6 +38,7 @@ export default function JobOutcome({ orderId, action }) {
             pay={formatPrice(order.riderPay, order.currency)}
             action={action}
           />
+          {order.status === 'delivered' && <TodayStats />}
           <ProblemOutcomes orderId={order.id} timeZone={order.timeZone} />
         </>
       )}

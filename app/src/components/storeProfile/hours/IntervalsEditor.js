@@ -12,7 +12,7 @@ import {
   WHOLE_DAY_INTERVAL,
 } from '../../../utils/storeProfile/hours';
 import Button from '../../controls/Button';
-import ChipSelector from '../../controls/ChipSelector';
+import SegmentedControl from '../../controls/SegmentedControl';
 import DateTimeField from '../../forms/DateTimeField';
 import Column from '../../ui/Column';
 import Row from '../../ui/Row';
@@ -65,8 +65,7 @@ export default function IntervalsEditor({ intervals, onChange }) {
 
   return (
     <Column gap="md">
-      <ChipSelector
-        wrap
+      <SegmentedControl
         options={Object.keys(INTERVALS_BY_MODE).map((value) => ({
           value,
           label: t(`storeProfile.hours.modes.${value}`),

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import CityForm from '../../../components/admin/cities/CityForm';
+import FormSkeleton from '../../../components/editors/FormSkeleton';
 import Screen from '../../../components/layout/Screen';
 import QueryView from '../../../components/states/QueryView';
 import { useCountries } from '../../../hooks/admin/useAdminCities';
@@ -16,7 +17,7 @@ export default function CityEditorScreen({ route }) {
   if (countriesQuery.data) return <CityForm title={title} city={city} countries={countriesQuery.data} />;
   return (
     <Screen scroll title={title}>
-      <QueryView query={countriesQuery} />
+      <QueryView query={countriesQuery} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import AdminOrderDetails from '../../../components/admin/orders/AdminOrderDetails';
 import OrderActions from '../../../components/admin/orders/OrderActions';
 import Screen from '../../../components/layout/Screen';
+import OrderSkeleton from '../../../components/orders/OrderSkeleton';
 import QueryView from '../../../components/states/QueryView';
-import RowsSkeleton from '../../../components/states/RowsSkeleton';
 import { useAdminOrder } from '../../../hooks/admin/useAdminOrders';
 
 export default function AdminOrderScreen({ route }) {
@@ -19,7 +19,7 @@ export default function AdminOrderScreen({ route }) {
       footer={details?.allowedActions.length > 0 && <OrderActions details={details} />}
       onRefresh={detailsQuery.refetch}
     >
-      <QueryView query={detailsQuery} skeleton={<RowsSkeleton tileSize={56} />}>
+      <QueryView query={detailsQuery} skeleton={<OrderSkeleton />}>
         {() => <AdminOrderDetails details={details} />}
       </QueryView>
     </Screen>

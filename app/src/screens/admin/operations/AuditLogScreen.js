@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import AuditEntryCard from '../../../components/admin/AuditEntryCard';
+import AuditEntryRow from '../../../components/admin/AuditEntryRow';
 import Screen from '../../../components/layout/Screen';
 import EmptyState from '../../../components/states/EmptyState';
-import QueryList from '../../../components/states/QueryList';
+import GroupedQueryList from '../../../components/states/GroupedQueryList';
 import { useAuditLog } from '../../../hooks/admin/useAuditLog';
+import { useFormat } from '../../../hooks/core/useFormat';
 
 export default function AuditLogScreen() {
   const { t } = useTranslation();
+  const { formatDay } = useFormat();
   const auditQuery = useAuditLog();
   return (
     <Screen title={t('admin.audit.title')}>
-      <QueryList
+      <GroupedQueryList
         query={auditQuery}
         emptyState={
           <EmptyState
@@ -20,7 +22,8 @@ export default function AuditLogScreen() {
             message={t('admin.audit.empty.message')}
           />
         }
-        renderItem={({ item: entry }) => <AuditEntryCard entry={entry} />}
+        getGroupTitle={(entry) => formatDay(entry.createdAt)}
+        renderRow={(entry) => <AuditEntryRow entry={entry} />}
       />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ModeratedReviewCard from '../../../components/admin/partners/ModeratedReviewCard';
 import ChipSelector from '../../../components/controls/ChipSelector';
 import Screen from '../../../components/layout/Screen';
+import ReviewsSkeleton from '../../../components/reviews/ReviewsSkeleton';
 import EmptyState from '../../../components/states/EmptyState';
 import QueryList from '../../../components/states/QueryList';
 import { useAdminReviews } from '../../../hooks/admin/useAdminReviews';
@@ -29,6 +30,7 @@ export default function AdminReviewsScreen({ route }) {
       />
       <QueryList
         query={reviewsQuery}
+        skeleton={<ReviewsSkeleton />}
         emptyState={
           <EmptyState illustration="star" title={t(`${emptyKey}.title`)} message={t(`${emptyKey}.message`)} />
         }

@@ -14,6 +14,7 @@ import ParcelAddressRow from '../../../components/parcel/ParcelAddressRow';
 import ParcelBanner from '../../../components/parcel/ParcelBanner';
 import SignInPrompt from '../../../components/states/SignInPrompt';
 import Row from '../../../components/ui/Row';
+import { PARCEL_SIZE_ART } from '../../../constants/art';
 import { useUser } from '../../../hooks/account/useAccount';
 import { useDestination } from '../../../hooks/addresses/useDestination';
 import { useQuote, useValidateParcel } from '../../../hooks/checkout/useQuotes';
@@ -21,8 +22,6 @@ import { useErrorMessage } from '../../../hooks/core/useErrorMessage';
 import { useFormat } from '../../../hooks/core/useFormat';
 import { useApiForm } from '../../../hooks/forms/useApiForm';
 import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
-
-const ART_BY_SIZE = { small: 'envelope', medium: 'parcel', large: 'suitcase' };
 
 export default function ParcelScreen({ navigation }) {
   const { t } = useTranslation();
@@ -105,7 +104,7 @@ function ParcelForm({ navigation }) {
       </RowGroup>
       <TitledCard title={t('parcel.contents')}>
         <Row role="radiogroup" aria-label={t('parcel.size')} align="stretch">
-          {Object.entries(ART_BY_SIZE).map(([value, art]) => (
+          {Object.entries(PARCEL_SIZE_ART).map(([value, art]) => (
             <ChoiceTile
               key={value}
               art={art}

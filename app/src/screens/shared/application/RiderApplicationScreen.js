@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import ArtSelector from '../../../components/controls/ArtSelector';
 import Button from '../../../components/controls/Button';
 import FormCard from '../../../components/editors/FormCard';
+import FormSkeleton from '../../../components/editors/FormSkeleton';
 import FormField from '../../../components/forms/FormField';
 import SelectField from '../../../components/forms/SelectField';
 import IntroCard from '../../../components/layout/IntroCard';
@@ -109,7 +110,7 @@ export default function RiderApplicationScreen() {
   }
   return (
     <Screen title={t('account.riderApplication.title')} scroll onRefresh={citiesQuery.refetch}>
-      <QueryView query={isAwaitingApplication ? applicationQuery : citiesQuery}>
+      <QueryView query={isAwaitingApplication ? applicationQuery : citiesQuery} skeleton={<FormSkeleton />}>
         {() => (
           <EmptyState
             illustration="city"

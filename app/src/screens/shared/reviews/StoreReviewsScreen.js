@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Screen from '../../../components/layout/Screen';
 import RatingSummaryCard from '../../../components/reviews/RatingSummaryCard';
 import ReviewCard from '../../../components/reviews/ReviewCard';
+import ReviewsSkeleton from '../../../components/reviews/ReviewsSkeleton';
 import EmptyState from '../../../components/states/EmptyState';
 import QueryList from '../../../components/states/QueryList';
 import { useStoreReviews } from '../../../hooks/orders/useReviews';
@@ -17,6 +18,7 @@ export default function StoreReviewsScreen({ route }) {
       <QueryList
         query={reviewsQuery}
         header={summary?.ratingCount > 0 ? <RatingSummaryCard summary={summary} /> : null}
+        skeleton={<ReviewsSkeleton />}
         emptyState={
           <EmptyState
             illustration="star"

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import ItemForm from '../../../components/catalog/item/ItemForm';
+import FormSkeleton from '../../../components/editors/FormSkeleton';
 import Screen from '../../../components/layout/Screen';
 import QueryView from '../../../components/states/QueryView';
 import { useOwnSections } from '../../../hooks/store/useOwnCatalog';
@@ -16,7 +17,7 @@ export default function ItemEditorScreen({ route }) {
 
   return pendingQuery ? (
     <Screen scroll title={title}>
-      <QueryView query={pendingQuery} />
+      <QueryView query={pendingQuery} skeleton={<FormSkeleton />} />
     </Screen>
   ) : (
     <ItemForm

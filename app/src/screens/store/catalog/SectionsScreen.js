@@ -6,7 +6,7 @@ import SectionSheet from '../../../components/catalog/SectionSheet';
 import Button from '../../../components/controls/Button';
 import Screen from '../../../components/layout/Screen';
 import EmptyState from '../../../components/states/EmptyState';
-import QueryList from '../../../components/states/QueryList';
+import GroupedQueryList from '../../../components/states/GroupedQueryList';
 import Text from '../../../components/ui/Text';
 import { useOwnSections, useReorderSections } from '../../../hooks/store/useOwnCatalog';
 import { swapElements } from '../../../utils/lists';
@@ -23,7 +23,7 @@ export default function SectionsScreen() {
       title={t('catalog.sections.title')}
       footer={<Button icon="add" label={t('catalog.sections.add')} onPress={() => setSheetProps({})} />}
     >
-      <QueryList
+      <GroupedQueryList
         query={sectionsQuery}
         header={sections.length > 0 ? <Text color="hint">{t('catalog.sections.hint')}</Text> : null}
         emptyState={
@@ -33,10 +33,10 @@ export default function SectionsScreen() {
             message={t('catalog.sections.empty.message')}
           />
         }
-        renderItem={({ item: section, index }) => (
+        renderRow={(section, index) => (
           <SectionRow
             section={section}
-            isFirst={index === 0}
+            position={index + 1}
             isLast={index === sections.length - 1}
             onEdit={() => setSheetProps({ section })}
             onMove={(step) => reorderSections.mutate(swapElements(sections, index, index + step))}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import FormSkeleton from '../../../components/editors/FormSkeleton';
 import Screen from '../../../components/layout/Screen';
 import EmptyState from '../../../components/states/EmptyState';
 import QueryView from '../../../components/states/QueryView';
@@ -21,7 +22,7 @@ export default function StoreApplicationScreen() {
   }
   return (
     <Screen scroll title={title}>
-      <QueryView query={isStoreMissing ? storeQuery : citiesQuery}>
+      <QueryView query={isStoreMissing ? storeQuery : citiesQuery} skeleton={<FormSkeleton />}>
         {() => (
           <EmptyState
             illustration="city"

@@ -4,10 +4,12 @@ import Screen from '../../../components/layout/Screen';
 import PastOrderRow from '../../../components/sales/PastOrderRow';
 import EmptyState from '../../../components/states/EmptyState';
 import GroupedQueryList from '../../../components/states/GroupedQueryList';
+import { useFormat } from '../../../hooks/core/useFormat';
 import { useOrders } from '../../../hooks/orders/useOrders';
 
 export default function OrderHistoryScreen({ navigation }) {
   const { t } = useTranslation();
+  const { formatDay } = useFormat();
   const ordersQuery = useOrders({ scope: 'past' });
 
   return (
@@ -25,6 +27,7 @@ export default function OrderHistoryScreen({ navigation }) {
             }}
           />
         }
+        getGroupTitle={(order) => formatDay(order.createdAt, order.timeZone)}
         renderRow={(order) => (
           <PastOrderRow
             order={order}

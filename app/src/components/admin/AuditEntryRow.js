@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { useAuditText } from '../../hooks/admin/useAuditText';
 import { useFormat } from '../../hooks/core/useFormat';
 import { isolateText, joinDetails } from '../../utils/text';
-import Card from '../ui/Card';
+import Touchable from '../controls/Touchable';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';
 import IconTile from '../ui/IconTile';
@@ -41,10 +43,10 @@ const TONES_BY_VERB = {
   cancelled: 'error',
 };
 
-export default function AuditEntryCard({ entry }) {
+export default function AuditEntryRow({ entry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDayAndTime } = useFormat();
+  const { formatTime } = useFormat();
   const { getTitle, getSubject, getDetails } = useAuditText();
   const { isRtl } = useTheme();
   // In Arabic, an amount would otherwise join the direction of a Latin name before it.
@@ -53,23 +55,34 @@ export default function AuditEntryCard({ entry }) {
   const openOrder = entry.orderId
     ? () => navigation.navigate('AdminOrder', { orderId: entry.orderId })
     : undefined;
+  const Container = openOrder ? Touchable : View;
 
   return (
-    <Card accessible onPress={openOrder}>
-      <Row gap="md">
-        <IconTile
-          name={ICONS_BY_SUBJECT[actionWords[0]]}
-          tone={TONES_BY_VERB[actionWords.at(-1)] ?? 'info'}
-        />
-        <Column grow>
-          <Text variant="label">{getTitle(entry)}</Text>
-          <Text color="secondary">{joinDetails(subject, getDetails(entry))}</Text>
-          <Text variant="caption" color="hint">
-            {joinDetails(formatDayAndTime(entry.createdAt), t('admin.audit.by', { name: entry.adminName }))}
+    <Container accessible style={styles.row} onPress={openOrder}>
+      <IconTile name={ICONS_BY_SUBJECT[actionWords[0]]} tone={TONES_BY_VERB[actionWords.at(-1)] ?? 'info'} />
+      <Column grow>
+        <Row>
+          <Text variant="label" grow>
+            {getTitle(entry)}
           </Text>
-        </Column>
-        {openOrder && <Icon name="chevron-forward" size={18} color="hint" />}
-      </Row>
-    </Card>
+          <Text variant="caption" color="hint">
+            {formatTime(entry.createdAt)}
+          </Text>
+        </Row>
+        <Row>
+          <Column grow>
+            <Text color="secondary">{joinDetails(subject, getDetails(entry))}</Text>
+            <Text variant="caption" color="hint">
+              {t('admin.audit.by', { name: entry.adminName })}
+            </Text>
+          </Column>
+          {openOrder && <Icon name="chevron-forward" size={18} color="hint" />}
+        </Row>
+      </Column>
+    </Container>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});
