@@ -5,7 +5,7 @@ import shutil
 import tempfile
 
 bind = os.environ.get("API_BIND", "127.0.0.1:8000")
-worker_class = "gevent"
+worker_class = "ataba.gunicorn_worker.DrainingWorker"
 # Each open socket counts, and HTTP requests hang once the limit is reached.
 worker_connections = 10_000
 # Longer than nginx's upstream keepalive_timeout, so that nginx is the side that closes.

@@ -12,7 +12,7 @@ from ataba.middleware.errors import register_error_handlers
 from ataba.middleware.observability import register_observability
 from ataba.middleware.rate_limits import register_rate_limits
 from ataba.middleware.security_headers import add_security_headers
-from ataba.models.database import create_database_engine, db_session
+from ataba.models.database import close_session, create_database_engine, db_session
 from ataba.module_loading import import_package_modules
 from ataba.openapi import configure_openapi
 
@@ -35,7 +35,7 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     app.extensions.update(settings=settings, adapters=adapters)
 
     db_session.configure(bind=create_database_engine(settings.database_url, settings.database_pool_size))
-    app.teardown_appcontext(lambda _error: db_session.remove())
+    app.teardown_appcontext(lambda _error: close_session())
 
     Mail(app)
     register_observability(app)

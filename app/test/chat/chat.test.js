@@ -5,6 +5,7 @@ import ChatButton from '../../src/components/chat/ChatButton';
 import NotificationListener from '../../src/components/notifications/NotificationListener';
 import { STORAGE_KEYS } from '../../src/constants/storageKeys';
 import ChatScreen from '../../src/screens/shared/chat/ChatScreen';
+import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '../../src/services/socketRequests';
 import { enqueueMessage, useChatOutboxStore } from '../../src/state/chatOutboxStore';
 import { buildOrder, RIDER } from '../orders/fixtures';
 import { buildUser } from '../support/fixtures';
@@ -136,6 +137,16 @@ test('a refused message keeps its text and shows the reason', async () => {
 
   expect(await screen.findByText('Not sent · This chat has closed.')).toBeVisible();
   expect(screen.getByText('Floor 3')).toBeVisible();
+});
+
+test('a message is sent again while the server is unavailable', async () => {
+  socketServer.onEvent('chat.send', () => ({ error: { code: 'service_unavailable' } }));
+  await renderWithListener(ChatScreen);
+  await sendText('Floor 3');
+
+  await advanceTime(ACKNOWLEDGEMENT_TIMEOUT_MS);
+
+  expect(socketServer.listPayloads('chat.send')).toHaveLength(2);
 });
 
 test('a message received in the open thread is marked as read', async () => {

@@ -1,14 +1,14 @@
 from dataclasses import dataclass
 
-import socketio
-
 from ataba.adapters.code_sender import CodeSender
 from ataba.adapters.events import EventPublisher
 from ataba.adapters.payment_gateway import PaymentGateway
 from ataba.adapters.photo_storage import DiskPhotoStorage
 from ataba.adapters.push_sender import PushSender
+from ataba.adapters.redis_events import RedisClientManager
+from ataba.adapters.redis_outages import CircuitBreaker
 from ataba.adapters.smtp import SmtpCodeSender
-from ataba.adapters.task_queue import REDIS_TIMEOUT_SECONDS, CeleryTaskQueue, TaskQueue
+from ataba.adapters.task_queue import CeleryTaskQueue, TaskQueue
 from ataba.config import Settings
 
 
@@ -27,14 +27,10 @@ class Adapters:
 
 def build_default_adapters(settings: Settings) -> Adapters:
     """Return the built-in adapters. Add an operator's own with `dataclasses.replace`."""
-    client_manager = socketio.RedisManager(
-        settings.redis_url,
-        channel=f"{settings.redis_key_prefix}:events",
-        redis_options={"socket_connect_timeout": REDIS_TIMEOUT_SECONDS},
-    )
+    circuit_breaker = CircuitBreaker()
     return Adapters(
         email_code_sender=SmtpCodeSender(settings),
         photo_storage=DiskPhotoStorage(settings.photo_directory),
-        event_publisher=EventPublisher(client_manager),
-        task_queue=CeleryTaskQueue(settings),
+        event_publisher=EventPublisher(RedisClientManager(settings, circuit_breaker)),
+        task_queue=CeleryTaskQueue(settings, circuit_breaker),
     )

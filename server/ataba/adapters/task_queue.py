@@ -2,9 +2,8 @@ from typing import Any, Protocol
 
 from celery import Celery
 
+from ataba.adapters.redis_outages import REDIS_TIMEOUT_OPTIONS, CircuitBreaker
 from ataba.config import Settings
-
-REDIS_TIMEOUT_SECONDS = 2
 
 
 class TaskQueue(Protocol):
@@ -21,17 +20,18 @@ def create_celery_client(settings: Settings, **options: Any) -> Celery:
         broker_connection_max_retries=None,
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:",
-            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            **REDIS_TIMEOUT_OPTIONS,
         },
     )
     return celery
 
 
 class CeleryTaskQueue:
-    def __init__(self, settings: Settings) -> None:
+    def __init__(self, settings: Settings, circuit_breaker: CircuitBreaker) -> None:
+        self.circuit_breaker = circuit_breaker
         self.celery = create_celery_client(settings)
         # A request must not wait for Redis to return: periodic tasks pick up whatever was not enqueued.
-        self.celery.conf.broker_transport_options.update(max_retries=0, socket_timeout=REDIS_TIMEOUT_SECONDS)
+        self.celery.conf.broker_transport_options.update(max_retries=0)
 
     def enqueue_task(self, task_name: str, *arguments: object) -> None:
-        self.celery.send_task(task_name, arguments, retry=False)
+        self.circuit_breaker.call_redis(lambda: self.celery.send_task(task_name, arguments, retry=False))

@@ -41,6 +41,8 @@ STATUSES_BY_CODE: dict[ReasonCode, int] = {
     ReasonCode.PAYMENT_DECLINED: HTTPStatus.PAYMENT_REQUIRED,
 }
 
+DATABASE_OUTAGE_ERRORS = (sqlalchemy_errors.OperationalError, sqlalchemy_errors.TimeoutError)
+
 logger = structlog.get_logger()
 
 
@@ -65,15 +67,14 @@ def handle_http_error(error: HTTPError) -> ErrorResponse:
     return serialize_refusal(RefusalError(code, message, details)), error.status_code
 
 
-def handle_database_outage(error: Exception) -> ErrorResponse:
+def report_database_outage(error: Exception) -> RefusalError:
+    """Log `error` and return the refusal that tells the client to try again."""
     logger.error("database_unavailable", exc_info=error)
-    return handle_refusal(
-        RefusalError(ReasonCode.SERVICE_UNAVAILABLE, "database is unavailable or overloaded")
-    )
+    return RefusalError(ReasonCode.SERVICE_UNAVAILABLE, "database is unavailable or overloaded")
 
 
 def register_error_handlers(app: APIFlask) -> None:
     app.error_processor(handle_http_error)
     app.register_error_handler(RefusalError, handle_refusal)
-    app.register_error_handler(sqlalchemy_errors.OperationalError, handle_database_outage)
-    app.register_error_handler(sqlalchemy_errors.TimeoutError, handle_database_outage)
+    for error_class in DATABASE_OUTAGE_ERRORS:
+        app.register_error_handler(error_class, lambda error: handle_refusal(report_database_outage(error)))

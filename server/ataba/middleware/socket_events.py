@@ -9,7 +9,7 @@ from pydantic import BaseModel, ValidationError
 
 from ataba.domain.enums import Role
 from ataba.domain.errors import ReasonCode, RefusalError
-from ataba.middleware.errors import serialize_refusal
+from ataba.middleware.errors import DATABASE_OUTAGE_ERRORS, report_database_outage, serialize_refusal
 from ataba.models.accounts.user import User
 from ataba.services.accounts.sessions import find_session_user
 from ataba.services.accounts.users import is_approved
@@ -31,6 +31,8 @@ def register_event(
             result = handler(_authorize_sender(roles), _parse_payload(payload_model, payload))
         except RefusalError as error:
             return {"error": serialize_refusal(error)}
+        except DATABASE_OUTAGE_ERRORS as error:
+            return {"error": serialize_refusal(report_database_outage(error))}
         return {"data": None if result is None else result.model_dump(mode="json")}
 
     socket_server.on_event(event_name, handle_event)

@@ -1,6 +1,8 @@
 """The engine and the session of the current request or task."""
 
-from sqlalchemy import URL, Engine, create_engine, make_url
+import psycopg
+from sqlalchemy import URL, Engine, create_engine, event, make_url
+from sqlalchemy.exc import DisconnectionError, OperationalError
 from sqlalchemy.orm import scoped_session, sessionmaker
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -15,7 +17,7 @@ def parse_database_url(database_url: str) -> URL:
 
 
 def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
-    return create_engine(
+    engine = create_engine(
         parse_database_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
@@ -27,3 +29,23 @@ def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
             "options": "-c timezone=UTC -c lock_timeout=10s -c jit=off",
         },
     )
+    event.listen(engine, "checkout", _reject_closed_connection)
+    return engine
+
+
+def close_session() -> None:
+    """End the session of a request or task. Its work is done, so a connection lost since then is no error."""
+    try:
+        db_session.remove()
+    except OperationalError:
+        db_session.registry.clear()
+
+
+def _reject_closed_connection(connection: psycopg.Connection, *_pool_arguments: object) -> None:
+    """Have the pool replace a connection that PostgreSQL closed. Unlike pool_pre_ping, it sends nothing."""
+    try:
+        # The first read takes PostgreSQL's shutdown message, and the second finds the EOF. Neither blocks.
+        connection.pgconn.consume_input()
+        connection.pgconn.consume_input()
+    except psycopg.OperationalError as error:
+        raise DisconnectionError from error

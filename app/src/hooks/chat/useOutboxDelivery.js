@@ -25,7 +25,7 @@ export function useOutboxDelivery() {
       if (storedMessage) {
         await cacheMessage(queryClient, storedMessage);
         dequeueMessage(clientId);
-      } else if (error) {
+      } else if (error && error.code !== 'service_unavailable') {
         setMessageError(clientId, error.code);
       }
     }

@@ -1,10 +1,11 @@
 """Session tokens. A token names a session row, so deleting the row revokes it immediately."""
 
+from collections.abc import Iterable
 from datetime import timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 
 from ataba.domain.clock import get_current_time
 from ataba.models.accounts.sign_in import UserSession
@@ -21,6 +22,10 @@ SELECT_SESSION_USER = (
     select(User)
     .join(UserSession)
     .where(UserSession.id == bindparam("session_id"), UserSession.expires_at > bindparam("now"))
+)
+SELECT_VALID_SESSION_IDS = select(UserSession.id).where(
+    UserSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))),
+    UserSession.expires_at > bindparam("now"),
 )
 
 
@@ -44,6 +49,11 @@ def find_session_user(session_id: UUID | None) -> User | None:
     if session_id is None:
         return None
     return db_session.scalar(SELECT_SESSION_USER, {"session_id": session_id, "now": get_current_time()})
+
+
+def filter_valid_session_ids(session_ids: Iterable[UUID]) -> set[UUID]:
+    parameters = {"session_ids": list(session_ids), "now": get_current_time()}
+    return set(db_session.scalars(SELECT_VALID_SESSION_IDS, parameters))
 
 
 def announce_account_change(user_id: UUID) -> None:
