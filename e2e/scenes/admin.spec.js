@@ -59,7 +59,7 @@ test('live board', async ({ openApp }) => {
   await acceptOffer(rider, assignedOrder);
   await createRider({ name: 'Omar Said', point: { lat: 30.062, lng: 31.214 } });
   await createRider({ name: 'Tarek Nabil', point: { lat: 30.046, lng: 31.247 } });
-  const store = await signInAsStore('koi-kitchen');
+  const store = await signInAsStore('forno-nile');
   const orders = [await placeOrder(customer, store.store), await placeOrder(customer, store.store)];
   await advanceOrder(orders[0], 'ready', { store });
   const page = await openApp({ account: admin });

@@ -42,7 +42,8 @@ test('opening hours', async ({ openApp }) => {
       { day: 5, open: '14:00', close: '02:00' },
     ],
   });
-  const ramadan = { label: 'Ramadan', startsOn: '2027-02-08', endsOn: '2027-03-08' };
+  const nextYear = new Date().getFullYear() + 1;
+  const ramadan = { label: 'Ramadan', startsOn: `${nextYear}-01-28`, endsOn: `${nextYear}-02-25` };
   await account.api.patch('/my-store', {
     hoursOverrides: [{ ...ramadan, intervals: [{ open: '17:00', close: '03:00' }] }],
   });

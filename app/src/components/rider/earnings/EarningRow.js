@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/core/useFormat';
 import { useBalanceFormat } from '../../../hooks/settlement/useBalanceFormat';
 import { joinDetails } from '../../../utils/text';
+import Touchable from '../../controls/Touchable';
 import ListRow from '../../data/ListRow';
-import Card from '../../ui/Card';
 import Text from '../../ui/Text';
 
 export default function EarningRow({ entry, timeZone, onPress }) {
@@ -19,7 +19,7 @@ export default function EarningRow({ entry, timeZone, onPress }) {
       : t(`rider.earnings.kinds.${entry.kind}`);
 
   return (
-    <Card padded={false} onPress={onPress}>
+    <Touchable onPress={onPress}>
       <ListRow
         icon={isParcel ? 'cube' : 'storefront'}
         tone={isCharge ? 'error' : 'primary'}
@@ -30,6 +30,6 @@ export default function EarningRow({ entry, timeZone, onPress }) {
           {formatBalance(entry.amount)}
         </Text>
       </ListRow>
-    </Card>
+    </Touchable>
   );
 }

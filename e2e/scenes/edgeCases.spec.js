@@ -1,0 +1,99 @@
+const { APP_URL } = require('../support/addresses');
+const { getButton } = require('../support/browsing');
+const { expect, test } = require('../support/fixtures');
+const { openTracking } = require('../support/orders');
+const {
+  advanceOrder,
+  createCustomer,
+  createRider,
+  createStore,
+  getCity,
+  placeOrder,
+  signInAsAdmin,
+  signInAsStore,
+} = require('../support/scenario');
+const { captureScreen } = require('../support/screenshots');
+
+const LONG_STORE_NAMES = {
+  nameEn: 'Abu Abdulrahman and Sons Traditional Kuwaiti Kitchen',
+  nameAr: 'مطابخ ومطاعم أبو عبد الرحمن وأولاده للمأكولات الكويتية الشعبية',
+};
+const LONG_ITEM_NAMES = {
+  nameEn: 'Whole slow-roasted lamb on saffron rice with nuts and raisins',
+  nameAr: 'خروف كامل مشوي على نار هادئة مع أرز الزعفران والمكسرات والزبيب',
+};
+
+async function openWithoutMap(openApp, options) {
+  const page = await openApp(options);
+  await page.goto(`${APP_URL}&map=off`);
+  return page;
+}
+
+test('long names, a three-digit currency and no photos', async ({ openApp }) => {
+  const { center } = await getCity('Kuwait City');
+  const operator = await createStore({ ...LONG_STORE_NAMES, ...center });
+  const section = await operator.api.post('/my-store/sections', {
+    nameEn: 'Feasts for weddings and family gatherings',
+    nameAr: 'ولائم الأعراس والمناسبات والتجمعات العائلية',
+  });
+  await operator.api.post('/my-store/items', { sectionId: section.id, ...LONG_ITEM_NAMES, price: '128.750' });
+  const customer = await createCustomer({
+    name: 'عبد الرحمن بن عبد العزيز المطيري',
+    cityName: 'Kuwait City',
+    address: {
+      label: 'ديوانية العائلة الكبيرة',
+      line: 'قطعة 12 شارع الشيخ جابر المبارك الصباح، الشرق',
+      ...center,
+    },
+  });
+  const page = await openApp({ account: customer });
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await captureScreen(page, 'edgeCases/search');
+  await getButton(page, /^Abu Abdulrahman/).click();
+  await getButton(page, /^Whole slow-roasted/).click();
+  await captureScreen(page, 'edgeCases/item-sheet');
+  await getButton(page, /^Add.* · KWD/).click();
+  await captureScreen(page, 'edgeCases/restaurant');
+  await getButton(page, 'View cart').click();
+  await captureScreen(page, 'edgeCases/cart');
+  await getButton(page, 'Go to checkout').click();
+  await captureScreen(page, 'edgeCases/checkout');
+  await getButton(page, 'Place order').click();
+  await expect(getButton(page, 'Cancel order')).toBeVisible();
+  await captureScreen(page, 'edgeCases/tracking');
+  await page.reload();
+  await expect(getButton(page, 'Track order')).toBeVisible();
+  await captureScreen(page, 'edgeCases/home');
+
+  const operatorPage = await openApp({ account: operator });
+  await expect(getButton(operatorPage, 'Reject')).toBeVisible();
+  await captureScreen(operatorPage, 'edgeCases/board');
+  await operatorPage.getByRole('tab', { name: 'Catalog' }).click();
+  await captureScreen(operatorPage, 'edgeCases/catalog');
+});
+
+test('build without a map', async ({ openApp }) => {
+  const [customer, store, rider] = [await createCustomer(), await signInAsStore(), await createRider()];
+  await advanceOrder(await placeOrder(customer, store.store), 'picked_up', { store, rider });
+
+  const riderPage = await openWithoutMap(openApp, { account: rider, point: rider.point });
+  await riderPage.getByRole('tab', { name: 'Active job' }).click();
+  await expect(getButton(riderPage, 'Delivered')).toBeVisible();
+  await captureScreen(riderPage, 'edgeCases/no-map-job');
+  await riderPage.close();
+
+  const page = await openWithoutMap(openApp, { account: customer });
+  await openTracking(page);
+  await captureScreen(page, 'edgeCases/no-map-tracking');
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await getButton(page, 'Addresses').click();
+  await getButton(page, /^Home/).click();
+  await captureScreen(page, 'edgeCases/no-map-address');
+  await getButton(page, 'Location').click();
+  await captureScreen(page, 'edgeCases/no-map-pin');
+
+  const adminPage = await openWithoutMap(openApp, { account: await signInAsAdmin() });
+  await adminPage.getByText('Riders on the map').evaluate((heading) => heading.scrollIntoView());
+  await captureScreen(adminPage, 'edgeCases/no-map-live');
+});
