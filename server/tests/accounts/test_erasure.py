@@ -155,7 +155,7 @@ def create_rider_data():
 
 def create_store_operator_data():
     owner = create_user(Role.STORE_OPERATOR)
-    photo = Photo(uploader_id=owner.id)
+    photo = Photo(uploader_id=owner.id, may_be_unused=False)
     insert_rows(photo)
     store = StoreFactory(
         owner=owner, phone=PHONE, address_line=TEXT, status_reason=TEXT, lat=LAT, lng=LNG, photo_id=photo.id

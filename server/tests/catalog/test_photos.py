@@ -107,3 +107,15 @@ def test_photo_in_use_does_not_expire(client, upload_photo, run_task, time_machi
     run_task("catalog.delete_unused_photos")
 
     assert client.get(photo["url"], buffered=True).status_code == 200
+
+
+def test_photo_expires_after_its_store_removes_it(client, store_client, upload_photo, run_task, time_machine):
+    photo = upload_photo(build_image_file())
+    store_client.patch("/my-store", json={"photoId": photo["id"]})
+    time_machine.move_to(get_current_time() + timedelta(days=2))
+    run_task("catalog.delete_unused_photos")
+
+    store_client.patch("/my-store", json={"photoId": None})
+    run_task("catalog.delete_unused_photos")
+
+    assert client.get(photo["url"], buffered=True).status_code == 404

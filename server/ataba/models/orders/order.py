@@ -25,7 +25,6 @@ from ataba.models.orders.order_event import OrderEvent
 from ataba.models.orders.order_line import OrderLine
 
 IS_UNFINISHED = text("finished_at IS NULL")
-IS_FINISHED = text("finished_at IS NOT NULL")
 IS_PAYMENT_PENDING = text("confirmed_at IS NULL AND finished_at IS NULL")
 
 
@@ -41,7 +40,7 @@ class Order(Base):
         Index(None, "customer_id", "created_at"),
         Index(None, "store_id", "created_at"),
         Index(None, "city_id", "created_at"),
-        Index(None, "rider_id", "finished_at", postgresql_where=IS_FINISHED),
+        Index(None, "rider_id", "created_at", postgresql_where=text("rider_id IS NOT NULL")),
         Index(None, "coupon_id", "customer_id", postgresql_where=text("coupon_id IS NOT NULL")),
         Index("ix_orders_payment_pending", "created_at", postgresql_where=IS_PAYMENT_PENDING),
         Index("ix_orders_unfinished_by_city", "city_id", "status", postgresql_where=IS_UNFINISHED),

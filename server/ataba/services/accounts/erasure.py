@@ -25,6 +25,7 @@ from ataba.services.accounts.sessions import announce_account_change
 from ataba.services.accounts.users import lock_owned_store, lock_rider_profile
 from ataba.services.catalog.ownership import mark_catalog_changed
 from ataba.services.core.hashing import compute_keyed_hash
+from ataba.services.photos.uploads import release_photos
 
 STATUSES_AFTER_ERASURE = {
     ApprovalStatus.PENDING: ApprovalStatus.DECLINED,
@@ -62,7 +63,7 @@ def _erase_store(store: Store) -> None:
     store.phone = None
     store.address_line = ""
     store.lat, store.lng = store.city.center
-    # The task that deletes unused photos removes the files.
+    release_photos(Photo.uploader_id == store.owner_id)
     store.photo_id = None
     db_session.execute(
         update(Item)

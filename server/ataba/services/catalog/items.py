@@ -19,7 +19,7 @@ from ataba.services.browse.items import build_item_response
 from ataba.services.catalog.ownership import lock_owned_catalog, mark_catalog_changed
 from ataba.services.catalog.sections import get_section
 from ataba.services.core.transactions import commit_transaction
-from ataba.services.photos.uploads import validate_photo_change
+from ataba.services.photos.uploads import prepare_photo_change
 
 
 def build_own_item_response(item: Item, currency: str) -> OwnItemResponse:
@@ -72,7 +72,7 @@ def _save_item(user: User, store: Store, item: Item, item_input: ItemInput) -> O
     currency = store.city.currency
     section = get_section(store, item_input.section_id)
     validate_precision(item_input.price, currency, "price")
-    validate_photo_change(user, item.photo_id, item_input.photo_id)
+    prepare_photo_change(user, item.photo_id, item_input.photo_id)
     _validate_sku(item, item_input.sku)
 
     if item.section_id != section.id:

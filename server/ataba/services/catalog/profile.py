@@ -22,7 +22,7 @@ from ataba.services.accounts.sessions import announce_account_change
 from ataba.services.catalog.ownership import get_owned_store
 from ataba.services.cities import match_city
 from ataba.services.core.transactions import commit_transaction, lock_row
-from ataba.services.photos.uploads import validate_photo_change
+from ataba.services.photos.uploads import prepare_photo_change
 from ataba.services.photos.urls import build_photo_url
 
 EDITABLE_APPLICATION_STATUSES = (ApprovalStatus.PENDING, ApprovalStatus.DECLINED)
@@ -69,7 +69,7 @@ def update_own_store(user: User, store_update: OwnStoreUpdate) -> OwnStoreRespon
         _validate_no_pending_deletion(lock_row(User, user.id))
     store = get_owned_store(user, lock=True)
     if "photo_id" in store_update.model_fields_set:
-        validate_photo_change(user, store.photo_id, store_update.photo_id)
+        prepare_photo_change(user, store.photo_id, store_update.photo_id)
         store.photo_id = store_update.photo_id
     if store_update.location is not None:
         _move_store(store, store_update.location)

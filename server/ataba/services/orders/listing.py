@@ -3,7 +3,7 @@
 from datetime import timedelta
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, true
 
 from ataba.domain.clock import get_current_time
 from ataba.domain.enums import OrderStatus, Role
@@ -27,8 +27,7 @@ MAX_PLACEMENT_DELAY = timedelta(days=8)
 SCOPE_CONDITIONS = {
     "active": Order.finished_at.is_(None),
     "past": Order.finished_at.is_not(None),
-    # Always true, but a rider's orders are indexed only by these two partial conditions.
-    None: Order.finished_at.is_(None) | Order.finished_at.is_not(None),
+    None: true(),
 }
 
 

@@ -19,7 +19,6 @@ from ataba.services.core.transactions import commit_transaction
 CACHE_LIFETIME = timedelta(days=365)
 # A photo is uploaded before the form that uses it is saved.
 UNUSED_PHOTO_LIFETIME = timedelta(days=1)
-EXPIRY_BATCH_SIZE = 500
 
 
 def send_photo(photo_id: UUID, size: PhotoSize) -> Response:
@@ -33,19 +32,28 @@ def send_photo(photo_id: UUID, size: PhotoSize) -> Response:
 
 
 def delete_unused_photos() -> None:
-    photos = db_session.scalars(
+    statement = (
         select(Photo)
-        .where(
-            Photo.created_at < get_current_time() - UNUSED_PHOTO_LIFETIME,
-            ~exists().where(Item.photo_id == Photo.id),
-            ~exists().where(Store.photo_id == Photo.id),
-        )
-        .limit(EXPIRY_BATCH_SIZE)
+        .where(Photo.may_be_unused, Photo.created_at < get_current_time() - UNUSED_PHOTO_LIFETIME)
+        .order_by(Photo.created_at)
+        .limit(1)
         .with_for_update(skip_locked=True)
-    ).all()
-    # Files go first: if the commit fails, the next run finds the rows again.
-    for photo in photos:
-        for size in PhotoSize:
-            get_adapters().photo_storage.delete_file(build_photo_file_name(photo.id, size))
-        db_session.delete(photo)
-    commit_transaction()
+    )
+    while photo := db_session.scalar(statement):
+        if _is_in_use(photo):
+            photo.may_be_unused = False
+        else:
+            _delete_photo(photo)
+        commit_transaction()
+
+
+def _is_in_use(photo: Photo) -> bool:
+    is_referenced = exists().where(Item.photo_id == photo.id) | exists().where(Store.photo_id == photo.id)
+    return db_session.scalars(select(is_referenced)).one()
+
+
+def _delete_photo(photo: Photo) -> None:
+    # Files go first: if the commit fails, the next run finds the row again.
+    for size in PhotoSize:
+        get_adapters().photo_storage.delete_file(build_photo_file_name(photo.id, size))
+    db_session.delete(photo)

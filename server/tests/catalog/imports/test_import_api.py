@@ -182,3 +182,15 @@ def test_import_is_deleted_after_a_day(store_client, preview_import, run_task, t
     run_task("catalog.sweep_imports")
 
     assert store_client.get(import_path).status_code == 404
+
+
+def test_statement_count_does_not_grow_with_the_rows(store_client, preview_import, record_statements):
+    path = f"{preview_import(MENU)}/rows?outcome=new"
+    with record_statements() as short_list_statements:
+        store_client.get(f"{path}&limit=1")
+
+    with record_statements() as long_list_statements:
+        rows = store_client.get(path).json["items"]
+
+    assert len(rows) > 1
+    assert len(long_list_statements) == len(short_list_statements)
