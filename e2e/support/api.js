@@ -3,9 +3,9 @@ const { randomUUID } = require('node:crypto');
 const { API_URL } = require('./addresses');
 
 /** Returns `{ get, post, put, patch, delete }`. Each resolves to the response body and throws on a refusal. */
-function createApi(token) {
+function createApi({ token, apiUrl = API_URL } = {}) {
   async function sendRequest(method, path, body) {
-    const response = await fetch(`${API_URL}${path}`, {
+    const response = await fetch(`${apiUrl}${path}`, {
       method,
       headers: {
         'Content-Type': 'application/json',
@@ -29,8 +29,8 @@ const guestApi = createApi();
 
 const generateEmail = () => `user.${randomUUID().slice(0, 8)}@example.org`;
 
-async function getSentCode(recipient) {
-  const { code } = await guestApi.get(`/dev/codes?recipient=${encodeURIComponent(recipient)}`);
+async function getSentCode(recipient, api = guestApi) {
+  const { code } = await api.get(`/dev/codes?recipient=${encodeURIComponent(recipient)}`);
   return code;
 }
 
@@ -38,7 +38,7 @@ async function getSentCode(recipient) {
 async function signIn(email) {
   await guestApi.post('/auth/request', { email });
   const session = await guestApi.post('/auth/verify', { email, code: await getSentCode(email) });
-  return { ...session, api: createApi(session.token) };
+  return { ...session, api: createApi({ token: session.token }) };
 }
 
 /** Signs up a new user and completes onboarding with `profile`. */
@@ -47,4 +47,4 @@ async function signUp(profile) {
   return { ...account, user: await account.api.patch('/me', profile) };
 }
 
-module.exports = { generateEmail, getSentCode, guestApi, signIn, signUp };
+module.exports = { createApi, generateEmail, getSentCode, guestApi, signIn, signUp };

@@ -1,7 +1,7 @@
 const { test: baseTest, expect } = require('@playwright/test');
 
 const { STORAGE_KEYS } = require('../../app/src/constants/storageKeys');
-const { APP_URL } = require('./addresses');
+const { API_PORT, APP_ORIGIN } = require('./addresses');
 const { cleanUpScenario } = require('./scenario');
 
 const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
@@ -35,11 +35,12 @@ const test = baseTest.extend({
         address = account?.address ?? null,
         point,
         language = 'en',
+        apiPort = API_PORT,
         ...contextOptions
       } = {}) => {
         const localStorage = buildDeviceStorage({ account, city, address, language });
         const context = await browser.newContext({
-          storageState: { cookies: [], origins: [{ origin: new URL(APP_URL).origin, localStorage }] },
+          storageState: { cookies: [], origins: [{ origin: APP_ORIGIN, localStorage }] },
           permissions: ['clipboard-read', 'clipboard-write', ...(point ? ['geolocation'] : [])],
           geolocation: point && { latitude: point.lat, longitude: point.lng },
           reducedMotion: 'reduce',
@@ -52,7 +53,7 @@ const test = baseTest.extend({
         await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
         // Without this API NetInfo follows the online and offline events, which context.setOffline() fires.
         await page.addInitScript(() => delete Navigator.prototype.connection);
-        await page.goto(APP_URL, { timeout: 0 });
+        await page.goto(`${APP_ORIGIN}/?apiPort=${apiPort}`, { timeout: 0 });
         return page;
       },
     );

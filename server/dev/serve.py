@@ -18,9 +18,7 @@ def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--host", default="127.0.0.1", help="0.0.0.0 lets a phone on the LAN connect")
     parser.add_argument("--port", type=int, default=5001)
-    parser.add_argument(
-        "--temporary", action="store_true", help="use a new database and drop it on exit"
-    )
+    parser.add_argument("--temporary", action="store_true", help="use a new database and drop it on exit")
     parser.add_argument("--no-seed", action="store_true", help="leave a new database empty")
     parser.add_argument("--simulate", action="store_true", help="also run the simulator")
     return parser.parse_args()
@@ -42,6 +40,7 @@ def main() -> None:
         state_directory.mkdir(exist_ok=True)
         if arguments.temporary:
             stack.callback(shutil.rmtree, state_directory)
+            print(f"Temporary database: {state_directory.name}", flush=True)
         environment = {**os.environ, "DATABASE_URL": database_url}
         if not arguments.no_seed:
             subprocess.run([sys.executable, "-m", "dev.seed"], env=environment, check=True)

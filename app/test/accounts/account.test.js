@@ -5,8 +5,9 @@ import CuisinePreferencesScreen from '../../src/screens/shared/account/CuisinePr
 import ProfileScreen from '../../src/screens/shared/account/ProfileScreen';
 import { buildFixture } from '../support/contract';
 import { buildConfig, buildUser } from '../support/fixtures';
+import { enterText, pressButton } from '../support/interactions';
 import { renderScreen, server } from '../support/render';
-import { applyAccountUpdate, enterText, listRequestBodies, pressButton } from './fixtures';
+import { applyAccountUpdate } from './fixtures';
 
 beforeEach(() => server.setRoutes({ 'PATCH /me': applyAccountUpdate }));
 
@@ -58,7 +59,9 @@ test('the profile saves the name and the contact number', async () => {
 
   await pressButton('Save');
 
-  expect(listRequestBodies('PATCH /me')).toEqual([{ name: 'Mona Adel', contactPhone: '+96550099999' }]);
+  expect(server.listRequestBodies('PATCH /me')).toEqual([
+    { name: 'Mona Adel', contactPhone: '+96550099999' },
+  ]);
 });
 
 test('a cleared contact number is sent without a calling code', async () => {
@@ -67,7 +70,7 @@ test('a cleared contact number is sent without a calling code', async () => {
 
   await pressButton('Save');
 
-  expect(listRequestBodies('PATCH /me')[0].contactPhone).toBe('');
+  expect(server.listRequestBodies('PATCH /me')[0].contactPhone).toBe('');
 });
 
 test('cuisine preferences are saved as toggled', async () => {
@@ -79,5 +82,5 @@ test('cuisine preferences are saved as toggled', async () => {
 
   await pressButton(/^Save/);
 
-  expect(listRequestBodies('PATCH /me')).toEqual([{ preferredCuisines: ['sushi', 'flowers'] }]);
+  expect(server.listRequestBodies('PATCH /me')).toEqual([{ preferredCuisines: ['sushi', 'flowers'] }]);
 });

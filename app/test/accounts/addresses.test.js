@@ -4,8 +4,9 @@ import AddressBar from '../../src/components/addresses/AddressBar';
 import AddressesScreen from '../../src/screens/customer/addresses/AddressesScreen';
 import { buildUser, CAIRO } from '../support/fixtures';
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
+import { enterText, pressButton, pressRadio } from '../support/interactions';
 import { renderScreen, server } from '../support/render';
-import { buildAddress, enterText, listRequestBodies, pressButton, pressRadio } from './fixtures';
+import { buildAddress } from './fixtures';
 
 const user = buildUser();
 
@@ -41,7 +42,7 @@ describe('address list', () => {
 
     await submitWorkAddress();
 
-    expect(listRequestBodies('POST /addresses')).toEqual([
+    expect(server.listRequestBodies('POST /addresses')).toEqual([
       { label: 'Work', line: '5 Nile St', notes: '', ...CAIRO.center },
     ]);
   });

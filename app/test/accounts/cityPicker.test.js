@@ -2,11 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import CityPickerScreen from '../../src/screens/customer/addresses/CityPickerScreen';
 import WelcomeScreen from '../../src/screens/customer/addresses/WelcomeScreen';
+import SignInScreen from '../../src/screens/shared/account/SignInScreen';
 import { useDestinationStore } from '../../src/state/destinationStore';
 import { CAIRO } from '../support/fixtures';
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
-import { adapters, renderScreen, server } from '../support/render';
-import { buildAddress, KUWAIT_CITY, pressButton } from './fixtures';
+import { pressButton } from '../support/interactions';
+import { adapters, advanceTime, renderScreen, renderStack, server } from '../support/render';
+import { buildAddress, KUWAIT_CITY } from './fixtures';
 
 beforeEach(() => {
   useDestinationStore.setState({ city: null });
@@ -83,4 +85,16 @@ test.each([
   await pressButton(new RegExp(`^${cityName}`));
 
   expect(useDestinationStore.getState().address).toEqual(expectedAddress);
+});
+
+test('a location match that arrives during sign-in does not interrupt it', async () => {
+  const match = Promise.withResolvers();
+  server.setRoutes({ 'GET /cities/match': () => match.promise });
+  await renderStack({ Welcome: WelcomeScreen, SignIn: SignInScreen });
+  await pressButton('Sign in');
+
+  match.resolve(CAIRO);
+  await advanceTime(0);
+
+  expect(useDestinationStore.getState().city).toBeNull();
 });

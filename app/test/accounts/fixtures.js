@@ -1,9 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { useSessionStore } from '../../src/state/sessionStore';
 import { buildFixture } from '../support/contract';
 import { CAIRO } from '../support/fixtures';
-import { server } from '../support/render';
 
 export const KUWAIT_CITY = {
   ...CAIRO,
@@ -27,8 +24,3 @@ export function buildAddress({ city = CAIRO, ...fields } = {}) {
 }
 
 export const applyAccountUpdate = ({ body }) => ({ ...useSessionStore.getState().user, ...body });
-export const listRequestBodies = (route) => server.listRequests(route).map(({ body }) => body);
-
-export const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-export const pressRadio = async (name) => userEvent.press(await screen.findByRole('radio', { name }));
-export const enterText = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);

@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import SignInScreen from '../../src/screens/shared/account/SignInScreen';
 import { buildUser } from '../support/fixtures';
 import { buildRefusal, NETWORK_ERROR } from '../support/inMemoryServer';
+import { enterText, pressButton, pressRadio } from '../support/interactions';
 import { renderScreen, server } from '../support/render';
-import { applyAccountUpdate, enterText, listRequestBodies, pressButton, pressRadio } from './fixtures';
+import { applyAccountUpdate } from './fixtures';
 
 beforeEach(async () => {
   server.setRoutes({ 'PATCH /me': applyAccountUpdate, 'PUT /me/referrer': null });
@@ -23,7 +24,7 @@ test('the name and the chosen role are saved', async () => {
 
   await pressButton('Continue');
 
-  expect(listRequestBodies('PATCH /me')).toEqual([{ name: 'Karim', role: 'rider', contactPhone: '' }]);
+  expect(server.listRequestBodies('PATCH /me')).toEqual([{ name: 'Karim', role: 'rider', contactPhone: '' }]);
 });
 
 test('an unknown invite code keeps onboarding open', async () => {
@@ -45,7 +46,7 @@ test('an invite code is applied once even if saving the name is retried', async 
 
   await pressButton('Continue');
 
-  expect(listRequestBodies('PUT /me/referrer')).toEqual([{ code: 'K7M2QX' }]);
+  expect(server.listRequestBodies('PUT /me/referrer')).toEqual([{ code: 'K7M2QX' }]);
 });
 
 test('leaving asks to sign out', async () => {

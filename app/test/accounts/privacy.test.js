@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import DataDeletionScreen from '../../src/screens/shared/account/DataDeletionScreen';
 import PrivacyScreen from '../../src/screens/shared/account/PrivacyScreen';
 import { buildUser } from '../support/fixtures';
+import { pressButton } from '../support/interactions';
 import { renderScreen, server } from '../support/render';
-import { pressButton } from './fixtures';
 
 const DELETION_REQUEST = {
   status: 'received',

@@ -4,8 +4,9 @@ import RootNavigator from '../../src/navigation/RootNavigator';
 import { useDestinationStore } from '../../src/state/destinationStore';
 import { buildUser, CAIRO } from '../support/fixtures';
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
+import { enterText, pressButton, pressRadio } from '../support/interactions';
 import { adapters, renderInShell, server, socketServer } from '../support/render';
-import { applyAccountUpdate, enterText, listRequestBodies, pressButton, pressRadio } from './fixtures';
+import { applyAccountUpdate } from './fixtures';
 
 const APPLICATION = { cityId: CAIRO.id, vehicleType: 'car', plateNumber: 'KMS 4821', status: 'pending' };
 
@@ -53,7 +54,7 @@ test('a bicycle is sent without a plate number', async () => {
 
   await pressButton('Send application');
 
-  expect(listRequestBodies('PUT /rider/application')).toEqual([
+  expect(server.listRequestBodies('PUT /rider/application')).toEqual([
     { cityId: CAIRO.id, vehicleType: 'bicycle', plateNumber: null },
   ]);
 });

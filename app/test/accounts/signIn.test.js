@@ -5,8 +5,8 @@ import { STORAGE_KEYS } from '../../src/constants/storageKeys';
 import SignInScreen from '../../src/screens/shared/account/SignInScreen';
 import { buildConfig, buildUser } from '../support/fixtures';
 import { buildRefusal, NETWORK_ERROR } from '../support/inMemoryServer';
+import { enterText, pressButton, pressRadio } from '../support/interactions';
 import { adapters, advanceTime, renderScreen, server } from '../support/render';
-import { enterText, listRequestBodies, pressButton, pressRadio } from './fixtures';
 
 const SESSION = { token: 'new-token', user: buildUser() };
 
@@ -39,7 +39,9 @@ describe('identity step', () => {
 
     await submitPhone('١٠٠١٢٣٤٥٦٧');
 
-    expect(listRequestBodies('POST /auth/request')).toEqual([{ phone: '+201001234567', language: 'en' }]);
+    expect(server.listRequestBodies('POST /auth/request')).toEqual([
+      { phone: '+201001234567', language: 'en' },
+    ]);
   });
 
   test('choosing a country replaces the calling code', async () => {
@@ -50,7 +52,7 @@ describe('identity step', () => {
 
     await pressButton('Send code');
 
-    expect(listRequestBodies('POST /auth/request')[0].phone).toBe('+96550012345');
+    expect(server.listRequestBodies('POST /auth/request')[0].phone).toBe('+96550012345');
   });
 
   test('an installation without a phone sender offers only e-mail', async () => {
@@ -126,7 +128,9 @@ describe('code step', () => {
 
     await enterText('6-digit code', '١٢٣ ٤٥٦');
 
-    expect(listRequestBodies('POST /auth/verify')).toEqual([{ phone: '+201001234567', code: '123456' }]);
+    expect(server.listRequestBodies('POST /auth/verify')).toEqual([
+      { phone: '+201001234567', code: '123456' },
+    ]);
   });
 
   test('an existing user returns to the previous screen', async () => {
@@ -173,7 +177,10 @@ describe('code step', () => {
 
     await pressButton('Try again');
 
-    expect(listRequestBodies('POST /auth/verify').map(({ code }) => code)).toEqual(['123456', '123456']);
+    expect(server.listRequestBodies('POST /auth/verify').map(({ code }) => code)).toEqual([
+      '123456',
+      '123456',
+    ]);
   });
 
   test('a new code can be requested after thirty seconds', async () => {

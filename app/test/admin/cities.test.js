@@ -3,8 +3,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 import CitiesScreen from '../../src/screens/admin/cities/CitiesScreen';
 import CityEditorScreen from '../../src/screens/admin/cities/CityEditorScreen';
 import { buildPage } from '../support/inMemoryServer';
+import { pressButton, pressControl, pressRadio } from '../support/interactions';
 import { server } from '../support/render';
-import { buildAdminCity, listRequestBodies, pressControl, renderAdminScreen } from './fixtures';
+import { buildAdminCity, renderAdminScreen } from './fixtures';
 
 const ACTIVATION_ROUTE = 'PUT /admin/cities/{city_id}/activation';
 const EGYPT = {
@@ -19,8 +20,8 @@ async function startNewCity() {
   await renderAdminScreen(CityEditorScreen);
   await userEvent.paste(await screen.findByLabelText(/English/), 'Giza');
   await userEvent.paste(screen.getByLabelText(/Arabic/), 'الجيزة');
-  await pressControl('button', /^Country/);
-  await pressControl('radio', 'Egypt');
+  await pressButton(/^Country/);
+  await pressRadio('Egypt');
 }
 
 beforeEach(() =>
@@ -37,27 +38,27 @@ test('the switch opens a city', async () => {
 
   await pressControl('switch', 'Cairo is open');
 
-  expect(listRequestBodies(ACTIVATION_ROUTE)).toEqual([{ active: true }]);
+  expect(server.listRequestBodies(ACTIVATION_ROUTE)).toEqual([{ active: true }]);
 });
 
 test('a city is closed only after confirmation', async () => {
   await renderAdminScreen(CitiesScreen);
 
   await pressControl('switch', 'Cairo is open');
-  expect(listRequestBodies(ACTIVATION_ROUTE)).toEqual([]);
+  expect(server.listRequestBodies(ACTIVATION_ROUTE)).toEqual([]);
 
-  await pressControl('button', 'Close the city');
-  expect(listRequestBodies(ACTIVATION_ROUTE)).toEqual([{ active: false }]);
+  await pressButton('Close the city');
+  expect(server.listRequestBodies(ACTIVATION_ROUTE)).toEqual([{ active: false }]);
 });
 
 test('the country supplies the currency, time zone and tariffs of a new city', async () => {
   await startNewCity();
-  await pressControl('button', /City center/);
-  await pressControl('button', 'Confirm location');
+  await pressButton(/City center/);
+  await pressButton('Confirm location');
 
-  await pressControl('button', 'Create city');
+  await pressButton('Create city');
 
-  expect(listRequestBodies('POST /admin/cities')).toMatchObject([
+  expect(server.listRequestBodies('POST /admin/cities')).toMatchObject([
     { nameEn: 'Giza', currency: 'EGP', timeZone: 'Africa/Cairo', riderBasePay: '20.00' },
   ]);
 });
@@ -65,19 +66,21 @@ test('the country supplies the currency, time zone and tariffs of a new city', a
 test('a new city needs a center', async () => {
   await startNewCity();
 
-  await pressControl('button', 'Create city');
+  await pressButton('Create city');
 
   expect(await screen.findByText(/Some details aren’t right/)).toBeVisible();
-  expect(listRequestBodies('POST /admin/cities')).toEqual([]);
+  expect(server.listRequestBodies('POST /admin/cities')).toEqual([]);
 });
 
 test('an edited commission is saved as a number', async () => {
   await renderAdminScreen(CityEditorScreen, { params: { city: buildAdminCity() } });
 
   await userEvent.paste(await screen.findByLabelText('Commission'), '١٢٫٥');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
-  expect(listRequestBodies('PUT /admin/cities/{city_id}')).toMatchObject([{ commissionPercent: 12.5 }]);
+  expect(server.listRequestBodies('PUT /admin/cities/{city_id}')).toMatchObject([
+    { commissionPercent: 12.5 },
+  ]);
 });
 
 test('the currency of a city in use cannot be chosen', async () => {

@@ -1,5 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { buildOrder } from '../orders/fixtures';
 import { buildFixture } from '../support/contract';
 import { buildUser, CAIRO } from '../support/fixtures';
@@ -25,9 +23,3 @@ export function renderAdminScreen(ScreenComponent, { cities = [buildAdminCity()]
   server.setRoutes({ 'GET /admin/cities': buildPage(cities) });
   return renderScreen(ScreenComponent, { user: ADMIN, ...options });
 }
-
-/** Presses the last match, which is the one in the topmost sheet or dialog. */
-export const pressControl = async (role, name) =>
-  userEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-
-export const listRequestBodies = (route) => server.listRequests(route).map((request) => request.body);

@@ -8,13 +8,14 @@ import { i18n } from '../../src/services/i18n';
 import { buildOrder } from '../orders/fixtures';
 import { buildFixture } from '../support/contract';
 import { buildPage } from '../support/inMemoryServer';
+import { pressButton } from '../support/interactions';
 import { server } from '../support/render';
-import { pressControl, renderAdminScreen } from './fixtures';
+import { renderAdminScreen } from './fixtures';
 
 test('More opens the list of riders', async () => {
   const { navigationActions } = await renderAdminScreen(MoreScreen);
 
-  await pressControl('button', 'Riders');
+  await pressButton('Riders');
 
   expect(navigationActions).toMatchObject([{ name: 'Partners', params: { kind: 'riders' } }]);
 });
@@ -26,7 +27,7 @@ test('an order that is found by its number opens', async () => {
   const { navigationActions } = await renderAdminScreen(OrderSearchScreen);
 
   await userEvent.paste(await screen.findByLabelText('Order number or phone'), '4821');
-  await pressControl('button', /Bayt Al Sham/);
+  await pressButton(/Bayt Al Sham/);
 
   expect(navigationActions).toMatchObject([{ name: 'AdminOrder', params: { orderId: 'order-1' } }]);
 });

@@ -4,8 +4,9 @@ import { Linking } from 'react-native';
 import LiveScreen from '../../src/screens/admin/operations/LiveScreen';
 import { buildFixture } from '../support/contract';
 import { buildPage } from '../support/inMemoryServer';
+import { pressButton, pressRadio } from '../support/interactions';
 import { advanceTime, server } from '../support/render';
-import { buildAdminCity, listRequestBodies, pressControl, renderAdminScreen } from './fixtures';
+import { buildAdminCity, renderAdminScreen } from './fixtures';
 
 const BOARD_ROUTE = 'GET /admin/cities/{city_id}/live-board';
 const OFFER_ROUTE = 'POST /admin/orders/{order_id}/offers';
@@ -27,7 +28,7 @@ beforeEach(() => setBoard());
 test('a new installation leads to the city editor', async () => {
   const { navigationActions } = await renderAdminScreen(LiveScreen, { cities: [] });
 
-  await pressControl('button', 'Add a city');
+  await pressButton('Add a city');
 
   expect(navigationActions).toMatchObject([{ name: 'CityEditor' }]);
 });
@@ -46,16 +47,16 @@ test('the switcher loads the board of another city', async () => {
   const cities = [buildAdminCity(), buildAdminCity({ id: 'city-kuwait', nameEn: 'Kuwait City' })];
   await renderAdminScreen(LiveScreen, { cities });
 
-  await pressControl('button', 'City · Cairo');
-  await pressControl('radio', 'Kuwait City');
+  await pressButton('City · Cairo');
+  await pressRadio('Kuwait City');
 
-  expect(server.listRequests(BOARD_ROUTE).at(-1).path).toBe('/admin/cities/city-kuwait/live-board');
+  expect(server.getLastRequest(BOARD_ROUTE).path).toBe('/admin/cities/city-kuwait/live-board');
 });
 
 test('a bar shows its hour in the time zone of the city', async () => {
   await renderAdminScreen(LiveScreen);
 
-  await pressControl('button', /9 orders/);
+  await pressButton(/9 orders/);
 
   expect(screen.getByText('12 PM · 9 orders')).toBeVisible();
 });
@@ -81,7 +82,7 @@ test('an unanswered order offers a call to the store', async () => {
   setFlaggedOrder('unanswered');
   await renderAdminScreen(LiveScreen);
 
-  await pressControl('button', 'Call the store');
+  await pressButton('Call the store');
 
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+20223456789');
 });
@@ -97,8 +98,8 @@ test('assignment preselects the nearest rider under the cash limit', async () =>
   });
   await renderAdminScreen(LiveScreen);
 
-  await pressControl('button', 'Assign a rider');
-  await pressControl('button', 'Offer to Omar');
+  await pressButton('Assign a rider');
+  await pressButton('Offer to Omar');
 
-  expect(listRequestBodies(OFFER_ROUTE)).toEqual([{ riderId: 'rider-2' }]);
+  expect(server.listRequestBodies(OFFER_ROUTE)).toEqual([{ riderId: 'rider-2' }]);
 });

@@ -4,14 +4,9 @@ import AdminOrderScreen from '../../src/screens/admin/operations/AdminOrderScree
 import { buildEvent, buildOrder, buildParcelOrder, DELIVERED_FIELDS } from '../orders/fixtures';
 import { buildFixture } from '../support/contract';
 import { NETWORK_ERROR } from '../support/inMemoryServer';
+import { pressButton, pressRadio } from '../support/interactions';
 import { server } from '../support/render';
-import {
-  buildOrderDetails,
-  buildProblem,
-  listRequestBodies,
-  pressControl,
-  renderAdminScreen,
-} from './fixtures';
+import { buildOrderDetails, buildProblem, renderAdminScreen } from './fixtures';
 
 const REFUND_ROUTE = 'POST /admin/orders/{order_id}/refunds';
 
@@ -25,7 +20,7 @@ async function openRefundSheet(order = buildOrder(DELIVERED_FIELDS)) {
     { order, allowedActions: ['refund'], refundableAmount: '110.00' },
     { [REFUND_ROUTE]: null },
   );
-  await pressControl('button', 'Refund');
+  await pressButton('Refund');
 }
 
 test('the history merges events, offers and admin actions by time', async () => {
@@ -59,11 +54,11 @@ test('cancelling sends the chosen reason', async () => {
   const route = 'PATCH /orders/{order_id}/status';
   await renderOrder({ allowedActions: ['cancel'] }, { [route]: buildOrder({ status: 'cancelled' }) });
 
-  await pressControl('button', 'Cancel order');
-  await pressControl('radio', 'It was ordered twice');
-  await pressControl('button', 'Cancel order');
+  await pressButton('Cancel order');
+  await pressRadio('It was ordered twice');
+  await pressButton('Cancel order');
 
-  expect(listRequestBodies(route)).toEqual([{ status: 'cancelled', reason: 'duplicate_order' }]);
+  expect(server.listRequestBodies(route)).toEqual([{ status: 'cancelled', reason: 'duplicate_order' }]);
 });
 
 test.each([
@@ -73,10 +68,10 @@ test.each([
 ])('%s is sent only after confirmation', async (action, label, route) => {
   await renderOrder({ allowedActions: [action] }, { [route]: null });
 
-  await pressControl('button', label);
+  await pressButton(label);
   expect(server.listRequests(route)).toHaveLength(0);
 
-  await pressControl('button', label);
+  await pressButton(label);
   expect(server.listRequests(route)).toHaveLength(1);
 });
 
@@ -87,52 +82,52 @@ test('pay for a cancelled order is approved per party', async () => {
     { [route]: null },
   );
 
-  await pressControl('button', 'Approve · Pay the rider anyway');
-  await pressControl('button', 'Approve');
+  await pressButton('Approve · Pay the rider anyway');
+  await pressButton('Approve');
 
-  expect(listRequestBodies(route)).toEqual([{ party: 'rider' }]);
+  expect(server.listRequestBodies(route)).toEqual([{ party: 'rider' }]);
 });
 
 test('a reported problem is resolved with a reply', async () => {
   const route = 'POST /admin/problems/{problem_id}/resolution';
   await renderOrder({ problems: [buildProblem()] }, { [route]: buildProblem() });
 
-  await pressControl('button', 'Reply and resolve');
-  await pressControl('radio', /by phone/);
-  await pressControl('button', 'Send reply');
+  await pressButton('Reply and resolve');
+  await pressRadio(/by phone/);
+  await pressButton('Send reply');
 
-  expect(listRequestBodies(route)).toEqual([{ resolution: 'settled_by_phone' }]);
+  expect(server.listRequestBodies(route)).toEqual([{ resolution: 'settled_by_phone' }]);
 });
 
 test('one line can be refunded at the cost of the store', async () => {
   await openRefundSheet();
 
-  await pressControl('button', 'Chicken shawarma');
-  await pressControl('radio', 'The store');
-  await pressControl('button', /^Refund EGP/);
+  await pressButton('Chicken shawarma');
+  await pressRadio('The store');
+  await pressButton(/^Refund EGP/);
 
-  expect(listRequestBodies(REFUND_ROUTE)).toMatchObject([{ amount: '100.00', bearer: 'store' }]);
+  expect(server.listRequestBodies(REFUND_ROUTE)).toMatchObject([{ amount: '100.00', bearer: 'store' }]);
 });
 
 test('a refund above the refundable amount is not sent', async () => {
   await openRefundSheet();
 
   await userEvent.paste(screen.getByLabelText('Amount'), '١٢٠');
-  await pressControl('button', /^Refund EGP/);
+  await pressButton(/^Refund EGP/);
 
   expect(await screen.findByText('Enter 110 or less')).toBeOnTheScreen();
-  expect(listRequestBodies(REFUND_ROUTE)).toEqual([]);
+  expect(server.listRequestBodies(REFUND_ROUTE)).toEqual([]);
 });
 
 test('a refund that is retried after a network error keeps its idempotency key', async () => {
   await openRefundSheet();
   server.setRoutes({ [REFUND_ROUTE]: NETWORK_ERROR });
-  await pressControl('button', 'Everything');
+  await pressButton('Everything');
 
-  await pressControl('button', /^Refund EGP/);
-  await pressControl('button', /^Refund EGP/);
+  await pressButton(/^Refund EGP/);
+  await pressButton(/^Refund EGP/);
 
-  const [firstBody, secondBody] = listRequestBodies(REFUND_ROUTE);
+  const [firstBody, secondBody] = server.listRequestBodies(REFUND_ROUTE);
   expect(secondBody.idempotencyKey).toBe(firstBody.idempotencyKey);
 });
 

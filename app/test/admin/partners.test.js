@@ -5,8 +5,9 @@ import ApprovalsScreen from '../../src/screens/admin/partners/ApprovalsScreen';
 import PartnersScreen from '../../src/screens/admin/partners/PartnersScreen';
 import { buildFixture } from '../support/contract';
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
+import { pressButton, pressRadio } from '../support/interactions';
 import { advanceTime, server } from '../support/render';
-import { listRequestBodies, pressControl, renderAdminScreen } from './fixtures';
+import { renderAdminScreen } from './fixtures';
 
 const STORE_STATUS_ROUTE = 'PATCH /admin/stores/{store_id}/status';
 const RIDER_STATUS_ROUTE = 'PATCH /admin/riders/{user_id}/status';
@@ -36,7 +37,7 @@ test('an approved store leaves the queue', async () => {
   setPartners({ status: 'pending' });
   await renderAdminScreen(ApprovalsScreen);
 
-  await pressControl('button', 'Approve');
+  await pressButton('Approve');
 
   expect(await screen.findByText('All caught up')).toBeVisible();
 });
@@ -44,20 +45,22 @@ test('an approved store leaves the queue', async () => {
 test('a rider is declined with a reason', async () => {
   setPartners({ status: 'pending' });
   await renderAdminScreen(ApprovalsScreen);
-  await pressControl('radio', 'Riders');
+  await pressRadio('Riders');
 
-  await pressControl('button', 'Decline');
-  await pressControl('radio', /No openings/);
-  await pressControl('button', 'Decline application');
+  await pressButton('Decline');
+  await pressRadio(/No openings/);
+  await pressButton('Decline application');
 
-  expect(listRequestBodies(RIDER_STATUS_ROUTE)).toEqual([{ status: 'declined', reason: 'no_openings' }]);
+  expect(server.listRequestBodies(RIDER_STATUS_ROUTE)).toEqual([
+    { status: 'declined', reason: 'no_openings' },
+  ]);
 });
 
 test('an application shows the opening hours', async () => {
   setPartners({ status: 'pending', hours: [{ day: 4, open: '15:00', close: '03:00' }] });
   await renderAdminScreen(ApprovalsScreen);
 
-  await pressControl('button', /Feteer Corner/);
+  await pressButton(/Feteer Corner/);
 
   expect(screen.getByLabelText(/Thursday.*3:00\sPM.*3:00\sAM/)).toBeOnTheScreen();
 });
@@ -69,7 +72,7 @@ test('the list is searched within the selected city', async () => {
   await userEvent.paste(await screen.findByLabelText('Name, owner or phone'), 'feteer');
   await advanceTime(1000);
 
-  expect(server.listRequests('GET /admin/stores').at(-1).params).toMatchObject({
+  expect(server.getLastRequest('GET /admin/stores').params).toMatchObject({
     cityId: 'city-cairo',
     q: 'feteer',
   });
@@ -78,22 +81,22 @@ test('the list is searched within the selected city', async () => {
 test('a suspended store is restored from its details', async () => {
   setPartners({ status: 'suspended', statusReason: 'customer_complaints' });
   await renderAdminScreen(PartnersScreen, { params: { kind: 'stores' } });
-  await pressControl('button', /Feteer Corner/);
+  await pressButton(/Feteer Corner/);
 
-  await pressControl('button', 'Restore');
+  await pressButton('Restore');
 
-  expect(listRequestBodies(STORE_STATUS_ROUTE)).toEqual([{ status: 'approved' }]);
+  expect(server.listRequestBodies(STORE_STATUS_ROUTE)).toEqual([{ status: 'approved' }]);
 });
 
 test('a refused suspension names the next step', async () => {
   setPartners({ status: 'approved' });
   server.setRoutes({ [RIDER_STATUS_ROUTE]: buildRefusal('active_orders_exist') });
   await renderAdminScreen(PartnersScreen, { params: { kind: 'riders' } });
-  await pressControl('button', /Karim/);
+  await pressButton(/Karim/);
 
-  await pressControl('button', 'Suspend');
-  await pressControl('radio', /complaints/);
-  await pressControl('button', 'Suspend now');
+  await pressButton('Suspend');
+  await pressRadio(/complaints/);
+  await pressButton('Suspend now');
 
   expect(await screen.findByText(/Finish or cancel them first/)).toBeOnTheScreen();
 });
@@ -108,10 +111,10 @@ test('hiding a review can be undone after it has left the list', async () => {
     },
   });
   await renderAdminScreen(AdminReviewsScreen);
-  await pressControl('button', 'Hide');
+  await pressButton('Hide');
   await screen.findByText('No reviews yet');
 
-  await pressControl('button', 'Undo');
+  await pressButton('Undo');
 
   expect(await screen.findByText('Cold food')).toBeVisible();
 });

@@ -5,8 +5,9 @@ import ReportProblemSheet from '../../src/components/problems/ReportProblemSheet
 import { buildOrder, DELIVERED_FIELDS } from '../orders/fixtures';
 import { buildUser } from '../support/fixtures';
 import { buildPage } from '../support/inMemoryServer';
+import { pressButton, pressRadio } from '../support/interactions';
 import { renderScreen, server, socketServer } from '../support/render';
-import { buildProblem, listRequestBodies, pressControl } from './fixtures';
+import { buildProblem } from './fixtures';
 
 const REPORT_ROUTE = 'POST /orders/{order_id}/problems';
 const LIST_ROUTE = 'GET /orders/{order_id}/problems';
@@ -21,17 +22,17 @@ function renderSheet(role, orderFields) {
 test('a customer reports missing items', async () => {
   await renderSheet('customer', DELIVERED_FIELDS);
 
-  await pressControl('radio', 'Items are missing');
-  await pressControl('button', 'Send report');
+  await pressRadio('Items are missing');
+  await pressButton('Send report');
 
-  expect(listRequestBodies(REPORT_ROUTE)).toEqual([{ category: 'missing_items', description: '' }]);
+  expect(server.listRequestBodies(REPORT_ROUTE)).toEqual([{ category: 'missing_items', description: '' }]);
 });
 
 test('the category "other" needs a description', async () => {
   await renderSheet('customer', DELIVERED_FIELDS);
 
-  await pressControl('radio', 'Something else');
-  await pressControl('button', 'Send report');
+  await pressRadio('Something else');
+  await pressButton('Send report');
 
   expect(await screen.findByText('Fill in this field')).toBeOnTheScreen();
 });

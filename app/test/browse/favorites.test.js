@@ -3,9 +3,10 @@ import { screen } from '@testing-library/react-native';
 import FavoritesScreen from '../../src/screens/customer/browse/FavoritesScreen';
 import { buildUser } from '../support/fixtures';
 import { buildPage, NETWORK_ERROR } from '../support/inMemoryServer';
+import { pressButton } from '../support/interactions';
 import { renderScreen, server, setOnline } from '../support/render';
 import { buildStore } from './fixtures';
-import { pressControl, renderStoreScreen } from './support';
+import { renderStoreScreen } from './support';
 
 const ADD_LABEL = 'Add Bayt Al Sham to favorites';
 const REMOVE_LABEL = 'Remove Bayt Al Sham from favorites';
@@ -28,7 +29,7 @@ test('the heart fills before the server answers', async () => {
   serveFavorites([]);
   await renderStoreScreen({ user, routes: { 'PUT /favorites/{store_id}': () => new Promise(() => {}) } });
 
-  await pressControl(ADD_LABEL);
+  await pressButton(ADD_LABEL);
 
   expect(await screen.findByRole('button', { name: REMOVE_LABEL })).toBeVisible();
 });
@@ -38,7 +39,7 @@ test('the heart empties again when saving fails offline', async () => {
   await renderStoreScreen({ user, routes: { 'PUT /favorites/{store_id}': NETWORK_ERROR } });
   await setOnline(false);
 
-  await pressControl(ADD_LABEL);
+  await pressButton(ADD_LABEL);
 
   expect(server.listRequests('PUT /favorites/{store_id}')).toHaveLength(1);
   expect(await screen.findByRole('button', { name: ADD_LABEL })).toBeVisible();
@@ -47,7 +48,7 @@ test('the heart empties again when saving fails offline', async () => {
 test('the heart asks a guest to sign in', async () => {
   const { navigationActions } = await renderStoreScreen();
 
-  await pressControl(ADD_LABEL);
+  await pressButton(ADD_LABEL);
 
   expect(navigationActions).toMatchObject([{ name: 'SignIn' }]);
 });
@@ -56,7 +57,7 @@ test('removing the last favorite shows the empty state', async () => {
   serveFavorites([buildStore()]);
   await renderScreen(FavoritesScreen, { user });
 
-  await pressControl(REMOVE_LABEL);
+  await pressButton(REMOVE_LABEL);
 
   expect(await screen.findByText('Tap the heart on a store to save it.')).toBeVisible();
 });
@@ -64,9 +65,9 @@ test('removing the last favorite shows the empty state', async () => {
 test('a removal can be undone', async () => {
   serveFavorites([buildStore()]);
   await renderScreen(FavoritesScreen, { user });
-  await pressControl(REMOVE_LABEL);
+  await pressButton(REMOVE_LABEL);
 
-  await pressControl('Undo');
+  await pressButton('Undo');
 
   expect(await screen.findByText('Bayt Al Sham')).toBeVisible();
   expect(server.listRequests('PUT /favorites/{store_id}')).toHaveLength(1);

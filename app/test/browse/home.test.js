@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import HomeScreen from '../../src/screens/customer/browse/HomeScreen';
 import RecommendedScreen from '../../src/screens/customer/browse/RecommendedScreen';
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
+import { pressButton } from '../support/interactions';
 import { renderScreen, server } from '../support/render';
 import { buildStore } from './fixtures';
-import { pressControl } from './support';
 
 const ROUTES = {
   'GET /stores': buildPage([buildStore()]),
@@ -27,7 +27,7 @@ beforeEach(() => server.setRoutes(ROUTES));
 test('a nearby store opens its page', async () => {
   const { navigationActions } = await renderScreen(HomeScreen);
 
-  await pressControl(/^Bayt Al Sham/);
+  await pressButton(/^Bayt Al Sham/);
 
   expect(navigationActions).toMatchObject([{ name: 'Store', params: { storeId: 'store-sham' } }]);
 });
@@ -44,7 +44,7 @@ test('every request starts before any has been answered', async () => {
 test('a category starts a search with that filter', async () => {
   const { navigationActions } = await renderScreen(HomeScreen);
 
-  await pressControl('Pharmacy');
+  await pressButton('Pharmacy');
 
   expect(navigationActions).toMatchObject([{ name: 'Search', params: { category: 'pharmacy' } }]);
 });

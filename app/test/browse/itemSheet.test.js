@@ -3,8 +3,9 @@ import { screen, userEvent, within } from '@testing-library/react-native';
 import { useCartStore } from '../../src/state/cartStore';
 import { buildCartLine } from '../../src/utils/cart';
 import { buildRefusal } from '../support/inMemoryServer';
+import { pressButton, pressControl, pressRadio } from '../support/interactions';
 import { buildAddonGroup, buildItem, buildStore, SHAWARMA } from './fixtures';
-import { pressControl, renderStoreScreen } from './support';
+import { renderStoreScreen } from './support';
 
 const ITEM_ROUTE = 'GET /stores/{store_id}/items/{item_id}';
 
@@ -12,7 +13,7 @@ const getCartLines = () => useCartStore.getState().lines;
 
 async function openItem(item) {
   await renderStoreScreen({ items: [item] });
-  await pressControl(new RegExp(`^${item.nameEn}`));
+  await pressButton(new RegExp(`^${item.nameEn}`));
 }
 
 function fillCartFromAnotherStore() {
@@ -23,7 +24,7 @@ function fillCartFromAnotherStore() {
 test('a missing required choice blocks adding and marks its group', async () => {
   await openItem(SHAWARMA);
 
-  await pressControl(/^Add to cart/);
+  await pressButton(/^Add to cart/);
 
   expect(within(screen.getByLabelText('Size')).getByText('Choose one to continue')).toBeOnTheScreen();
   expect(getCartLines()).toEqual([]);
@@ -32,11 +33,11 @@ test('a missing required choice blocks adding and marks its group', async () => 
 test('add-ons, note and quantity reach the cart', async () => {
   await openItem(SHAWARMA);
 
-  await pressControl(/^Large/, 'radio');
-  await pressControl(/^Garlic/, 'checkbox');
+  await pressRadio(/^Large/);
+  await pressControl('checkbox', /^Garlic/);
   await userEvent.paste(screen.getByLabelText('Note for the store'), 'No onions');
-  await pressControl('One more Chicken shawarma');
-  await pressControl('Add to cart · EGP 246');
+  await pressButton('One more Chicken shawarma');
+  await pressButton('Add to cart · EGP 246');
 
   expect(getCartLines()).toMatchObject([{ addons: ['Large', 'Garlic'], note: 'No onions', qty: 2 }]);
 });
@@ -44,8 +45,8 @@ test('add-ons, note and quantity reach the cart', async () => {
 test('a single choice replaces the previous one', async () => {
   await openItem(SHAWARMA);
 
-  await pressControl(/^Large/, 'radio');
-  await pressControl('Regular', 'radio');
+  await pressRadio(/^Large/);
+  await pressRadio('Regular');
 
   expect(screen.getByRole('radio', { name: /^Large/ })).not.toBeChecked();
 });
@@ -53,8 +54,8 @@ test('a single choice replaces the previous one', async () => {
 test('a full group disables its other options', async () => {
   await openItem(SHAWARMA);
 
-  await pressControl(/^Garlic/, 'checkbox');
-  await pressControl(/^Mozzarella/, 'checkbox');
+  await pressControl('checkbox', /^Garlic/);
+  await pressControl('checkbox', /^Mozzarella/);
 
   expect(screen.getByRole('checkbox', { name: 'Pickles' })).toBeDisabled();
 });
@@ -65,10 +66,10 @@ test('two choices do not satisfy a minimum of three', async () => {
       addonGroups: [buildAddonGroup('Dips', 3, 3, { Hummus: '0.00', Tahini: '0.00', Labneh: '0.00' })],
     }),
   );
-  await pressControl('Hummus', 'checkbox');
-  await pressControl('Tahini', 'checkbox');
+  await pressControl('checkbox', 'Hummus');
+  await pressControl('checkbox', 'Tahini');
 
-  await pressControl(/^Add to cart/);
+  await pressButton(/^Add to cart/);
 
   expect(screen.getByText('Choose 3 to continue')).toBeOnTheScreen();
 });
@@ -85,9 +86,9 @@ test.each([
 ])('"%s" leaves only %s in a cart that held another store', async (answer, expectedItemId) => {
   fillCartFromAnotherStore();
   await openItem(buildItem());
-  await pressControl(/^Add to cart/);
+  await pressButton(/^Add to cart/);
 
-  await pressControl(answer);
+  await pressButton(answer);
 
   expect(getCartLines()).toMatchObject([{ itemId: expectedItemId }]);
 });

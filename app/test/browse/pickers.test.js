@@ -3,9 +3,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 import ItemPickerSheet from '../../src/components/browse/ItemPickerSheet';
 import StorePickerSheet from '../../src/components/browse/StorePickerSheet';
 import { buildPage } from '../support/inMemoryServer';
+import { pressButton } from '../support/interactions';
 import { renderInShell, server } from '../support/render';
 import { buildItem, buildStore } from './fixtures';
-import { pressControl } from './support';
 
 test('the store picker returns a store that was searched for', async () => {
   const onSelect = jest.fn();
@@ -15,7 +15,7 @@ test('the store picker returns a store that was searched for', async () => {
   );
 
   await userEvent.type(screen.getByLabelText('Search'), 'bayt');
-  await pressControl(/^Bayt Al Sham/);
+  await pressButton(/^Bayt Al Sham/);
 
   expect(onSelect).toHaveBeenCalledWith(buildStore());
 });

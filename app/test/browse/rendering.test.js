@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import ItemPrice from '../../src/components/browse/ItemPrice';
 import QuickAdd from '../../src/components/storePage/QuickAdd';
+import { pressButton } from '../support/interactions';
 import { buildStoreDetail, FALAFEL } from './fixtures';
-import { pressControl, renderStoreScreen } from './support';
+import { renderStoreScreen } from './support';
 
 // These wrap the real components, so that their calls count renders.
 jest.mock('../../src/components/browse/ItemPrice', () =>
@@ -23,8 +24,8 @@ test.each(['restaurant', 'grocery'])(
     ItemPrice.mockClear();
     QuickAdd.mockClear();
 
-    await pressControl('Add Falafel plate');
-    await pressControl('One more Falafel plate');
+    await pressButton('Add Falafel plate');
+    await pressButton('One more Falafel plate');
 
     expect(listRenderedItemIds(QuickAdd)).toEqual([FALAFEL.id, FALAFEL.id]);
     expect(listRenderedItemIds(ItemPrice)).toEqual([]);

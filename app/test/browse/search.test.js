@@ -3,11 +3,11 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import SearchScreen from '../../src/screens/customer/browse/SearchScreen';
 import { useRecentSearchStore } from '../../src/state/recentSearchStore';
 import { buildPage } from '../support/inMemoryServer';
+import { pressButton, pressRadio } from '../support/interactions';
 import { advanceTime, renderScreen, server } from '../support/render';
 import { buildStore, FALAFEL } from './fixtures';
-import { pressControl } from './support';
 
-const getLastStoreParams = () => server.listRequests('GET /stores').at(-1).params;
+const getLastStoreParams = () => server.getLastRequest('GET /stores').params;
 
 async function searchFor(text) {
   await userEvent.type(screen.getByLabelText('Stores, dishes, products'), text, { submitEditing: true });
@@ -25,7 +25,7 @@ test('an item result names its store and opens the item', async () => {
   const { navigationActions } = await renderScreen(SearchScreen);
   await searchFor('falafel');
 
-  await pressControl(/^Falafel plate.*Bayt Al Sham/);
+  await pressButton(/^Falafel plate.*Bayt Al Sham/);
 
   expect(navigationActions).toMatchObject([
     { name: 'Store', params: { storeId: 'store-sham', itemId: FALAFEL.id } },
@@ -52,10 +52,10 @@ test('matching stores are listed when no item matches', async () => {
 
 test('the filter sheet applies every filter', async () => {
   await renderScreen(SearchScreen);
-  await pressControl('Filters');
+  await pressButton('Filters');
 
-  for (const name of ['Food', '4.5+', 'Within 3 km', 'Pizza']) await pressControl(name, 'radio');
-  await pressControl('Show results');
+  for (const name of ['Food', '4.5+', 'Within 3 km', 'Pizza']) await pressRadio(name);
+  await pressButton('Show results');
 
   expect(getLastStoreParams()).toMatchObject({
     category: 'restaurant',
@@ -69,18 +69,18 @@ test('a filter chip removes its filter', async () => {
   await renderScreen(SearchScreen, { params: { category: 'pharmacy' } });
   expect(getLastStoreParams().category).toBe('pharmacy');
 
-  await pressControl('Remove filter: Pharmacy');
+  await pressButton('Remove filter: Pharmacy');
 
   expect(getLastStoreParams().category).toBeUndefined();
 });
 
 test('choosing a category drops a cuisine that it does not have', async () => {
   await renderScreen(SearchScreen);
-  await pressControl('Cuisine');
-  await pressControl('Pizza', 'radio');
+  await pressButton('Cuisine');
+  await pressRadio('Pizza');
 
-  await pressControl('Category');
-  await pressControl('Pharmacy', 'radio');
+  await pressButton('Category');
+  await pressRadio('Pharmacy');
 
   expect(getLastStoreParams()).not.toHaveProperty('cuisine');
 });
@@ -101,8 +101,8 @@ test('the next page adds its stores without repeating any', async () => {
 test('stores can be sorted by rating', async () => {
   await renderScreen(SearchScreen);
 
-  await pressControl('Nearest');
-  await pressControl('Top rated', 'radio');
+  await pressButton('Nearest');
+  await pressRadio('Top rated');
 
   expect(getLastStoreParams().sort).toBe('rating');
 });
@@ -120,9 +120,9 @@ test('a search without results offers to clear its filters', async () => {
 test('a submitted search can be repeated from the recent searches', async () => {
   await renderScreen(SearchScreen);
   await searchFor('falafel');
-  await pressControl('Clear');
+  await pressButton('Clear');
 
-  await pressControl('falafel');
+  await pressButton('falafel');
 
   expect(await screen.findByText('Falafel plate')).toBeVisible();
 });

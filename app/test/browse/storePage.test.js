@@ -2,9 +2,10 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import MenuSearchScreen from '../../src/screens/customer/browse/MenuSearchScreen';
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
+import { pressButton, pressRadio } from '../support/interactions';
 import { advanceTime, renderScreen, server } from '../support/render';
 import { buildItem, buildStoreDetail, FALAFEL, SHAWARMA } from './fixtures';
-import { pressControl, renderStoreScreen, scrollList } from './support';
+import { renderStoreScreen, scrollList } from './support';
 
 const ITEMS_ROUTE = 'GET /stores/{store_id}/items';
 const GROCERY = buildStoreDetail({ type: 'grocery', itemCount: 2377 });
@@ -24,8 +25,8 @@ test('the section bar follows the scroll', async () => {
 test('quick add and the stepper update the cart bar', async () => {
   await renderStoreScreen();
 
-  await pressControl('Add Falafel plate');
-  await pressControl('One more Falafel plate');
+  await pressButton('Add Falafel plate');
+  await pressButton('One more Falafel plate');
 
   expect(screen.getByRole('button', { name: '2 · View cart · EGP 140' })).toBeOnTheScreen();
 });
@@ -33,7 +34,7 @@ test('quick add and the stepper update the cart bar', async () => {
 test('quick add opens the sheet of an item with add-ons', async () => {
   await renderStoreScreen();
 
-  await pressControl('Add Chicken shawarma');
+  await pressButton('Add Chicken shawarma');
 
   expect(screen.getByRole('radio', { name: 'Regular' })).toBeOnTheScreen();
 });
@@ -64,7 +65,7 @@ test('a closed store says when it opens and offers scheduling', async () => {
 test('the information sheet lists the opening hours', async () => {
   await renderStoreScreen({ store: { ...GROCERY, hours: [{ day: 4, open: '15:00', close: '03:00' }] } });
 
-  await pressControl('Hours and information');
+  await pressButton('Hours and information');
 
   expect(screen.getByText(/^3:00 PM.*3:00 AM$/)).toBeOnTheScreen();
 });
@@ -72,7 +73,7 @@ test('the information sheet lists the opening hours', async () => {
 test('the review count opens the reviews', async () => {
   const { navigationActions } = await renderStoreScreen();
 
-  await pressControl(/1,204 reviews/);
+  await pressButton(/1,204 reviews/);
 
   expect(navigationActions).toMatchObject([{ name: 'StoreReviews', params: { storeId: 'store-sham' } }]);
 });
@@ -86,7 +87,7 @@ test('a suspended store is reported as unavailable', async () => {
 test('a grocery loads the chosen section', async () => {
   await renderStoreScreen({ store: GROCERY });
 
-  await pressControl('Plates', 'radio');
+  await pressRadio('Plates');
 
   expect(server.listRequests(ITEMS_ROUTE).map(({ params }) => params.sectionId)).toEqual([
     undefined,
@@ -96,12 +97,12 @@ test('a grocery loads the chosen section', async () => {
 
 test('a grocery search covers every section', async () => {
   await renderStoreScreen({ store: GROCERY });
-  await pressControl('Plates', 'radio');
+  await pressRadio('Plates');
 
   await userEvent.type(screen.getByLabelText('Search 2,377 items'), 'milk');
   await advanceTime(300);
 
-  expect(server.listRequests(ITEMS_ROUTE).at(-1).params).toEqual({ q: 'milk', limit: 30, cursor: null });
+  expect(server.getLastRequest(ITEMS_ROUTE).params).toEqual({ q: 'milk', limit: 30, cursor: null });
 });
 
 test('a menu search lists only the matching dishes', async () => {

@@ -5,9 +5,6 @@ import { buildPage } from '../support/inMemoryServer';
 import { renderScreen, server } from '../support/render';
 import { buildStoreDetail, FALAFEL, SHAWARMA } from './fixtures';
 
-export const pressControl = async (name, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
-
 /** Scrolls the screen's virtualized list to `offset`. */
 export function scrollList(offset) {
   const [list] = screen.container.queryAll(({ props }) => Boolean(props.renderItem));

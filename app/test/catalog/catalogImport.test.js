@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import openApiDocument from '../../../server/openapi.json';
+import { ownCatalogKeys } from '../../src/hooks/store/useOwnCatalog';
 import englishTexts from '../../src/locales/en/catalogImport.json';
 import CatalogImportScreen from '../../src/screens/store/catalog/CatalogImportScreen';
+import { queryClient } from '../../src/services/queryClient';
 import { buildFixture } from '../support/contract';
 import { buildPage } from '../support/inMemoryServer';
+import { pressButton, pressRadio } from '../support/interactions';
 import { adapters, advanceTime, server } from '../support/render';
-import { listRequestBodies, PICKED_FILE, pressControl, renderOperatorScreen } from './fixtures';
+import { PICKED_FILE, renderOperatorScreen } from './fixtures';
 
 const IMPORT_PATH = '/my-store/imports/{import_id}';
 const NAME_COLUMN = { letter: 'A', header: 'Name', samples: ['Tea'], field: 'name_en' };
@@ -41,7 +44,7 @@ beforeEach(async () => {
   });
   adapters.filePicker.pickDocument.mockResolvedValue(PICKED_FILE);
   await renderOperatorScreen(CatalogImportScreen);
-  await pressControl('Choose a file');
+  await pressButton('Choose a file');
 });
 
 test('the preview gives a refused row its row, column and cause', async () => {
@@ -57,18 +60,18 @@ test('an unrecognized column can be matched', async () => {
     columns: [NAME_COLUMN, { ...PRICE_COLUMN, field: null }],
   });
 
-  await pressControl('Match columns');
-  await pressControl(/^Price/);
-  await pressControl(/Tarif/, 'radio');
-  await pressControl('Use these columns');
+  await pressButton('Match columns');
+  await pressButton(/^Price/);
+  await pressRadio(/Tarif/);
+  await pressButton('Use these columns');
 
-  expect(listRequestBodies(`PUT ${IMPORT_PATH}/mapping`)).toEqual([{ fields: ['name_en', 'price'] }]);
+  expect(server.listRequestBodies(`PUT ${IMPORT_PATH}/mapping`)).toEqual([{ fields: ['name_en', 'price'] }]);
 });
 
 test('applying shows the share of items written', async () => {
   await finishWorkerStep();
 
-  await pressControl('Import 4 items');
+  await pressButton('Import 4 items');
   await finishWorkerStep({ status: 'applying', appliedCount: 2 });
 
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 50 });
@@ -92,4 +95,16 @@ test.each([
   ['ImportField', englishTexts.fields],
 ])('every %s has a text', (schemaName, texts) => {
   expect(Object.keys(texts)).toEqual(openApiDocument.components.schemas[schemaName].enum);
+});
+
+test('an import that ends after its screen has closed reloads the catalog', async () => {
+  await finishWorkerStep();
+  await pressButton('Import 4 items');
+  await finishWorkerStep({ status: 'applying' });
+  await screen.unmount();
+  queryClient.setQueryData(ownCatalogKeys.sections, []);
+
+  await finishWorkerStep({ status: 'applied' });
+
+  expect(queryClient.getQueryState(ownCatalogKeys.sections).isInvalidated).toBe(true);
 });

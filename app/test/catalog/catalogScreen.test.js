@@ -3,21 +3,14 @@ import { screen, userEvent } from '@testing-library/react-native';
 import CatalogScreen from '../../src/screens/store/catalog/CatalogScreen';
 import SectionsScreen from '../../src/screens/store/catalog/SectionsScreen';
 import { buildPage, NETWORK_ERROR } from '../support/inMemoryServer';
+import { pressButton, pressControl, pressRadio } from '../support/interactions';
 import { adapters, advanceTime, server } from '../support/render';
-import {
-  ITEM,
-  listRequestBodies,
-  pressControl,
-  renderOperatorScreen,
-  SAVORY,
-  STORE,
-  SWEET,
-} from './fixtures';
+import { ITEM, renderOperatorScreen, SAVORY, STORE, SWEET } from './fixtures';
 
 const STOCK_ROUTE = 'PUT /my-store/items/{item_id}/stock';
 const STOCK_SWITCH = 'Cheese feteer in stock';
 
-const getLastItemQuery = () => server.listRequests('GET /my-store/items').at(-1).params;
+const getLastItemQuery = () => server.getLastRequest('GET /my-store/items').params;
 
 beforeEach(() => {
   server.setRoutes({
@@ -32,17 +25,17 @@ describe('catalog', () => {
     server.setRoutes({ [STOCK_ROUTE]: () => new Promise(() => {}) });
     await renderOperatorScreen(CatalogScreen);
 
-    await pressControl(STOCK_SWITCH, 'switch');
+    await pressControl('switch', STOCK_SWITCH);
 
     expect(screen.getByRole('switch', { name: STOCK_SWITCH })).not.toBeChecked();
-    expect(listRequestBodies(STOCK_ROUTE)).toEqual([{ inStock: false }]);
+    expect(server.listRequestBodies(STOCK_ROUTE)).toEqual([{ inStock: false }]);
   });
 
   test('the stock switch reverts when the request fails', async () => {
     server.setRoutes({ [STOCK_ROUTE]: NETWORK_ERROR });
     await renderOperatorScreen(CatalogScreen);
 
-    await pressControl(STOCK_SWITCH, 'switch');
+    await pressControl('switch', STOCK_SWITCH);
 
     expect(await screen.findByText(/We can’t reach Ataba/)).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: STOCK_SWITCH })).toBeChecked();
@@ -51,14 +44,14 @@ describe('catalog', () => {
   test('a section chip filters the list', async () => {
     await renderOperatorScreen(CatalogScreen);
 
-    await pressControl('Sweet', 'radio');
+    await pressRadio('Sweet');
 
     expect(getLastItemQuery().sectionId).toBe(SWEET.id);
   });
 
   test('a search covers every section', async () => {
     await renderOperatorScreen(CatalogScreen);
-    await pressControl('Sweet', 'radio');
+    await pressRadio('Sweet');
 
     await userEvent.paste(screen.getByLabelText('Search your items'), 'cheese');
     await advanceTime(500);
@@ -70,7 +63,7 @@ describe('catalog', () => {
     server.setRoutes({ 'GET /my-store/items': buildPage([]) });
     const { navigationActions } = await renderOperatorScreen(CatalogScreen);
 
-    await pressControl('Import from a file');
+    await pressButton('Import from a file');
 
     expect(navigationActions).toMatchObject([{ name: 'CatalogImport' }]);
   });
@@ -79,8 +72,8 @@ describe('catalog', () => {
     server.setRoutes({ 'GET /my-store/catalog': 'Name,Price' });
     await renderOperatorScreen(CatalogScreen);
 
-    await pressControl('Manage catalog');
-    await pressControl(/Export as CSV/);
+    await pressButton('Manage catalog');
+    await pressButton(/Export as CSV/);
 
     expect(adapters.sharing.shareFile).toHaveBeenCalledWith({
       fileName: 'catalog.csv',
@@ -96,23 +89,25 @@ describe('sections', () => {
   test('moving a section saves the new order', async () => {
     server.setRoutes({ 'PUT /my-store/section-order': null });
 
-    await pressControl('Move Sweet up');
+    await pressButton('Move Sweet up');
 
-    expect(listRequestBodies('PUT /my-store/section-order')).toEqual([{ sectionIds: [SWEET.id, SAVORY.id] }]);
+    expect(server.listRequestBodies('PUT /my-store/section-order')).toEqual([
+      { sectionIds: [SWEET.id, SAVORY.id] },
+    ]);
   });
 
   test('an Arabic name alone is enough', async () => {
     server.setRoutes({ 'POST /my-store/sections': SWEET });
-    await pressControl('New section');
+    await pressButton('New section');
     await userEvent.paste(screen.getByLabelText('Name in Arabic'), 'مشروبات');
 
-    await pressControl('Save section');
+    await pressButton('Save section');
 
-    expect(listRequestBodies('POST /my-store/sections')).toEqual([{ nameEn: '', nameAr: 'مشروبات' }]);
+    expect(server.listRequestBodies('POST /my-store/sections')).toEqual([{ nameEn: '', nameAr: 'مشروبات' }]);
   });
 
   test('a section with items explains why it cannot be deleted', async () => {
-    await pressControl('Savory · 1 item');
+    await pressButton('Savory · 1 item');
 
     expect(screen.getByText(/first move or delete its items/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Delete section' })).toBeNull();

@@ -1,8 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { buildFixture } from '../support/contract';
 import { buildUser, CAIRO } from '../support/fixtures';
-import { renderScreen, server } from '../support/render';
+import { renderScreen } from '../support/render';
 
 export const STORE = buildFixture('OwnStoreResponse', {
   city: CAIRO,
@@ -38,12 +36,4 @@ export function renderOperatorScreen(ScreenComponent, params, userFields) {
     params,
     user: buildUser({ role: 'store_operator', ...userFields }),
   });
-}
-
-export async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
-export function listRequestBodies(route) {
-  return server.listRequests(route).map((request) => request.body);
 }

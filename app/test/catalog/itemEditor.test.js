@@ -2,17 +2,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import ItemEditorScreen from '../../src/screens/store/catalog/ItemEditorScreen';
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
+import { pressButton } from '../support/interactions';
 import { adapters, server } from '../support/render';
-import {
-  ITEM,
-  listRequestBodies,
-  PICKED_FILE,
-  pressControl,
-  renderOperatorScreen,
-  SAVORY,
-  STORE,
-  SWEET,
-} from './fixtures';
+import { ITEM, PICKED_FILE, renderOperatorScreen, SAVORY, STORE, SWEET } from './fixtures';
 
 const UPDATE_ROUTE = 'PUT /my-store/items/{item_id}';
 const SMALL = { id: 'option-small', nameEn: 'Small', nameAr: '', price: '0.00' };
@@ -34,9 +26,9 @@ test('a new item is saved in the section that was open', async () => {
   await userEvent.paste(await screen.findByLabelText('Name in English'), 'Honey feteer');
   await userEvent.paste(screen.getByLabelText('Price'), '٧٠٫٥');
 
-  await pressControl('Save item');
+  await pressButton('Save item');
 
-  expect(listRequestBodies('POST /my-store/items')).toMatchObject([
+  expect(server.listRequestBodies('POST /my-store/items')).toMatchObject([
     { nameEn: 'Honey feteer', price: '70.5', sectionId: SWEET.id },
   ]);
 });
@@ -44,7 +36,7 @@ test('a new item is saved in the section that was open', async () => {
 test('an item needs a name and a price', async () => {
   await renderOperatorScreen(ItemEditorScreen, {});
 
-  await pressControl('Save item');
+  await pressButton('Save item');
 
   expect(await screen.findAllByText('Fill in this field')).toHaveLength(2);
 });
@@ -54,7 +46,7 @@ test('a refused item code keeps the typed text', async () => {
   await renderOperatorScreen(ItemEditorScreen, { item: ITEM });
   await userEvent.paste(await screen.findByLabelText('Item code (optional)'), 'A1');
 
-  await pressControl('Save item');
+  await pressButton('Save item');
 
   expect(await screen.findAllByText('Another item already has this code.')).toHaveLength(2);
   expect(screen.getByLabelText('Item code (optional)')).toHaveDisplayValue('A1');
@@ -63,18 +55,18 @@ test('a refused item code keeps the typed text', async () => {
 test('an uploaded photo is saved with the item', async () => {
   server.setRoutes({ 'POST /photos': { id: 'photo-1', url: '/photos/photo-1' } });
   await renderOperatorScreen(ItemEditorScreen, { item: ITEM });
-  await pressControl('Add photo');
+  await pressButton('Add photo');
 
-  await pressControl('Save item');
+  await pressButton('Save item');
 
-  expect(listRequestBodies(UPDATE_ROUTE)).toMatchObject([{ photoId: 'photo-1' }]);
+  expect(server.listRequestBodies(UPDATE_ROUTE)).toMatchObject([{ photoId: 'photo-1' }]);
 });
 
 test('saving waits while a photo shows its progress', async () => {
   server.setRoutes({ 'POST /photos': () => new Promise(() => {}) });
   await renderOperatorScreen(ItemEditorScreen, { item: ITEM });
 
-  await pressControl('Add photo');
+  await pressButton('Add photo');
 
   expect(await screen.findByRole('progressbar', { name: 'Uploading photo…' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save item' })).toBeDisabled();
@@ -84,20 +76,20 @@ test('a photo over the limit is refused before it is sent', async () => {
   adapters.filePicker.pickPhoto.mockResolvedValue({ ...PICKED_FILE, size: 16 * 1024 * 1024 });
   await renderOperatorScreen(ItemEditorScreen, { item: ITEM });
 
-  await pressControl('Add photo');
+  await pressButton('Add photo');
 
   expect(await screen.findByText(/Choose a photo under 15 MB/)).toBeOnTheScreen();
 });
 
 test('removing a choice leaves a valid group with the same ids', async () => {
   await renderOperatorScreen(ItemEditorScreen, { item: { ...ITEM, addonGroups: [SIZE_GROUP] } });
-  await pressControl(/^Size/);
+  await pressButton(/^Size/);
 
-  await pressControl('Remove choice 1');
-  await pressControl('Use these choices');
-  await pressControl('Save item');
+  await pressButton('Remove choice 1');
+  await pressButton('Use these choices');
+  await pressButton('Save item');
 
-  expect(listRequestBodies(UPDATE_ROUTE)[0].addonGroups).toEqual([
+  expect(server.listRequestBodies(UPDATE_ROUTE)[0].addonGroups).toEqual([
     { ...SIZE_GROUP, min: 1, max: 1, options: [LARGE] },
   ]);
 });
@@ -106,8 +98,8 @@ test('an item is deleted after a confirmation', async () => {
   server.setRoutes({ 'DELETE /my-store/items/{item_id}': null });
   await renderOperatorScreen(ItemEditorScreen, { item: ITEM });
 
-  await pressControl('Delete item');
-  await pressControl('Delete');
+  await pressButton('Delete item');
+  await pressButton('Delete');
 
   expect(await screen.findByText('Item deleted')).toBeOnTheScreen();
 });

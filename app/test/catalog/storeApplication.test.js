@@ -1,10 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import englishTexts from '../../src/locales/en/partners.json';
 import StoreApplicationScreen from '../../src/screens/store/profile/StoreApplicationScreen';
 import { CAIRO } from '../support/fixtures';
 import { buildPage } from '../support/inMemoryServer';
+import { pressButton, pressRadio } from '../support/interactions';
 import { server } from '../support/render';
-import { listRequestBodies, pressControl, renderOperatorScreen, STORE } from './fixtures';
+import { renderOperatorScreen, STORE } from './fixtures';
 
 const APPLICATION_ROUTE = 'PUT /my-store/application';
 
@@ -15,16 +17,16 @@ beforeEach(() => server.setRoutes({ [APPLICATION_ROUTE]: STORE }));
 
 test('an application sends its type, names and pin', async () => {
   await renderApplication(null);
-  await pressControl('Grocery', 'radio');
+  await pressRadio('Grocery');
   await userEvent.paste(screen.getByLabelText('Name in English'), 'Corner Market');
   await userEvent.paste(screen.getByLabelText('Name in Arabic'), 'ماركت الناصية');
   await userEvent.paste(screen.getByLabelText('Street address'), '9 Tahrir St');
-  await pressControl(/^Store location/);
-  await pressControl('Confirm location');
+  await pressButton(/^Store location/);
+  await pressButton('Confirm location');
 
-  await pressControl('Send application');
+  await pressButton('Send application');
 
-  expect(listRequestBodies(APPLICATION_ROUTE)).toMatchObject([
+  expect(server.listRequestBodies(APPLICATION_ROUTE)).toMatchObject([
     { type: 'grocery', nameEn: 'Corner Market', ...CAIRO.center },
   ]);
 });
@@ -32,7 +34,7 @@ test('an application sends its type, names and pin', async () => {
 test('an application needs a pin', async () => {
   await renderApplication(null);
 
-  await pressControl('Send application');
+  await pressButton('Send application');
 
   expect(await screen.findByText('Set the pin on your store’s door')).toBeOnTheScreen();
 });
@@ -52,4 +54,12 @@ test('without an active city there is nothing to apply to', async () => {
   await renderApplication(null);
 
   expect(await screen.findByText('No city is open yet')).toBeOnTheScreen();
+});
+
+test('a preset reason for the decline is translated', async () => {
+  server.setRoutes({ 'GET /my-store': { ...STORE, status: 'declined', statusReason: 'no_openings' } });
+
+  await renderApplication('declined');
+
+  expect(await screen.findByText(`What to fix: ${englishTexts.reasons.no_openings}`)).toBeOnTheScreen();
 });

@@ -3,12 +3,13 @@ import { screen, userEvent } from '@testing-library/react-native';
 import StoreOpenToggle from '../../src/components/storeProfile/StoreOpenToggle';
 import { storeProfileScreens } from '../../src/screens/store/profile';
 import { buildRefusal } from '../support/inMemoryServer';
-import { server } from '../support/render';
-import { listRequestBodies, pressControl, renderOperatorScreen, STORE } from './fixtures';
+import { pressButton, pressControl, pressRadio } from '../support/interactions';
+import { server, socketServer } from '../support/render';
+import { renderOperatorScreen, STORE } from './fixtures';
 
 const { StoreDelivery, StoreDetails, StoreHours, StoreProfile } = storeProfileScreens;
 
-const listUpdates = () => listRequestBodies('PATCH /my-store');
+const listUpdates = () => server.listRequestBodies('PATCH /my-store');
 
 beforeEach(() => server.setRoutes({ 'GET /my-store': STORE, 'PATCH /my-store': STORE }));
 
@@ -17,18 +18,28 @@ describe('availability', () => {
     server.setRoutes({ 'PATCH /my-store': { ...STORE, open: false, pausedUntil: '2027-01-14T10:30:00Z' } });
     await renderOperatorScreen(StoreProfile);
 
-    await pressControl('Taking orders', 'switch');
-    await pressControl(/^30 min/);
+    await pressControl('switch', 'Taking orders');
+    await pressButton(/^30 min/);
 
     expect(listUpdates()).toEqual([{ pauseMinutes: 30 }]);
     expect(await screen.findByText(/Back on: Today, 12:30/)).toBeOnTheScreen();
+  });
+
+  test('an account change reloads the store', async () => {
+    server.setRoutes({ 'GET /my-store': { ...STORE, open: false } });
+    await renderOperatorScreen(StoreOpenToggle);
+    server.setRoutes({ 'GET /my-store': STORE });
+
+    await socketServer.replayEvents(['account.changed', {}]);
+
+    expect(await screen.findByText('Open')).toBeOnTheScreen();
   });
 
   test('switching on takes one tap', async () => {
     server.setRoutes({ 'GET /my-store': { ...STORE, isAcceptingOrders: false, open: false } });
     await renderOperatorScreen(StoreOpenToggle);
 
-    await pressControl('Taking orders', 'switch');
+    await pressControl('switch', 'Taking orders');
 
     expect(await screen.findByText('Open')).toBeOnTheScreen();
   });
@@ -36,8 +47,8 @@ describe('availability', () => {
   test('busy mode starts with its defaults in two taps', async () => {
     await renderOperatorScreen(StoreProfile);
 
-    await pressControl('Busy mode', 'switch');
-    await pressControl('Start busy mode');
+    await pressControl('switch', 'Busy mode');
+    await pressButton('Start busy mode');
 
     expect(listUpdates()).toEqual([{ busyMode: { extraMinutes: 15, durationMinutes: 60 } }]);
   });
@@ -47,8 +58,8 @@ describe('editors', () => {
   test('a cuisine is added', async () => {
     await renderOperatorScreen(StoreDetails, { store: STORE });
 
-    await pressControl('Bakery', 'checkbox');
-    await pressControl('Save');
+    await pressControl('checkbox', 'Bakery');
+    await pressButton('Save');
 
     expect(listUpdates()).toMatchObject([{ cuisines: ['bakery'] }]);
   });
@@ -57,7 +68,7 @@ describe('editors', () => {
     await renderOperatorScreen(StoreDelivery, { store: STORE });
     await userEvent.paste(screen.getByLabelText('Delivery fee'), '12.5');
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(listUpdates()).toMatchObject([{ deliveryFee: '12.5', prepMinutes: 20, deliveryRadiusKm: 7 }]);
   });
@@ -67,13 +78,13 @@ describe('opening hours', () => {
   beforeEach(() => renderOperatorScreen(StoreHours, { store: STORE }));
 
   async function saveSheet() {
-    await pressControl('Use these hours');
-    await pressControl('Save');
+    await pressButton('Use these hours');
+    await pressButton('Save');
   }
 
   test('a second shift starts after the first', async () => {
-    await pressControl(/^Monday/);
-    await pressControl('Add another shift');
+    await pressButton(/^Monday/);
+    await pressButton('Add another shift');
 
     await saveSheet();
 
@@ -81,8 +92,8 @@ describe('opening hours', () => {
   });
 
   test('one day is copied to the whole week', async () => {
-    await pressControl(/^Monday/);
-    await pressControl('Use for every day', 'checkbox');
+    await pressButton(/^Monday/);
+    await pressControl('checkbox', 'Use for every day');
 
     await saveSheet();
 
@@ -90,8 +101,8 @@ describe('opening hours', () => {
   });
 
   test('a week with no open day is not saved', async () => {
-    await pressControl(/^Monday/);
-    await pressControl('Closed', 'radio');
+    await pressButton(/^Monday/);
+    await pressRadio('Closed');
 
     await saveSheet();
 
@@ -99,9 +110,9 @@ describe('opening hours', () => {
   });
 
   test('a special date closes the store for a day', async () => {
-    await pressControl(/^Add special dates/);
+    await pressButton(/^Add special dates/);
     await userEvent.paste(screen.getByLabelText('Occasion'), 'Eid');
-    await pressControl('Closed', 'radio');
+    await pressRadio('Closed');
 
     await saveSheet();
 
@@ -113,7 +124,7 @@ describe('opening hours', () => {
   test('overlapping hours are explained', async () => {
     server.setRoutes({ 'PATCH /my-store': buildRefusal('hours_overlap') });
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText(/Some opening hours overlap/)).toBeOnTheScreen();
   });

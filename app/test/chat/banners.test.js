@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import NotificationListener from '../../src/components/notifications/NotificationListener';
+import Sheet from '../../src/components/overlays/Sheet';
 import { buildUser } from '../support/fixtures';
 import { renderScreen, socketServer } from '../support/render';
 
@@ -53,5 +54,19 @@ test.each([
 
   await socketServer.replayEvents(event);
 
+  expect(screen.queryByRole('button', { name: 'View' })).toBeNull();
+});
+
+test('a banner over an open sheet has no action', async () => {
+  const ScreenWithSheet = () => (
+    <Sheet title="Filters">
+      <NotificationListener />
+    </Sheet>
+  );
+  await renderScreen(ScreenWithSheet, { user: buildUser({ notifyChat: true }) });
+
+  await socketServer.replayEvents(buildChatEvent());
+
+  expect(screen.getByText('Hello')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'View' })).toBeNull();
 });

@@ -4,8 +4,9 @@ import CartScreen from '../../src/screens/customer/checkout/CartScreen';
 import { useCartStore } from '../../src/state/cartStore';
 import { buildUser } from '../support/fixtures';
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
+import { pressButton, pressControl, pressRadio } from '../support/interactions';
 import { renderScreen, server, setOnline } from '../support/render';
-import { buildLine, buildPreview, buildPreviewLine, buildQuote, fillCart, pressControl } from './fixtures';
+import { buildLine, buildPreview, buildPreviewLine, buildQuote, fillCart } from './fixtures';
 
 async function renderCart(previewFields, user = buildUser()) {
   server.setRoutes({ 'POST /cart/preview': buildPreview(previewFields) });
@@ -14,7 +15,7 @@ async function renderCart(previewFields, user = buildUser()) {
   return result;
 }
 
-const getLastPreviewInput = () => server.listRequests('POST /cart/preview').at(-1).body;
+const getLastPreviewInput = () => server.getLastRequest('POST /cart/preview').body;
 const getCheckoutButton = () => screen.getByRole('button', { name: /^Go to checkout/ });
 
 beforeEach(() => fillCart());
@@ -22,7 +23,7 @@ beforeEach(() => fillCart());
 test('the checkout button shows the server’s total and opens checkout', async () => {
   const { navigationActions } = await renderCart();
 
-  await pressControl('button', /^Go to checkout · EGP\s110\.00/);
+  await pressButton(/^Go to checkout · EGP\s110\.00/);
 
   expect(navigationActions).toMatchObject([{ name: 'Checkout' }]);
 });
@@ -30,7 +31,7 @@ test('the checkout button shows the server’s total and opens checkout', async 
 test('a guest is asked to sign in', async () => {
   const { navigationActions } = await renderCart({}, null);
 
-  await pressControl('button', /^Sign in to order/);
+  await pressButton(/^Sign in to order/);
 
   expect(navigationActions).toMatchObject([{ name: 'SignIn' }]);
 });
@@ -38,7 +39,7 @@ test('a guest is asked to sign in', async () => {
 test('a quantity change is priced by the server', async () => {
   await renderCart();
 
-  await pressControl('button', 'One more Shawarma');
+  await pressButton('One more Shawarma');
 
   expect(getLastPreviewInput().lines).toMatchObject([{ qty: 2 }]);
 });
@@ -49,17 +50,17 @@ test('a quantity change does not render the other lines again', async () => {
   // Each render of a Text creates a new style array.
   const initialStyle = screen.getByText('Falafel').props.style;
 
-  await pressControl('button', 'One more Shawarma');
+  await pressButton('One more Shawarma');
 
   expect(screen.getByText('Falafel').props.style).toBe(initialStyle);
 });
 
 test('removing the last line can be undone', async () => {
   await renderCart();
-  await pressControl('button', 'One less Shawarma');
+  await pressButton('One less Shawarma');
   expect(screen.getByText('Your cart is empty')).toBeOnTheScreen();
 
-  await pressControl('button', /Undo/);
+  await pressButton(/Undo/);
 
   expect(useCartStore.getState().lines).toMatchObject([{ nameEn: 'Shawarma', qty: 1 }]);
 });
@@ -116,7 +117,7 @@ describe('coupon', () => {
     server.setRoutes({ 'POST /coupons/apply': reply });
     await renderCart();
     await userEvent.type(screen.getByLabelText('Coupon code'), 'ahlan10');
-    await pressControl('button', 'Apply');
+    await pressButton('Apply');
   }
 
   test('an accepted code is kept in the server’s spelling', async () => {
@@ -146,7 +147,7 @@ describe('coupon', () => {
       problems: ['coupon_exhausted'],
     });
 
-    await pressControl('button', 'Continue without the coupon');
+    await pressButton('Continue without the coupon');
 
     expect(getLastPreviewInput().couponCode).toBeNull();
   });
@@ -173,15 +174,15 @@ describe('slot picker', () => {
       'GET /stores/{store_id}/slots': { ...buildPage(slots), timeZone: 'Africa/Cairo', open: false },
     });
     await renderCart({ problems: ['store_closed'] });
-    await pressControl('button', 'Choose a time');
+    await pressButton('Choose a time');
   }
 
   test('a slot is chosen by its day and time in the city’s zone', async () => {
     await openPickerOfClosedStore(SLOTS);
 
-    await pressControl('radio', /Tomorrow/);
-    await pressControl('radio', /^12:00\sAM/);
-    await pressControl('button', /^Confirm · Tomorrow, 12:00\sAM/);
+    await pressRadio(/Tomorrow/);
+    await pressRadio(/^12:00\sAM/);
+    await pressButton(/^Confirm · Tomorrow, 12:00\sAM/);
 
     expect(getLastPreviewInput().scheduledFor).toBe('2027-01-14T22:00:00Z');
   });

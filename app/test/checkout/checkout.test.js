@@ -7,8 +7,9 @@ import { useDestinationStore } from '../../src/state/destinationStore';
 import { buildOrder } from '../orders/fixtures';
 import { buildConfig, buildUser } from '../support/fixtures';
 import { buildPage, buildRefusal, NETWORK_ERROR } from '../support/inMemoryServer';
+import { pressButton, pressControl, pressRadio } from '../support/interactions';
 import { renderScreen, server, setOnline } from '../support/render';
-import { buildQuote, CARD, fillCart, HOME, pressControl } from './fixtures';
+import { buildQuote, CARD, fillCart, HOME } from './fixtures';
 
 const renderCheckout = () => renderScreen(CheckoutScreen, { user: buildUser() });
 const listOrderRequests = () => server.listRequests('POST /orders');
@@ -16,7 +17,7 @@ const listIdempotencyKeys = () => listOrderRequests().map(({ headers }) => heade
 
 async function placeOrder(reply = buildOrder(), buttonName = /^Place order · EGP/) {
   server.setRoutes({ 'POST /orders': reply });
-  await pressControl('button', buttonName);
+  await pressButton(buttonName);
 }
 
 beforeEach(() => {
@@ -41,10 +42,10 @@ test('a placed order empties the cart and opens tracking', async () => {
 
 test('the order carries the quoted total and the customer’s choices', async () => {
   await renderCheckout();
-  await pressControl('radio', /4242/);
+  await pressRadio(/4242/);
   await pressControl('switch', 'Delivery code');
-  await pressControl('button', /^If an item is missing/);
-  await pressControl('radio', /^Cancel the order/);
+  await pressButton(/^If an item is missing/);
+  await pressRadio(/^Cancel the order/);
 
   await placeOrder();
 
@@ -113,8 +114,8 @@ test('without an address the customer chooses one first', async () => {
   useDestinationStore.setState({ address: null });
   await renderCheckout();
 
-  await pressControl('button', 'Choose an address');
-  await pressControl('radio', /Home/);
+  await pressButton('Choose an address');
+  await pressRadio(/Home/);
 
   expect(await screen.findByRole('button', { name: /^Place order · EGP/ })).toBeEnabled();
 });
@@ -147,7 +148,7 @@ test('saved methods that failed to load can be loaded again', async () => {
   await renderCheckout();
   server.setRoutes({ 'GET /payment-methods': buildPage([CARD]) });
 
-  await pressControl('button', 'Load my cards and wallets');
+  await pressButton('Load my cards and wallets');
 
   expect(await screen.findByRole('radio', { name: /4242/ })).toBeOnTheScreen();
 });

@@ -1,10 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { useCartStore } from '../../src/state/cartStore';
 import { buildCartLine } from '../../src/utils/cart';
 import { buildFixture } from '../support/contract';
 import { CAIRO } from '../support/fixtures';
-import { advanceTime } from '../support/render';
 
 export const STORE = {
   id: 'store-1',
@@ -54,8 +51,3 @@ export const buildPreviewLine = (priceFields) => ({
 
 export const buildPreview = (fields) =>
   buildFixture('CartPreviewResponse', { quote: buildQuote(), lines: [buildPreviewLine()], ...fields });
-
-export async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(0);
-}

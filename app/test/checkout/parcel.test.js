@@ -7,8 +7,9 @@ import { useDestinationStore } from '../../src/state/destinationStore';
 import { buildOrder } from '../orders/fixtures';
 import { buildUser } from '../support/fixtures';
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
+import { pressButton, pressRadio } from '../support/interactions';
 import { renderScreen, server } from '../support/render';
-import { buildQuote, fillCart, HOME, pressControl } from './fixtures';
+import { buildQuote, fillCart, HOME } from './fixtures';
 
 const OFFICE = { ...HOME, id: 'address-2', label: 'Office' };
 const PARCEL = {
@@ -22,13 +23,13 @@ const PARCEL = {
 
 async function submitForm(dropoffName = /Office/) {
   const result = await renderScreen(ParcelScreen, { user: buildUser() });
-  await pressControl('button', /^Drop-off/);
-  await pressControl('radio', dropoffName);
-  await pressControl('radio', /^Medium/);
+  await pressButton(/^Drop-off/);
+  await pressRadio(dropoffName);
+  await pressRadio(/^Medium/);
   await userEvent.paste(screen.getByLabelText('What’s inside'), PARCEL.description);
   await userEvent.paste(screen.getByLabelText('Recipient’s name'), PARCEL.recipientName);
   await userEvent.paste(screen.getByLabelText('Recipient’s phone'), '1223456789');
-  await pressControl('button', /^Continue/);
+  await pressButton(/^Continue/);
   return result;
 }
 
@@ -91,7 +92,7 @@ test('a parcel is placed without emptying the cart', async () => {
   fillCart();
   await renderCheckout();
 
-  await pressControl('button', /^Place order · EGP/);
+  await pressButton(/^Place order · EGP/);
 
   expect(server.listRequests('POST /parcels')[0].body).toMatchObject({ ...PARCEL, expectedTotal: '47.00' });
   expect(useCartStore.getState().lines).toHaveLength(1);

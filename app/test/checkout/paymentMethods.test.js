@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import PaymentMethodsScreen from '../../src/screens/customer/checkout/PaymentMethodsScreen';
 import { buildUser } from '../support/fixtures';
 import { buildPage } from '../support/inMemoryServer';
+import { pressButton } from '../support/interactions';
 import { adapters, renderScreen, server } from '../support/render';
-import { CARD, pressControl } from './fixtures';
+import { CARD } from './fixtures';
 
 const SETUP = { url: 'https://gateway.example.org/setup', setupToken: 'setup-token' };
 
@@ -27,7 +28,7 @@ function renderMethods(initialMethods) {
 test('a card entered on the gateway’s page is listed', async () => {
   await renderMethods([]);
 
-  await pressControl('button', 'Add a card');
+  await pressButton('Add a card');
 
   expect(adapters.browser.openSession).toHaveBeenCalledWith(SETUP.url);
   expect(await screen.findByText(/4242/)).toBeOnTheScreen();
@@ -37,7 +38,7 @@ test('closing the gateway’s page saves nothing', async () => {
   adapters.browser.openSession.mockResolvedValue(false);
   await renderMethods([]);
 
-  await pressControl('button', 'Add a card');
+  await pressButton('Add a card');
 
   expect(server.listRequests('POST /payment-methods')).toEqual([]);
 });
@@ -45,8 +46,8 @@ test('closing the gateway’s page saves nothing', async () => {
 test('a card is removed after confirmation', async () => {
   await renderMethods([CARD]);
 
-  await pressControl('button', /^Remove .*4242/);
-  await pressControl('button', 'Remove');
+  await pressButton(/^Remove .*4242/);
+  await pressButton('Remove');
 
   expect(await screen.findByText('No saved cards yet')).toBeOnTheScreen();
 });

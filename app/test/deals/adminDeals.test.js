@@ -3,10 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { adminDealScreens } from '../../src/screens/admin/deals';
 import { buildFixture } from '../support/contract';
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
-import { server } from '../support/render';
+import { enterText, pressButton, pressRadio } from '../support/interactions';
+import { renderStack, server } from '../support/render';
 import { ADMIN, ADMIN_CITY, buildCoupon, buildFlashSale, ITEM, STORE } from './fixtures';
-import { fillField, getLastRequest, pressButton, pressByRole } from './interactions';
-import { renderStack } from './renderStack';
 
 const CITY_PATH = '/admin/cities/{city_id}';
 const RULE = {
@@ -41,27 +40,27 @@ async function pickStore() {
 }
 
 async function fillNewFlashSale() {
-  await pressByRole('radio', 'Flash sales');
+  await pressRadio('Flash sales');
   await pressButton('New flash sale');
   await pickStore();
   await pressButton(/^Item/);
   await pressButton(/^Falafel plate/);
-  await fillField('Sale price', '45');
+  await enterText('Sale price', '45');
 }
 
 async function openRewardRuleEditor() {
-  await pressByRole('radio', 'Rewards');
+  await pressRadio('Rewards');
   await pressButton('Edit reward rules');
 }
 
 test('a platform coupon can be limited to one store', async () => {
   await pressButton('New deal');
-  await fillField('Title in Arabic', 'عرض الغداء');
+  await enterText('Title in Arabic', 'عرض الغداء');
   await pickStore();
 
   await pressButton('Publish');
 
-  expect(getLastRequest(`POST ${CITY_PATH}/coupons`).body.storeId).toBe(STORE.id);
+  expect(server.getLastRequest(`POST ${CITY_PATH}/coupons`).body.storeId).toBe(STORE.id);
 });
 
 test('a flash sale is created for the picked item', async () => {
@@ -69,7 +68,7 @@ test('a flash sale is created for the picked item', async () => {
 
   await pressButton('Publish');
 
-  expect(getLastRequest(`POST ${CITY_PATH}/flash-sales`).body).toMatchObject({
+  expect(server.getLastRequest(`POST ${CITY_PATH}/flash-sales`).body).toMatchObject({
     itemId: ITEM.id,
     salePrice: '45',
     stockCap: 50,
@@ -100,9 +99,9 @@ test('an overlapping flash sale is explained', async () => {
 });
 
 test('the stock of a flash sale cannot go below its sold count', async () => {
-  await pressByRole('radio', 'Flash sales');
+  await pressRadio('Flash sales');
   await pressButton(/Falafel plate/);
-  await fillField('Units on sale', '20');
+  await enterText('Units on sale', '20');
 
   await pressButton('Save');
 
@@ -112,19 +111,19 @@ test('the stock of a flash sale cannot go below its sold count', async () => {
 test('the reward rule editor shows what the typed rule costs', async () => {
   await openRewardRuleEditor();
 
-  await fillField('Cashback rate', '4.5');
+  await enterText('Cashback rate', '4.5');
 
   expect(screen.getByText('Rewards cost Ataba 5.5% of each order.')).toBeOnTheScreen();
 });
 
 test('a changed reward rule is saved', async () => {
   await openRewardRuleEditor();
-  await fillField('Referral bonus', '75');
+  await enterText('Referral bonus', '75');
 
   await pressButton('Save');
 
   expect(await screen.findByRole('radio', { name: 'Rewards' })).toBeOnTheScreen();
-  expect(getLastRequest(`PUT ${CITY_PATH}/reward-rule`).body).toMatchObject({
+  expect(server.getLastRequest(`PUT ${CITY_PATH}/reward-rule`).body).toMatchObject({
     referralBonus: '75',
     pointValue: '0.01',
   });

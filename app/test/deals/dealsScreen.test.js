@@ -5,9 +5,9 @@ import DealsScreen from '../../src/screens/customer/deals/DealsScreen';
 import FlashSalesScreen from '../../src/screens/customer/deals/FlashSalesScreen';
 import { buildUser } from '../support/fixtures';
 import { buildPage } from '../support/inMemoryServer';
+import { pressButton } from '../support/interactions';
 import { advanceTime, renderScreen, server, setOnline } from '../support/render';
 import { buildCoupon, buildFlashSale, buildWallet, STORE } from './fixtures';
-import { pressButton } from './interactions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 

@@ -4,10 +4,9 @@ import { salesScreens } from '../../src/screens/store/sales';
 import { buildOrder, DELIVERED_FIELDS } from '../orders/fixtures';
 import { buildFixture } from '../support/contract';
 import { buildPage } from '../support/inMemoryServer';
-import { adapters, renderScreen, server } from '../support/render';
+import { pressButton, pressRadio } from '../support/interactions';
+import { adapters, renderScreen, renderStack, server } from '../support/render';
 import { buildSettlementEntry, ITEM, OPERATOR, OWN_STORE } from './fixtures';
-import { getLastRequest, pressButton, pressByRole } from './interactions';
-import { renderStack } from './renderStack';
 
 beforeEach(() => {
   server.setRoutes({
@@ -46,9 +45,9 @@ test('choosing a month requests all of its days', async () => {
   await renderStack(salesScreens, OPERATOR);
 
   await pressButton('Month');
-  await pressByRole('radio', 'December 2026');
+  await pressRadio('December 2026');
 
-  expect(getLastRequest('GET /my-store/sales').params).toEqual({
+  expect(server.getLastRequest('GET /my-store/sales').params).toEqual({
     startDate: '2026-12-01',
     endDate: '2026-12-31',
   });
@@ -64,7 +63,7 @@ test('the statement shows deductions with their sign', async () => {
 
 test('the statement of the selected period is exported', async () => {
   await renderStack(salesScreens, OPERATOR);
-  await pressByRole('radio', '30 days');
+  await pressRadio('30 days');
   await pressButton(/Statement/);
 
   await pressButton('Export Excel');

@@ -3,10 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { settlementScreens } from '../../src/screens/admin/settlement';
 import { buildFixture } from '../support/contract';
 import { buildPage, buildRefusal, NETWORK_ERROR } from '../support/inMemoryServer';
-import { server } from '../support/render';
+import { enterText, pressButton, pressRadio } from '../support/interactions';
+import { renderStack, server } from '../support/render';
 import { ADMIN, ADMIN_CITY, buildSettlementEntry } from './fixtures';
-import { fillField, getLastRequest, pressButton, pressByRole } from './interactions';
-import { renderStack } from './renderStack';
 
 const ACCOUNT_ROUTE = 'GET /admin/settlement-accounts/{party_id}';
 const TRANSFER_ROUTE = 'POST /admin/settlement-accounts/{party_id}/transfers';
@@ -33,7 +32,7 @@ async function openRiderAccount(fields) {
     [TRANSFER_ROUTE]: account,
   });
   await renderStack(settlementScreens, ADMIN);
-  await pressByRole('radio', 'Riders');
+  await pressRadio('Riders');
   await pressButton(/Karim/);
 }
 
@@ -43,7 +42,10 @@ test('a deposit is by default all of the cash', async () => {
 
   await pressButton('Confirm deposit');
 
-  expect(getLastRequest(TRANSFER_ROUTE).body).toMatchObject({ kind: 'cash_deposit', amount: '940.00' });
+  expect(server.getLastRequest(TRANSFER_ROUTE).body).toMatchObject({
+    kind: 'cash_deposit',
+    amount: '940.00',
+  });
 });
 
 test('the account shows as settled after its last payout', async () => {
@@ -60,7 +62,7 @@ test('a partial payout shows the balance that remains', async () => {
   await openRiderAccount();
   await pressButton('Record payout');
 
-  await fillField('Amount', '300');
+  await enterText('Amount', '300');
 
   expect(screen.getByLabelText('Balance after EGP 12.00')).toBeOnTheScreen();
 });

@@ -2,10 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { storeDealScreens } from '../../src/screens/store/deals';
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
-import { server } from '../support/render';
+import { enterText, pressButton, pressRadio } from '../support/interactions';
+import { renderStack, server } from '../support/render';
 import { buildCoupon, OPERATOR, OWN_STORE } from './fixtures';
-import { fillField, getLastRequest, pressButton, pressByRole } from './interactions';
-import { renderStack } from './renderStack';
 
 function renderStoreDeals(initialCoupons = []) {
   let coupons = initialCoupons;
@@ -28,7 +27,7 @@ function renderStoreDeals(initialCoupons = []) {
 async function startNewDeal() {
   await renderStoreDeals();
   await pressButton('New deal');
-  await fillField('Title in English', 'Lunch offer');
+  await enterText('Title in English', 'Lunch offer');
 }
 
 async function openCoupon(fields) {
@@ -41,7 +40,7 @@ test('a new deal is by default a 10% promotion for a week, in the time zone of t
 
   await pressButton('Publish');
 
-  expect(getLastRequest('POST /my-store/coupons').body).toMatchObject({
+  expect(server.getLastRequest('POST /my-store/coupons').body).toMatchObject({
     code: null,
     percent: 10,
     startsAt: '2027-01-14T10:00:00.000Z',
@@ -60,21 +59,21 @@ test('publishing returns to the list, which shows the deal', async () => {
 test('the preview follows the typed discount', async () => {
   await startNewDeal();
 
-  await fillField('Percent off', '٢٥');
+  await enterText('Percent off', '٢٥');
 
   expect(screen.getByText('25% off')).toBeOnTheScreen();
 });
 
 test('a fixed discount sends nothing of the hidden percentage', async () => {
   await startNewDeal();
-  await fillField('Percent off', '150');
-  await fillField('Up to', '50');
-  await pressByRole('radio', 'Fixed amount');
-  await fillField('Amount off', '30');
+  await enterText('Percent off', '150');
+  await enterText('Up to', '50');
+  await pressRadio('Fixed amount');
+  await enterText('Amount off', '30');
 
   await pressButton('Publish');
 
-  expect(getLastRequest('POST /my-store/coupons').body).toMatchObject({
+  expect(server.getLastRequest('POST /my-store/coupons').body).toMatchObject({
     fixed: '30',
     percent: null,
     maxDiscount: null,
@@ -83,7 +82,7 @@ test('a fixed discount sends nothing of the hidden percentage', async () => {
 
 test('a percentage over 100 is refused beside its field', async () => {
   await startNewDeal();
-  await fillField('Percent off', '150');
+  await enterText('Percent off', '150');
 
   await pressButton('Publish');
 
@@ -93,8 +92,8 @@ test('a percentage over 100 is refused beside its field', async () => {
 test('a code that is taken is explained and kept', async () => {
   await startNewDeal();
   server.setRoutes({ 'POST /my-store/coupons': buildRefusal('coupon_code_taken') });
-  await pressByRole('radio', /With a code/);
-  await fillField('Code', 'EID١٠');
+  await pressRadio(/With a code/);
+  await enterText('Code', 'EID١٠');
 
   await pressButton('Publish');
 
@@ -116,7 +115,7 @@ test('a used coupon keeps its discount and code when saved', async () => {
 
   await pressButton('Save');
 
-  expect(getLastRequest('PUT /my-store/coupons/{coupon_id}').body).toMatchObject({
+  expect(server.getLastRequest('PUT /my-store/coupons/{coupon_id}').body).toMatchObject({
     code: 'AHLAN10',
     percent: 10,
   });
@@ -132,7 +131,7 @@ test('an ended coupon needs a new end time to run again', async () => {
 
 test('ending a deal removes it from the list, even with unsaved edits', async () => {
   await openCoupon();
-  await fillField('Title in English', 'Changed');
+  await enterText('Title in English', 'Changed');
 
   await pressButton('End this deal');
   await pressButton('End now');
@@ -145,5 +144,5 @@ test('ended deals are listed on request', async () => {
 
   await pressButton('Show ended');
 
-  expect(getLastRequest('GET /my-store/coupons').params.scope).toBe('ended');
+  expect(server.getLastRequest('GET /my-store/coupons').params.scope).toBe('ended');
 });

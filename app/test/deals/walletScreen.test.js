@@ -4,9 +4,9 @@ import WalletScreen from '../../src/screens/customer/deals/WalletScreen';
 import { buildFixture } from '../support/contract';
 import { buildUser } from '../support/fixtures';
 import { buildPage, buildRefusal, NETWORK_ERROR } from '../support/inMemoryServer';
+import { enterText, pressButton } from '../support/interactions';
 import { adapters, renderScreen, server, socketServer } from '../support/render';
 import { buildWallet } from './fixtures';
-import { fillField, pressButton } from './interactions';
 
 function renderWallet({ wallet = buildWallet(), entries = [] } = {}) {
   server.setRoutes({ 'GET /wallet': wallet, 'GET /wallet/entries': buildPage(entries) });
@@ -15,7 +15,7 @@ function renderWallet({ wallet = buildWallet(), entries = [] } = {}) {
 
 async function submitReferralCode(code) {
   await pressButton(/Have an invite code/);
-  await fillField('Invite code', code);
+  await enterText('Invite code', code);
   await pressButton('Add code');
 }
 

@@ -8,6 +8,7 @@ import StoreOrderScreen from '../../src/screens/store/orders/StoreOrderScreen';
 import { buildFixture } from '../support/contract';
 import { buildUser } from '../support/fixtures';
 import { buildPage } from '../support/inMemoryServer';
+import { pressButton } from '../support/interactions';
 import { adapters, advanceTime, renderInShell, renderScreen, server, socketServer } from '../support/render';
 import { buildOrder, buildOrderLine } from './fixtures';
 
@@ -24,8 +25,6 @@ const PREPARING_ORDER = buildOrder({
   lines: [buildOrderLine(), buildOrderLine({ id: 'line-2', nameEn: 'Fattoush' })],
 });
 
-const listBodies = (route) => server.listRequests(route).map(({ body }) => body);
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 const setWindowWidth = (width) => Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
 const renderBoard = () => renderScreen(OrderBoardScreen, { user: OPERATOR });
 
@@ -72,7 +71,7 @@ test('one press accepts an order', async () => {
 
   await pressButton('Accept · 15 min');
 
-  expect(listBodies(STATUS_ROUTE)).toEqual([{ status: 'accepted' }]);
+  expect(server.listRequestBodies(STATUS_ROUTE)).toEqual([{ status: 'accepted' }]);
 });
 
 test('a rejection without a reason is not sent', async () => {
@@ -82,7 +81,7 @@ test('a rejection without a reason is not sent', async () => {
   await pressButton('Reject order');
 
   expect(screen.getByText('Choose a reason to continue.')).toBeVisible();
-  expect(listBodies(STATUS_ROUTE)).toEqual([]);
+  expect(server.listRequestBodies(STATUS_ROUTE)).toEqual([]);
 });
 
 test('a rejection carries the typed reason', async () => {
@@ -93,7 +92,7 @@ test('a rejection carries the typed reason', async () => {
   await userEvent.type(screen.getByDisplayValue(''), 'No gas');
   await pressButton('Reject order');
 
-  expect(listBodies(STATUS_ROUTE)).toEqual([{ status: 'rejected', reason: 'No gas' }]);
+  expect(server.listRequestBodies(STATUS_ROUTE)).toEqual([{ status: 'rejected', reason: 'No gas' }]);
 });
 
 test('a phone shows the selected column only', async () => {
@@ -139,7 +138,7 @@ test('the store cancels an accepted order with a preset reason', async () => {
   await userEvent.press(screen.getByRole('radio', { name: 'The store is too busy' }));
   await pressButton('Yes, cancel it');
 
-  expect(listBodies(STATUS_ROUTE)).toEqual([{ status: 'cancelled', reason: 'too_busy' }]);
+  expect(server.listRequestBodies(STATUS_ROUTE)).toEqual([{ status: 'cancelled', reason: 'too_busy' }]);
 });
 
 test('a missing item is removed and marked sold out', async () => {
@@ -170,7 +169,7 @@ test('a replacement is picked from the catalog', async () => {
   await pressButton('Suggest a replacement');
   await userEvent.press(await screen.findByRole('button', { name: /Tabbouleh/ }));
 
-  expect(listBodies(MISSING_ROUTE)).toMatchObject([{ replacementItemId: 'item-9' }]);
+  expect(server.listRequestBodies(MISSING_ROUTE)).toMatchObject([{ replacementItemId: 'item-9' }]);
 });
 
 test('an order cannot be marked ready while the customer considers a replacement', async () => {

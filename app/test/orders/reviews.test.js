@@ -5,11 +5,9 @@ import StoreReviewsScreen from '../../src/screens/shared/reviews/StoreReviewsScr
 import { buildFixture } from '../support/contract';
 import { buildUser } from '../support/fixtures';
 import { buildPage, NETWORK_ERROR } from '../support/inMemoryServer';
+import { pressButton } from '../support/interactions';
 import { renderScreen, server } from '../support/render';
 import { buildOrder, buildOwnReview, buildParcelOrder, DELIVERED_FIELDS } from './fixtures';
-
-const listBodies = (route) => server.listRequests(route).map(({ body }) => body);
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 const selectStars = (question, stars) =>
   userEvent.press(
@@ -44,7 +42,7 @@ test('a review sends three ratings and its text', async () => {
   await userEvent.type(screen.getByLabelText('Tell us more (optional)'), 'Hot');
   await pressButton('Send review');
 
-  expect(listBodies('POST /reviews')).toEqual([
+  expect(server.listRequestBodies('POST /reviews')).toEqual([
     { orderId: 'order-1', storeStars: 4, qualityStars: 5, deliveryStars: 3, text: 'Hot' },
   ]);
 });
@@ -64,7 +62,7 @@ test('a parcel is reviewed with delivery stars alone', async () => {
   await selectStars('How was the delivery?', 5);
   await pressButton('Send review');
 
-  expect(listBodies('POST /reviews')).toMatchObject([
+  expect(server.listRequestBodies('POST /reviews')).toMatchObject([
     { storeStars: null, qualityStars: null, deliveryStars: 5 },
   ]);
   expect(navigationActions).toEqual([{ type: 'GO_BACK' }]);
@@ -88,7 +86,7 @@ test('an edit starts from the existing review', async () => {
   await selectStars('How was the store?', 2);
   await pressButton('Save');
 
-  expect(listBodies('PUT /reviews/{review_id}')).toEqual([
+  expect(server.listRequestBodies('PUT /reviews/{review_id}')).toEqual([
     { storeStars: 2, qualityStars: 5, deliveryStars: 3, text: 'Still hot' },
   ]);
 });

@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { DELIVERED_FIELDS } from '../orders/fixtures';
 import { buildFixture } from '../support/contract';
 import { buildPage } from '../support/inMemoryServer';
+import { pressButton } from '../support/interactions';
 import { server } from '../support/render';
-import { buildJob, openTab, pressButton, renderRiderApp } from './fixtures';
+import { buildJob, openTab, renderRiderApp } from './fixtures';
 
 const WEEK = {
   currency: 'EGP',
@@ -46,7 +47,7 @@ test('a bar selects the total and the jobs of its day', async () => {
   await pressButton(/^Tuesday/);
 
   expect(screen.getByText('EGP 100')).toBeVisible();
-  expect(server.listRequests('GET /rider/earnings/entries').at(-1).params).toMatchObject({
+  expect(server.getLastRequest('GET /rider/earnings/entries').params).toMatchObject({
     firstDate: '2027-01-12',
     dayCount: 1,
   });
@@ -57,7 +58,7 @@ test('the back arrow loads the previous week', async () => {
 
   await pressButton('Previous week');
 
-  expect(server.listRequests('GET /rider/earnings').at(-1).params).toEqual({ weeksAgo: 1 });
+  expect(server.getLastRequest('GET /rider/earnings').params).toEqual({ weeksAgo: 1 });
 });
 
 test('a refund charge shows as a deduction', async () => {

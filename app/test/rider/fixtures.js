@@ -38,7 +38,6 @@ export const buildJob = (fields) =>
     ...fields,
   });
 
-export const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 export const openTab = (name) => userEvent.press(screen.getByRole('tab', { name }));
 
 /** Renders the app of an available rider with no offer and no job, unless `routes` say otherwise. */

@@ -3,8 +3,9 @@ import { Linking } from 'react-native';
 
 import { buildParcelOrder, DELIVERED_FIELDS } from '../orders/fixtures';
 import { buildPage, buildRefusal, NETWORK_ERROR } from '../support/inMemoryServer';
+import { pressButton } from '../support/interactions';
 import { server, socketServer } from '../support/render';
-import { buildJob, openTab, pressButton, renderRiderApp } from './fixtures';
+import { buildJob, openTab, renderRiderApp } from './fixtures';
 
 const TRANSITION_ROUTE = 'PATCH /orders/{order_id}/status';
 const PICKED_UP = { status: 'picked_up', allowedTransitions: ['delivered'] };
@@ -23,7 +24,7 @@ function endJob(orderReply) {
   });
 }
 
-const listTransitions = () => server.listRequests(TRANSITION_ROUTE).map((request) => request.body);
+const listTransitions = () => server.listRequestBodies(TRANSITION_ROUTE);
 
 test('pickup is blocked until the order is ready', async () => {
   await renderJob(buildJob({ status: 'preparing', allowedTransitions: [] }));

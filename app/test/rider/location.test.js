@@ -2,8 +2,9 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildPage } from '../support/inMemoryServer';
+import { pressButton } from '../support/interactions';
 import { adapters, server, socketServer } from '../support/render';
-import { buildJob, buildOffer, buildStatus, openTab, pressButton, renderRiderApp } from './fixtures';
+import { buildJob, buildOffer, buildStatus, openTab, renderRiderApp } from './fixtures';
 
 const OFF_DUTY = { 'GET /rider/status': buildStatus({ isAvailable: false }) };
 const ON_JOB = { 'GET /orders': buildPage([buildJob()]) };

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
+import { pressButton } from '../support/interactions';
 import { adapters, advanceTime, server, setOnline, socketServer } from '../support/render';
-import { buildJob, buildOffer, buildStatus, openTab, pressButton, renderRiderApp } from './fixtures';
+import { buildJob, buildOffer, buildStatus, openTab, renderRiderApp } from './fixtures';
 
 const ONE_OFFER = { 'GET /rider/offers': buildPage([buildOffer()]) };
 

@@ -24,6 +24,8 @@ export function createInMemoryServer() {
   const requests = [];
   const violations = [];
 
+  const listRequests = (route) => requests.filter((request) => request.route === route);
+
   function findRoute(method, path) {
     const matchesPath = (route) =>
       new RegExp(`^${route.replace(/\{\w+\}/g, '[^/]+')}$`).test(`${method} ${path}`);
@@ -74,6 +76,8 @@ export function createInMemoryServer() {
       Object.entries(handlers).forEach(([route, handler]) => routes.set(route, handler));
     },
 
-    listRequests: (route) => requests.filter((request) => request.route === route),
+    listRequests,
+    listRequestBodies: (route) => listRequests(route).map((request) => request.body),
+    getLastRequest: (route) => listRequests(route).at(-1),
   };
 }

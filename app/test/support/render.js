@@ -5,6 +5,7 @@ import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, cleanup, render } from '@testing-library/react-native';
 
 import AppShell from '../../src/components/layout/AppShell';
+import StackNavigator from '../../src/navigation/StackNavigator';
 import { i18n } from '../../src/services/i18n';
 import { queryClient } from '../../src/services/queryClient';
 import { useDestinationStore } from '../../src/state/destinationStore';
@@ -84,4 +85,14 @@ export async function renderScreen(ScreenComponent, { params, ...shellOptions } 
     shellOptions,
   );
   return { navigationActions };
+}
+
+/** Renders a stack of `screens` that starts at the first one, signed in as `user`. */
+export function renderStack(screens, user) {
+  return renderInShell(
+    <NavigationContainer>
+      <StackNavigator screens={screens} />
+    </NavigationContainer>,
+    { user },
+  );
 }

@@ -1,12 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useBrowseStoresAction } from '../../hooks/browse/useBrowseStoresAction';
 import Screen from '../layout/Screen';
 import EmptyState from '../states/EmptyState';
 
 export default function EmptyCart() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const browseStoresAction = useBrowseStoresAction();
 
   return (
     <Screen title={t('cart.title')}>
@@ -14,10 +14,7 @@ export default function EmptyCart() {
         illustration="cart"
         title={t('cart.empty.title')}
         message={t('cart.empty.message')}
-        action={{
-          label: t('cart.empty.action'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-        }}
+        action={browseStoresAction}
       />
     </Screen>
   );

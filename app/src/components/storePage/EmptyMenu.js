@@ -1,12 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useBrowseStoresAction } from '../../hooks/browse/useBrowseStoresAction';
 import EmptyState from '../states/EmptyState';
 
 /** The state of a store with no items, or with none that match `searchText`. */
 export default function EmptyMenu({ searchText }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const browseStoresAction = useBrowseStoresAction();
 
   if (searchText) {
     return (
@@ -22,10 +22,7 @@ export default function EmptyMenu({ searchText }) {
       illustration="clipboard"
       title={t('storePage.empty.title')}
       message={t('storePage.empty.message')}
-      action={{
-        label: t('browse.browseStores'),
-        onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-      }}
+      action={browseStoresAction}
     />
   );
 }

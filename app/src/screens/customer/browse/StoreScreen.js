@@ -13,6 +13,7 @@ import RestaurantMenu from '../../../components/storePage/RestaurantMenu';
 import StoreInformationSheet from '../../../components/storePage/StoreInformationSheet';
 import Column from '../../../components/ui/Column';
 import { spacing } from '../../../constants/theme';
+import { useBrowseStoresAction } from '../../../hooks/browse/useBrowseStoresAction';
 import { MENU_PAGE_SIZE, useStore, useStoreItem, useStoreItems } from '../../../hooks/browse/useStores';
 import { showToast } from '../../../state/overlayStore';
 
@@ -34,6 +35,7 @@ function StoreSkeleton() {
 export default function StoreScreen({ navigation, route }) {
   const { storeId, itemId } = route.params;
   const { t } = useTranslation();
+  const browseStoresAction = useBrowseStoresAction();
   const storeQuery = useStore(storeId);
   // The first page loads beside the store, and both layouts start from it.
   const itemsQuery = useStoreItems(storeId, { limit: MENU_PAGE_SIZE });
@@ -64,10 +66,7 @@ export default function StoreScreen({ navigation, route }) {
           illustration="store"
           title={t('storePage.missing.title')}
           message={t('storePage.missing.message')}
-          action={{
-            label: t('browse.browseStores'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-          }}
+          action={browseStoresAction}
         />
       </Screen>
     );

@@ -5,10 +5,12 @@ import Screen from '../../../components/layout/Screen';
 import EmptyState from '../../../components/states/EmptyState';
 import QueryList from '../../../components/states/QueryList';
 import RowsSkeleton from '../../../components/states/RowsSkeleton';
+import { useBrowseStoresAction } from '../../../hooks/browse/useBrowseStoresAction';
 import { useLiveFlashSales } from '../../../hooks/deals/useLiveDeals';
 
 export default function FlashSalesScreen({ navigation }) {
   const { t } = useTranslation();
+  const browseStoresAction = useBrowseStoresAction();
   const salesQuery = useLiveFlashSales();
 
   return (
@@ -21,10 +23,7 @@ export default function FlashSalesScreen({ navigation }) {
             illustration="lightning"
             title={t('deals.noFlashSales.title')}
             message={t('deals.noFlashSales.message')}
-            action={{
-              label: t('deals.browseStores'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-            }}
+            action={browseStoresAction}
           />
         }
         renderItem={({ item: sale }) => (
