@@ -1,4 +1,4 @@
-"""The changes that an admin can make to a store's or rider's approval status."""
+"""How an admin or an applicant can change a store's or rider's approval status."""
 
 from enum import StrEnum, auto
 
@@ -35,3 +35,10 @@ def get_approval_decision(
     if target_status is not ApprovalStatus.APPROVED and not reason:
         raise RefusalError(ReasonCode.REASON_REQUIRED, f"reason is required for status={target_status}")
     return decision
+
+
+def validate_application_editable(status: ApprovalStatus) -> None:
+    if status not in (ApprovalStatus.PENDING, ApprovalStatus.DECLINED):
+        raise RefusalError(
+            ReasonCode.APPLICATION_NOT_EDITABLE, f"an application with status={status} cannot be edited"
+        )

@@ -137,3 +137,11 @@ class FieldError(RefusalError):
 
     def __init__(self, field_name: str, message: str) -> None:
         super().__init__(ReasonCode.VALIDATION_FAILED, message, {"fields": {field_name: [message]}})
+
+
+def validate_below_limit(count: int, limit: int, subject: str) -> None:
+    """Raise RefusalError unless one more can be added to `count`. `subject` is like "addresses per user"."""
+    if count >= limit:
+        raise RefusalError(
+            ReasonCode.LIMIT_REACHED, f"at most {limit} {subject} are allowed", {"limit": limit}
+        )

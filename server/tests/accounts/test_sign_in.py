@@ -5,7 +5,7 @@ import pytest
 
 from ataba.domain.clock import get_current_time
 from ataba.models.accounts.sign_in import SignInChallenge
-from tests.concurrency import run_concurrently
+from tests.concurrency import run_concurrently, run_during_transaction
 from tests.factories.core import UserFactory
 
 EMAIL = "mona@example.org"
@@ -163,3 +163,15 @@ def test_phone_sign_in_is_refused_without_a_sender(client, replace_adapters):
 )
 def test_invalid_identity_is_refused(client, body, expected_code):
     assert client.post("/auth/request", json=body).json["code"] == expected_code
+
+
+def test_code_can_be_requested_while_a_sign_in_consumes_the_previous_one(client, request_code):
+    request_code()
+
+    response = run_during_transaction(
+        "SELECT FROM sign_in_challenges FOR UPDATE",
+        lambda: client.post("/auth/request", json={"email": EMAIL}),
+        "DELETE FROM sign_in_challenges",
+    )
+
+    assert response.status_code == 202

@@ -1,13 +1,13 @@
 """Sign-in e-mail through the production sender, against an SMTP server on loopback."""
 
 import re
-import socket
 from email import message_from_bytes, policy
 
 import pytest
 from aiosmtpd.controller import Controller
 
 from ataba.adapters.smtp import SmtpCodeSender
+from benchmarks.processes import find_free_port
 
 EMAIL = "mona@example.org"
 
@@ -19,11 +19,6 @@ class RecordingSmtpHandler:
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802  # aiosmtpd defines the name.
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
         return "250 OK"
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
 
 
 @pytest.fixture

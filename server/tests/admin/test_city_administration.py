@@ -73,6 +73,15 @@ def test_currency_of_an_unused_city_can_change(admin_client):
     assert response.json["currency"] == "KWD"
 
 
+def test_reward_amounts_do_not_carry_over_to_another_currency(admin_client):
+    path = f"/admin/cities/{CityFactory().id}"
+
+    admin_client.put(path, json=KUWAIT_CITY)
+
+    rule = admin_client.get(f"{path}/reward-rule").json
+    assert (rule["pointValue"], rule["referralBonus"]) == ("0", "0.000")
+
+
 def test_currency_is_fixed_once_the_city_has_a_store(admin_client):
     response = admin_client.put(f"/admin/cities/{StoreFactory().city_id}", json=KUWAIT_CITY)
 

@@ -46,13 +46,14 @@ def test_candidates_are_riders_without_a_job_nearest_first(admin_client):
     assert [candidate["name"] for candidate in candidates] == [near_rider.user.name, far_rider.user.name]
 
 
-def test_candidate_over_the_cash_limit_is_marked(admin_client):
-    order = OrderFactory(status=OrderStatus.READY)
+@pytest.mark.parametrize(("total", "is_marked"), [(110, True), (0, False)])
+def test_candidate_over_the_cash_limit_is_marked_if_there_is_cash_to_collect(admin_client, total, is_marked):
+    order = OrderFactory(status=OrderStatus.READY, total=total)
     RiderFactory(cash_balance=order.city.rider_cash_limit + 1)
 
     (candidate,) = admin_client.get(f"/admin/orders/{order.id}/rider-candidates").json["items"]
 
-    assert candidate["isOverCashLimit"] is True
+    assert candidate["isOverCashLimit"] is is_marked
 
 
 def test_chosen_rider_gets_an_offer(admin_client, get_order_details):

@@ -4,6 +4,7 @@ import pytest
 
 from ataba.domain.enums import ApprovalStatus
 from ataba.services.browse import favorites
+from tests.concurrency import run_during_transaction
 from tests.factories.core import StoreFactory, UserFactory
 
 
@@ -59,7 +60,7 @@ def test_unknown_store_cannot_be_saved(customer_client):
     assert customer_client.put(f"/favorites/{uuid4()}").status_code == 404
 
 
-def test_guest_has_no_favorites(client):
+def test_guest_cannot_list_favorites(client):
     assert client.get("/favorites").status_code == 401
 
 
@@ -68,3 +69,15 @@ def test_favorite_past_the_limit_is_refused(customer_client, monkeypatch):
     customer_client.put(f"/favorites/{StoreFactory().id}")
 
     assert customer_client.put(f"/favorites/{StoreFactory().id}").json["code"] == "limit_reached"
+
+
+def test_favorite_is_not_saved_for_a_user_deleted_meanwhile(customer_client):
+    path = f"/favorites/{StoreFactory().id}"
+
+    response = run_during_transaction(
+        "SELECT FROM users FOR UPDATE",
+        lambda: customer_client.put(path),
+        "UPDATE users SET deleted_at = now()",
+    )
+
+    assert response.status_code == 401

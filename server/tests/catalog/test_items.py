@@ -29,11 +29,15 @@ def test_new_item_goes_last_in_its_section(store_client, create_item):
     assert list_names(store_client) == ["Tea", "Coffee", "Juice"]
 
 
-def test_price_takes_the_digits_of_the_currency(create_client):
+@pytest.mark.parametrize(("price", "expected_price"), [("5", "5.000"), ("١٫٢٥٠", "1.250")])
+def test_price_takes_the_digits_of_the_currency(create_client, price, expected_price):
     section = MenuSectionFactory(store__city=CityFactory(kuwait=True))
-    item = {"sectionId": section.id, "nameEn": "Machboos", "price": "5"}
+    item = {"sectionId": section.id, "nameEn": "Machboos", "price": price}
 
-    assert create_client(section.store.owner_id).post("/my-store/items", json=item).json["price"] == "5.000"
+    assert (
+        create_client(section.store.owner_id).post("/my-store/items", json=item).json["price"]
+        == expected_price
+    )
 
 
 def test_price_with_too_many_decimal_places_is_refused(create_item):

@@ -105,7 +105,7 @@ def test_repeated_request_replays_a_decline(customer, payment_gateway):
 
 
 @pytest.mark.usefixtures("payment_gateway")
-def test_single_use_coupon_survives_a_declined_card(customer, database):
+def test_single_use_coupon_applies_again_after_a_declined_card(customer, database):
     coupon = CouponFactory(max_uses=1, per_user_uses=1)
     declined_card = PaymentMethodFactory(user_id=customer.user.id, token="token:declined")
     customer.place_order(payMethod="card", paymentMethodId=declined_card.id, couponCode=coupon.code)

@@ -66,6 +66,20 @@ def test_void_that_times_out_is_retried_until_confirmed(
     assert get_statuses() == ("refunded", "voided")
 
 
+def test_declined_void_of_a_failed_checkout_is_retried_until_confirmed(
+    customer, payment_gateway, run_attempts, get_statuses
+):
+    payment_gateway.set_outcome("authorize", Outcome.TIMEOUT_AFTER_ACTING)
+    payment_gateway.set_outcome("void", DeclineReason.DECLINED)
+    customer.place_order(payMethod="card")
+    run_attempts(FAILURE_ATTEMPT_COUNT)
+
+    payment_gateway.set_outcome("void", Outcome.SUCCESS)
+    run_attempts(1)
+
+    assert get_statuses() == ("failed", "voided")
+
+
 def test_operation_is_not_retried_before_its_delay(order_id, customer, payment_gateway, run_task, database):
     payment_gateway.set_outcome("void", Outcome.TIMEOUT_BEFORE_ACTING)
     customer.cancel_order(order_id)

@@ -2,6 +2,7 @@ from decimal import Decimal
 
 import pytest
 
+from ataba.models.deals.settlement import SettlementEntry
 from ataba.services.checkout.repricing import remove_order_line, replace_order_line
 from tests.factories.checkout import RewardBalanceFactory, build_line
 from tests.factories.core import ItemFactory
@@ -94,3 +95,16 @@ def test_repriced_and_delivered_order_passes_ledger_verification(
     result = app.test_cli_runner().invoke(args=["verify-ledger"])
 
     assert result.exit_code == 0, result.output
+
+
+def test_store_is_paid_its_own_price_for_the_replacement_of_a_flash_unit(
+    item, place_order, update_order, pick_up_order, database
+):
+    FlashSaleFactory(item=item)
+    replacement = ItemFactory(store=item.store)
+    order_id = place_order()
+
+    update_order(order_id, lambda order: replace_order_line(order, order.lines[0], replacement))
+    pick_up_order(order_id)()
+
+    assert database.query(SettlementEntry).filter_by(party_id=item.store_id).one().items_amount == 120

@@ -126,3 +126,19 @@ def test_quote_includes_busy_minutes_until_they_end(
     )
 
     assert create_customer(ItemFactory(store=store)).request_quote().json["etaMinutes"] == expected_minutes
+
+
+@pytest.mark.parametrize(
+    ("local_time", "is_open"),
+    [("2027-01-15 02:00", True), ("2027-01-14 02:00", False), ("2027-01-15 03:00", False)],
+)
+def test_list_page_and_checkout_agree_on_overnight_hours(
+    set_cairo_time, create_customer, local_time, is_open
+):
+    set_cairo_time(local_time)
+    item = ItemFactory(store__hours=[{"day": 4, "open": "15:00", "close": "03:00"}])
+    customer = create_customer(item)
+
+    assert customer.http.get(f"/stores?cityId={item.city_id}").json["items"][0]["open"] is is_open
+    assert customer.http.get(f"/stores/{item.store_id}").json["open"] is is_open
+    assert customer.place_order().json.get("code") == (None if is_open else "store_closed")

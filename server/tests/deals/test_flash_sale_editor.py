@@ -94,3 +94,11 @@ def test_stock_cap_cannot_go_below_the_sold_count(admin_client, path, sale_input
     response = admin_client.put(f"{path}/{sale.id}", json=sale_input | {"stockCap": 4})
 
     assert list(response.json["details"]["fields"]) == ["stockCap"]
+
+
+def test_sale_price_must_stay_below_the_reimbursed_price(admin_client, path, sale_input, item):
+    sale = FlashSaleFactory(item=item, reimbursed_price=Decimal(70))
+
+    response = admin_client.put(f"{path}/{sale.id}", json=sale_input | {"salePrice": "80"})
+
+    assert response.json["code"] == "flash_price_too_high"

@@ -36,7 +36,7 @@ def test_placed_parcel_is_offered(run_dispatch, count_offers):
     [{"prep_minutes": 0}, {"parcel": True, "confirmed_at": None}],
     ids=["unanswered", "unpaid"],
 )
-def test_order_is_not_offered_before_it_is_certain(run_dispatch, count_offers, order_fields):
+def test_order_is_not_offered_before_it_is_confirmed_and_accepted(run_dispatch, count_offers, order_fields):
     rider = RiderFactory()
     OrderFactory(**order_fields)
 

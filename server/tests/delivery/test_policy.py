@@ -44,7 +44,7 @@ def test_shorter_delivery_goes_first_when_riders_are_scarce():
     assert choose_offers(build_problem([[3], [3]], delivery_minutes=[20, 5])) == [(1, 0)]
 
 
-def test_long_waiting_order_overtakes_a_shorter_delivery():
+def test_long_waiting_order_has_priority_over_a_shorter_delivery():
     assert choose_offers(build_problem([[3], [3]], delivery_minutes=[20, 5], ready_minutes=[-30, 0])) == [
         (0, 0)
     ]

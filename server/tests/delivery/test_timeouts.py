@@ -87,3 +87,13 @@ def test_order_with_a_rider_is_not_cancelled(clock, run_task, database):
 
     database.refresh(job)
     assert job.status is OrderStatus.READY
+
+
+def test_order_in_preparation_is_not_cancelled_for_lack_of_a_rider(clock, run_task, database):
+    order = OrderFactory(status=OrderStatus.PREPARING)
+    clock.shift(timedelta(hours=2))
+
+    run_task("delivery.cancel_orders_without_rider")
+
+    database.refresh(order)
+    assert order.status is OrderStatus.PREPARING

@@ -5,6 +5,7 @@ import pytest
 
 from ataba.domain.enums import MissingItemPolicy, OrderStatus, Role
 from ataba.models.catalog.item import Item
+from tests.concurrency import run_during_transaction
 from tests.factories.core import ItemFactory, StoreFactory
 from tests.factories.orders import OrderFactory, OrderLineFactory
 
@@ -194,3 +195,15 @@ def test_cancellation_withdraws_the_replacement(propose_replacement, answer_repl
     update_status(order, Role.STORE_OPERATOR, "cancelled", reason="too_busy")
 
     assert answer_replacement(order, line, True)["code"] == "replacement_unavailable"
+
+
+def test_report_does_not_deadlock_with_a_catalog_import(report_missing):
+    order, line = create_order()
+
+    updated_order = run_during_transaction(
+        "UPDATE items SET price = 1",
+        lambda: report_missing(order, line, markOutOfStock=True),
+        "UPDATE stores SET catalog_version = catalog_version + 1",
+    )
+
+    assert updated_order["total"] == "110.00"

@@ -182,3 +182,9 @@ def test_statement_count_does_not_grow_with_the_list(submit_review, list_reviews
         statement_counts.append(len(statements))
 
     assert statement_counts[0] == statement_counts[1]
+
+
+def test_rider_rating_is_rounded_half_up(get_order):
+    order = OrderFactory(rider=RiderFactory(rating_sum=17, rating_count=4))
+
+    assert get_order(order)["rider"]["ratingAvg"] == 4.3

@@ -1,6 +1,7 @@
 import pytest
 
 from ataba.services.payments.methods import MAX_PAYMENT_METHOD_COUNT
+from tests.concurrency import run_during_transaction
 from tests.factories.checkout import PaymentMethodFactory
 from tests.factories.core import UserFactory
 
@@ -73,3 +74,13 @@ def test_method_of_another_user_cannot_be_removed(user_client):
     method = PaymentMethodFactory(user_id=UserFactory().id)
 
     assert user_client.delete(f"/payment-methods/{method.id}").status_code == 404
+
+
+def test_method_is_not_saved_for_a_user_deleted_meanwhile(user_client, completed_setup):
+    refusal = run_during_transaction(
+        "SELECT FROM users FOR UPDATE",
+        lambda: save_method(user_client, completed_setup),
+        "UPDATE users SET deleted_at = now()",
+    )
+
+    assert refusal["code"] == "unauthorized"

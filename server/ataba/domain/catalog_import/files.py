@@ -8,7 +8,7 @@ from io import BytesIO, StringIO
 from typing import Any, NamedTuple
 from zipfile import ZipFile
 
-import charset_normalizer
+from charset_normalizer import from_bytes
 from openpyxl import load_workbook
 from openpyxl.utils.escape import unescape
 
@@ -18,7 +18,6 @@ from ataba.domain.spreadsheets import unescape_csv_text
 MAX_FILE_MEGABYTES = 20
 MAX_UNPACKED_MEGABYTES = 200
 ZIP_SIGNATURE = b"PK\x03\x04"
-# Strictest first: any bytes are valid Windows-1256, so it also fits a UTF-8 file.
 ENCODINGS = ["utf_8", "utf_16", "cp1256"]
 DELIMITERS = ",;\t"
 
@@ -35,13 +34,12 @@ def list_sheets(content: bytes) -> list[Sheet]:
     _validate_size(len(content), MAX_FILE_MEGABYTES)
     if content.startswith(ZIP_SIGNATURE):
         return _list_worksheets(content)
-    decodings = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1)
-    decoded = min(decodings, key=lambda decoding: ENCODINGS.index(decoding.encoding), default=None)
-    if decoded is None:
+    # An empty sample disables the statistical ranking, which can prefer Windows-1256 for valid UTF-8.
+    decodings = from_bytes(content, steps=1, chunk_size=0, cp_isolation=ENCODINGS, preemptive_behaviour=False)
+    text = str(decodings.best())
+    if "\0" in text:
         raise RefusalError(ReasonCode.FILE_UNREADABLE, f"file must be XLSX, or CSV in one of {ENCODINGS}")
-    return [
-        Sheet(None, _iterate_csv_rows(str(decoded), delimiter), is_delimited=True) for delimiter in DELIMITERS
-    ]
+    return [Sheet(None, _iterate_csv_rows(text, delimiter), is_delimited=True) for delimiter in DELIMITERS]
 
 
 def _validate_size(byte_count: int, max_megabytes: int) -> None:

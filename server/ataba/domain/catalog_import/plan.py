@@ -60,7 +60,7 @@ def read_catalog_file(content: bytes) -> tuple[Table, ColumnMapping]:
 
 
 def build_import_plan(table: Table, mapping: ColumnMapping, catalog: Catalog) -> ImportPlan:
-    parser = RowParser(table, mapping, catalog.currency)
+    parser = RowParser(table, mapping, catalog)
     results = []
     parsed_rows = []
     for row in table.rows:

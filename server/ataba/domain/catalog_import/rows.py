@@ -8,6 +8,7 @@ from typing import NamedTuple
 from openpyxl.cell.cell import ERROR_CODES
 
 from ataba.domain.catalog import limits
+from ataba.domain.catalog_import.catalog import Catalog
 from ataba.domain.catalog_import.enums import ImportField, RefusalCause
 from ataba.domain.catalog_import.errors import RowError
 from ataba.domain.catalog_import.headers import ColumnMapping
@@ -36,6 +37,8 @@ STOCK_BY_WORD = {
 TOTAL_LABELS = {"total", "totals", "grand total", "الاجمالي", "اجمالي", "المجموع"}
 
 QUANTITY_PATTERN = re.compile(r"-?[0-9]+([.,][0-9]+)?")
+# A code that has passed through a numeric column, such as "17152.0".
+WHOLE_NUMBER_PATTERN = re.compile(r"([0-9]+)(?:[.,]0{1,2})?")
 # What Excel saves in a CSV file in place of a barcode.
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?E\+[0-9]+")
 
@@ -73,13 +76,14 @@ def validate_required_columns(mapping: ColumnMapping) -> None:
 
 
 class RowParser:
-    def __init__(self, table: Table, mapping: ColumnMapping, currency: str) -> None:
+    def __init__(self, table: Table, mapping: ColumnMapping, catalog: Catalog) -> None:
         validate_required_columns(mapping)
         self.table = table
         self.mapping = mapping
+        self.existing_skus = {item.sku for item in catalog.items}
         self.text_columns = [(field.value, index) for field, index in mapping.items() if field in MAX_LENGTHS]
         price_texts = {row.get_cell(mapping[ImportField.PRICE]) for row in table.rows}
-        self.parse_price = cache(PriceParser(currency, price_texts).parse_price)
+        self.parse_price = cache(PriceParser(catalog.currency, price_texts).parse_price)
         # Some programs end every row but the header with a delimiter.
         self.padded_cell_count = min((len(row.cells) for row in table.rows), default=0)
 
@@ -90,6 +94,8 @@ class RowParser:
         self._validate_shape(row)
         texts = {field_name: row.get_cell(index) for field_name, index in self.text_columns}
         self._validate_texts(texts)
+        if texts.get("sku") and texts["sku"] not in self.existing_skus:
+            texts["sku"] = _normalize_sku(texts["sku"])
         price = self.parse_price(self.get_cell(row, ImportField.PRICE))
         return ItemRow(row.number, price, _parse_stock(self.get_cell(row, ImportField.IN_STOCK)), **texts)
 
@@ -115,6 +121,11 @@ class RowParser:
             raise RowError(RefusalCause.MISSING_NAME, name_field)
         if SCIENTIFIC_NOTATION_PATTERN.fullmatch(texts.get("sku", "")):
             raise RowError(RefusalCause.ROUNDED_SKU, ImportField.SKU)
+
+
+def _normalize_sku(sku: str) -> str:
+    match = WHOLE_NUMBER_PATTERN.fullmatch(normalize_digits(sku))
+    return match[1] if match else sku
 
 
 def _parse_stock(text: str) -> bool | None:

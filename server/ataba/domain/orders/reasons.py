@@ -6,4 +6,7 @@ class SystemReason(StrEnum):
 
     STORE_UNANSWERED = auto()
     STORE_UNAVAILABLE = auto()
+    STORE_SUSPENDED = auto()
     ITEM_MISSING = auto()
+    NO_RIDER = auto()
+    PAYMENT_FAILED = auto()

@@ -1,5 +1,5 @@
 from datetime import datetime
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey
@@ -10,6 +10,7 @@ from ataba.domain.catalog.hours import HoursOverride, StoreSchedule, WeeklyInter
 from ataba.domain.enums import ApprovalStatus, StoreType
 from ataba.domain.geo import Point
 from ataba.domain.money import ZERO
+from ataba.domain.orders.ratings import calculate_rating_average
 from ataba.models.base import Base, CreationTime, PrimaryKey
 from ataba.models.catalog.search_text import SearchText
 from ataba.models.city import City
@@ -63,8 +64,7 @@ class Store(Base):
 
     @property
     def rating_avg(self) -> float:
-        average = Decimal(self.rating_sum) / max(self.rating_count, 1)
-        return float(average.quantize(Decimal("0.1"), ROUND_HALF_UP))
+        return calculate_rating_average(self.rating_sum, self.rating_count)
 
     @property
     def schedule(self) -> StoreSchedule:

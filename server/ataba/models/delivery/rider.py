@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from ataba.domain.enums import ApprovalStatus, VehicleType
 from ataba.domain.geo import Point
 from ataba.domain.money import ZERO
+from ataba.domain.orders.ratings import calculate_rating_average
 from ataba.models.accounts.user import User
 from ataba.models.base import Base, CreationTime
 from ataba.models.city import City
@@ -47,4 +48,4 @@ class Rider(Base):
 
     @property
     def rating_avg(self) -> float:
-        return round(self.rating_sum / self.rating_count, 1) if self.rating_count else 0
+        return calculate_rating_average(self.rating_sum, self.rating_count)

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import joinedload
 
-from ataba.domain.errors import NotFoundError, ReasonCode, RefusalError
+from ataba.domain.errors import NotFoundError, validate_below_limit
 from ataba.domain.geo import Point
 from ataba.models.accounts.address import Address
 from ataba.models.accounts.user import User
@@ -35,12 +35,7 @@ def create_address(user: User, address_input: AddressInput) -> Address:
     # The user's row lock serializes all writes to that user's addresses.
     lock_user(user)
     address_count = db_session.scalars(select(func.count()).where(Address.user_id == user.id)).one()
-    if address_count >= MAX_ADDRESS_COUNT:
-        raise RefusalError(
-            ReasonCode.LIMIT_REACHED,
-            f"a user can have at most {MAX_ADDRESS_COUNT} addresses",
-            {"maxCount": MAX_ADDRESS_COUNT},
-        )
+    validate_below_limit(address_count, MAX_ADDRESS_COUNT, "addresses per user")
     address = Address(user_id=user.id)
     _apply_input(address, address_input)
     db_session.add(address)

@@ -1,6 +1,7 @@
 """Requests for data deletion, which can be withdrawn until they are processed."""
 
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import delete, exists, select
 
@@ -15,6 +16,7 @@ from ataba.services.accounts.erasure import erase_user_data
 from ataba.services.accounts.order_erasure import select_owned_store_id
 from ataba.services.accounts.sessions import announce_account_change
 from ataba.services.accounts.users import lock_owned_store, lock_rider_profile, lock_user
+from ataba.services.core.sweeps import sweep_rows
 from ataba.services.core.transactions import commit_transaction, get_row, lock_row
 from ataba.services.delivery.offers import set_rider_unavailable
 
@@ -56,12 +58,13 @@ def withdraw_deletion(user: User) -> None:
 
 
 def process_deletion_requests() -> None:
-    """Erase the data of every user whose request is due, one transaction per user."""
+    """Erase the data of every user whose request is due."""
     now = get_current_time()
     due_requests = select(DeletionRequest).where(
         DeletionRequest.status == DeletionStatus.RECEIVED, DeletionRequest.due_at <= now
     )
-    for user_id in db_session.scalars(due_requests.with_only_columns(DeletionRequest.user_id)).all():
+
+    def process_request(user_id: UUID) -> None:
         user = lock_row(User, user_id)
         # Read again under the lock: the request may have been withdrawn or processed by another worker.
         deletion_request = db_session.scalar(due_requests.filter_by(user_id=user_id))
@@ -70,7 +73,9 @@ def process_deletion_requests() -> None:
         ):
             erase_user_data(user)
             deletion_request.status = DeletionStatus.DONE
-        commit_transaction()
+
+    user_ids = due_requests.with_only_columns(DeletionRequest.user_id).order_by(DeletionRequest.due_at)
+    sweep_rows(user_ids, process_request)
 
 
 def _has_unfinished_order(user: User) -> bool:

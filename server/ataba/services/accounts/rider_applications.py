@@ -1,5 +1,6 @@
 """The form with which a rider asks an admin for approval."""
 
+from ataba.domain.approvals import validate_application_editable
 from ataba.domain.clock import get_current_time
 from ataba.domain.enums import ApprovalStatus, Role, VehicleType
 from ataba.domain.errors import FieldError, ReasonCode, RefusalError
@@ -10,26 +11,22 @@ from ataba.models.database import db_session
 from ataba.models.delivery.rider import Rider
 from ataba.schemas.accounts.rider_applications import RiderApplicationInput
 from ataba.services.accounts.sessions import announce_account_change
-from ataba.services.accounts.users import lock_rider_profile, lock_user
+from ataba.services.accounts.users import lock_rider_profile, lock_user, validate_applicant_role
 from ataba.services.core.transactions import commit_transaction, get_row
-
-EDITABLE_STATUSES = (ApprovalStatus.PENDING, ApprovalStatus.DECLINED)
 
 
 def get_rider_application(user: User) -> Rider:
-    _validate_rider_role(user)
+    validate_applicant_role(user, Role.RIDER)
     return get_row(Rider, user.id)
 
 
 def submit_rider_application(user: User, application: RiderApplicationInput) -> Rider:
     """Create the application, or replace one that is pending or declined."""
     lock_user(user)
-    _validate_rider_role(user)
+    validate_applicant_role(user, Role.RIDER)
     rider = lock_rider_profile(user)
-    if rider is not None and rider.status not in EDITABLE_STATUSES:
-        raise RefusalError(
-            ReasonCode.APPLICATION_NOT_EDITABLE, f"an application with status={rider.status} cannot be edited"
-        )
+    if rider is not None:
+        validate_application_editable(rider.status)
     city = db_session.get(City, application.city_id)
     if city is None or not city.active:
         raise RefusalError(ReasonCode.CITY_NOT_SERVED, f"cityId={application.city_id} is not an active city")
@@ -45,12 +42,6 @@ def submit_rider_application(user: User, application: RiderApplicationInput) -> 
     announce_account_change(user.id)
     commit_transaction()
     return rider
-
-
-def _validate_rider_role(user: User) -> None:
-    # The route cannot declare this role, because a declared role admits approved riders only.
-    if user.role is not Role.RIDER:
-        raise RefusalError(ReasonCode.FORBIDDEN, f"role must be rider, got {user.role}")
 
 
 def _normalize_plate_number(application: RiderApplicationInput) -> str | None:

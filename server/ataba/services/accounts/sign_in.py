@@ -47,12 +47,13 @@ def request_code(code_request: CodeRequest) -> CodeRequestResponse:
             ReasonCode.CHANNEL_UNAVAILABLE, f"no code sender is configured for channel={channel}"
         )
     now = get_current_time()
-    db_session.execute(
+    # One statement inserts or locks the row, so a concurrent sign-in cannot delete it in between.
+    challenge = db_session.scalars(
         insert(SignInChallenge)
         .values(recipient=recipient, channel=channel, requested_at=now)
-        .on_conflict_do_nothing()
-    )
-    challenge = db_session.get_one(SignInChallenge, recipient, with_for_update=True)
+        .on_conflict_do_update(index_elements=["recipient"], set_={"channel": channel})
+        .returning(SignInChallenge)
+    ).one()
     _validate_not_locked(challenge, now)
     _count_request(challenge, now)
     challenge.language = code_request.language

@@ -28,6 +28,17 @@ def lock_owned_store(user: User) -> Store | None:
     return db_session.scalar(select(Store).filter_by(owner_id=user.id).with_for_update(key_share=True))
 
 
+def validate_no_pending_deletion(user: User) -> None:
+    if user.is_deletion_pending:
+        raise RefusalError(ReasonCode.DELETION_PENDING, f"user {user.id} has a pending deletion request")
+
+
+def validate_applicant_role(user: User, role: Role) -> None:
+    # An application's route cannot declare the role, because a declared role admits approved users only.
+    if user.role is not role:
+        raise RefusalError(ReasonCode.FORBIDDEN, f"role must be {role}, got {user.role}")
+
+
 def get_approval(user: User) -> tuple[ApprovalStatus | None, str | None]:
     """Return the status of the user's application and the admin's reason. Other roles need no approval."""
     if user.role is Role.RIDER:

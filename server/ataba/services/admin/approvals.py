@@ -7,6 +7,7 @@ from sqlalchemy import select
 from ataba.domain.approvals import ApprovalDecision, get_approval_decision
 from ataba.domain.enums import ApprovalStatus, OrderStatus
 from ataba.domain.errors import NotFoundError, ReasonCode, RefusalError
+from ataba.domain.orders.reasons import SystemReason
 from ataba.domain.orders.transitions import Actor
 from ataba.models.accounts.user import User
 from ataba.models.catalog.store import Store
@@ -22,8 +23,6 @@ from ataba.services.core.transactions import commit_transaction, get_row, lock_r
 from ataba.services.delivery.eligibility import SELECT_ACTIVE_JOB, find_active_job
 from ataba.services.delivery.offers import set_rider_unavailable
 from ataba.services.orders.lifecycle import apply_transition
-
-STORE_SUSPENDED_REASON = "store_suspended"
 
 STORE_AUDIT_ACTIONS = {
     ApprovalDecision.APPROVE: AuditAction.STORE_APPROVED,
@@ -93,9 +92,13 @@ def _cancel_unprepared_orders(admin: User, store: Store) -> None:
     )
     while order := db_session.scalar(statement):
         apply_transition(
-            order, OrderStatus.CANCELLED, actor=Actor.ADMIN, actor_id=admin.id, reason=STORE_SUSPENDED_REASON
+            order,
+            OrderStatus.CANCELLED,
+            actor=Actor.ADMIN,
+            actor_id=admin.id,
+            reason=SystemReason.STORE_SUSPENDED,
         )
-        record_order_action(admin, AuditAction.ORDER_CANCELLED, order, reason=STORE_SUSPENDED_REASON)
+        record_order_action(admin, AuditAction.ORDER_CANCELLED, order, reason=SystemReason.STORE_SUSPENDED)
         commit_transaction()
 
 

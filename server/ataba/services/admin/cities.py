@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, exists, func, or_, select
 
 from ataba.domain.errors import FieldError, ReasonCode, RefusalError
-from ataba.domain.money import format_money, validate_precision
+from ataba.domain.money import ZERO, format_money, validate_precision
 from ataba.models.accounts.user import User
 from ataba.models.catalog.store import Store
 from ataba.models.city import City
@@ -61,6 +61,8 @@ def update_city(admin: User, city_id: UUID, city_input: CityInput) -> AdminCityR
     city = lock_row(City, city_id)
     if city_input.currency != city.currency:
         _validate_currency_change(city)
+        # These are in the previous currency: a bonus of EGP 50 must not become KWD 50.
+        city.points_per_unit = city.point_value = city.referral_bonus = ZERO
     _apply_input(city, city_input)
     return _commit_change(admin, city, AuditAction.CITY_UPDATED)
 

@@ -2,20 +2,23 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select
 
-from ataba.domain.errors import ReasonCode, RefusalError
+from ataba.domain.errors import validate_below_limit
 from ataba.models.accounts.user import User
 from ataba.models.browse.favorite import Favorite
 from ataba.models.catalog.store import Store
 from ataba.models.database import db_session
 from ataba.schemas.base import MAX_PAGE_SIZE
 from ataba.schemas.catalog.stores import OptionalPointQuery, StorePage
+from ataba.services.accounts.users import (
+    lock_user,
+)
 from ataba.services.browse.store_responses import (
     SELECT_STORE_VERSIONS,
     build_store_response,
     fetch_cached_stores,
 )
 from ataba.services.browse.stores import get_store_response
-from ataba.services.core.transactions import commit_transaction, lock_row
+from ataba.services.core.transactions import commit_transaction
 from ataba.services.search.stores import IS_LISTED
 
 # All favorites fit in one page, from which the app marks every store that it shows.
@@ -36,16 +39,11 @@ def list_favorite_store_ids(user: User) -> set[UUID]:
 
 def add_favorite(user: User, store_id: UUID) -> None:
     get_store_response(store_id, OptionalPointQuery())
-    lock_row(User, user.id)
+    lock_user(user)
     store_ids = list_favorite_store_ids(user)
     if store_id in store_ids:
         return
-    if len(store_ids) >= MAX_FAVORITE_COUNT:
-        raise RefusalError(
-            ReasonCode.LIMIT_REACHED,
-            f"a user can have at most {MAX_FAVORITE_COUNT} favorites",
-            {"limit": MAX_FAVORITE_COUNT},
-        )
+    validate_below_limit(len(store_ids), MAX_FAVORITE_COUNT, "favorites per user")
     db_session.merge(Favorite(user_id=user.id, store_id=store_id))
     commit_transaction()
 

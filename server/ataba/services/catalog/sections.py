@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 
 from ataba.domain.catalog.limits import MAX_SECTION_COUNT
 from ataba.domain.clock import get_current_time
-from ataba.domain.errors import FieldError, NotFoundError, ReasonCode, RefusalError
+from ataba.domain.errors import FieldError, NotFoundError, ReasonCode, RefusalError, validate_below_limit
 from ataba.models.accounts.user import User
 from ataba.models.catalog.item import Item, MenuSection
 from ataba.models.catalog.store import Store
@@ -39,12 +39,7 @@ def list_own_sections(user: User) -> OwnSectionPage:
 def create_section(user: User, section_input: SectionInput) -> OwnSectionResponse:
     store = lock_owned_catalog(user)
     sections = list_sections(store.id)
-    if len(sections) >= MAX_SECTION_COUNT:
-        raise RefusalError(
-            ReasonCode.LIMIT_REACHED,
-            f"a store has at most {MAX_SECTION_COUNT} sections",
-            {"limit": MAX_SECTION_COUNT},
-        )
+    validate_below_limit(len(sections), MAX_SECTION_COUNT, "sections per store")
     next_sort = sections[-1].sort + 1 if sections else 0
     section = MenuSection(store_id=store.id, sort=next_sort, **section_input.model_dump())
     db_session.add(section)

@@ -10,6 +10,7 @@ from ataba.domain.clock import get_current_time
 from ataba.domain.enums import OrderStatus, PaymentStatus, PayMethod
 from ataba.domain.errors import ReasonCode, RefusalError
 from ataba.domain.money import round_money
+from ataba.domain.orders.reasons import SystemReason
 from ataba.domain.orders.transitions import Actor
 from ataba.models.database import db_session
 from ataba.models.orders.order import Order
@@ -19,6 +20,7 @@ from ataba.services.core.transactions import commit_transaction, lock_row
 from ataba.services.delivery.order_hooks import update_dispatch_after_transition
 from ataba.services.notifications.pushes import notify_order_change
 from ataba.services.orders.events import announce_order_change
+from ataba.services.orders.sweeps import sweep_orders
 from ataba.services.payments.gateway import get_payment_gateway
 from ataba.services.payments.operations import schedule_release
 
@@ -61,20 +63,13 @@ def authorize_order(order: Order, token: str) -> None:
 
 def fail_abandoned_orders() -> None:
     """Fail the orders whose process stopped between their commit and the gateway's answer."""
-    statement = (
-        select(Order)
-        .where(
-            Order.confirmed_at.is_(None),
-            Order.finished_at.is_(None),
-            Order.created_at <= get_current_time() - PENDING_PAYMENT_TIMEOUT,
-        )
-        .limit(1)
-        .with_for_update(key_share=True, skip_locked=True)
-    )
-    while order := db_session.scalar(statement):
+
+    def fail_order(order: Order) -> None:
         _cancel_pending_order(order, decline_reason=None)
         schedule_release(order)
-        commit_transaction()
+
+    cutoff = get_current_time() - PENDING_PAYMENT_TIMEOUT
+    sweep_orders(Order.confirmed_at.is_(None) & (Order.created_at <= cutoff), fail_order)
 
 
 def build_payment_refusal(order: Order) -> RefusalError:
@@ -102,5 +97,7 @@ def _cancel_pending_order(order: Order, decline_reason: DeclineReason | None) ->
     order.payment_status = PaymentStatus.FAILED
     order.payment_decline_reason = decline_reason
     order.finished_at = get_current_time()
-    order.events.append(OrderEvent(status=order.status, actor=Actor.SYSTEM, reason="payment_failed"))
+    order.events.append(
+        OrderEvent(status=order.status, actor=Actor.SYSTEM, reason=SystemReason.PAYMENT_FAILED)
+    )
     release_order_reservations(order)

@@ -18,7 +18,10 @@ def calculate_replacement_total(line: OrderLine, item: Item) -> Decimal:
 
 
 def replace_order_line(order: Order, line: OrderLine, item: Item) -> None:
-    """Remove `line` and add a line of `item`. The store bears the difference if `item` costs more."""
+    """Remove `line` and add a line of `item`. The store bears the difference if `item` costs more.
+
+    The new line takes over the flash units of `line`, so the platform still funds their discount.
+    """
     line_total = calculate_replacement_total(line, item)
     replacement = OrderLine(
         sort=max(order_line.sort for order_line in order.lines) + 1,
@@ -29,14 +32,21 @@ def replace_order_line(order: Order, line: OrderLine, item: Item) -> None:
         note=line.note,
         unit_price=round_money(line_total / line.qty, order.currency),
         line_total=line_total,
-        store_total=line_total,
+        store_total=min(item.price * line.qty, line.store_total),
+        flash_sale_id=line.flash_sale_id,
+        flash_qty=line.flash_qty,
     )
     order.lines.append(replacement)
-    remove_order_line(order, line)
+    _reprice_without_line(order, line)
 
 
 def remove_order_line(order: Order, line: OrderLine) -> None:
-    """Mark `line` as removed, lower the order's amounts, and return what the order no longer uses."""
+    release_flash_units([line])
+    _reprice_without_line(order, line)
+
+
+def _reprice_without_line(order: Order, line: OrderLine) -> None:
+    """Mark `line` as removed, lower the order's amounts, and return the rewards that it no longer uses."""
     line.removed_at = get_current_time()
     original = Breakdown(**{name: getattr(order, name) for name in Breakdown.__dataclass_fields__})
     subtotal = sum((kept_line.line_total for kept_line in order.lines if kept_line.removed_at is None), ZERO)
@@ -45,7 +55,6 @@ def remove_order_line(order: Order, line: OrderLine) -> None:
         setattr(order, name, value)
     if reduced.discount and order.discount_funded_by is None:
         order.discount_funded_by = CostBearer.PLATFORM
-    release_flash_units([line])
     return_rewards(
         order, original.points_used - reduced.points_used, original.cashback_used - reduced.cashback_used
     )

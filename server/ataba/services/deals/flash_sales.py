@@ -92,10 +92,11 @@ def _lock_flash_sale(city_id: UUID, sale_id: UUID) -> FlashSale:
 def _apply_update(sale: FlashSale, sale_update: FlashSaleUpdate, currency: str) -> None:
     validate_period(sale_update.starts_at, sale_update.ends_at, get_current_time())
     validate_precision(sale_update.sale_price, currency, "salePrice")
-    if sale_update.sale_price >= sale.item.price:
+    regular_price = min(sale.item.price, sale.reimbursed_price)
+    if sale_update.sale_price >= regular_price:
         raise RefusalError(
             ReasonCode.FLASH_PRICE_TOO_HIGH,
-            f"salePrice must be less than the item's price={sale.item.price}, got {sale_update.sale_price}",
+            f"salePrice must be less than {regular_price}, got {sale_update.sale_price}",
         )
     if sale.sold_count and sale_update.sale_price != sale.sale_price:
         raise RefusalError(ReasonCode.DEAL_IN_USE, f"salePrice is locked at soldCount={sale.sold_count}")

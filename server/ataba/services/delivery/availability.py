@@ -7,10 +7,13 @@ from ataba.models.database import db_session
 from ataba.models.deals.settlement import PayableBalance
 from ataba.models.delivery.rider import Rider
 from ataba.schemas.delivery.riders import RiderStatusResponse
+from ataba.services.accounts.users import (
+    lock_user,
+    validate_no_pending_deletion,
+)
 from ataba.services.core.transactions import commit_transaction, get_row, lock_row
 from ataba.services.delivery.cycle_requests import request_dispatch_cycle
 from ataba.services.delivery.earnings import get_local_date, sum_daily_earnings
-from ataba.services.delivery.eligibility import validate_no_pending_deletion
 from ataba.services.delivery.offers import set_rider_unavailable
 
 
@@ -32,10 +35,10 @@ def build_rider_status(user: User) -> RiderStatusResponse:
 
 
 def update_availability(user: User, is_available: bool) -> None:
-    lock_row(User, user.id)
+    lock_user(user)
     rider = lock_row(Rider, user.id)
     if is_available:
-        validate_no_pending_deletion(rider)
+        validate_no_pending_deletion(user)
         rider.is_available = True
         request_dispatch_cycle(rider.city_id)
     else:

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, func, or_, select, update
 
 from ataba.domain.clock import get_current_time
-from ataba.domain.errors import ReasonCode, RefusalError
+from ataba.domain.errors import ReasonCode, RefusalError, validate_below_limit
 from ataba.domain.orders.names import get_first_name
 from ataba.models.accounts.user import User
 from ataba.models.database import db_session
@@ -75,12 +75,7 @@ def _create_message(order: Order, sender: User, message_input: MessageInput) -> 
     if _is_read_only(order):
         raise RefusalError(ReasonCode.CHAT_READ_ONLY, f"order finished at {order.finished_at}")
     sent_count = _count_messages(and_(Message.order_id == order.id, Message.sender_id == sender.id))
-    if sent_count >= MAX_MESSAGES_PER_SENDER:
-        raise RefusalError(
-            ReasonCode.LIMIT_REACHED,
-            f"a user may send at most {MAX_MESSAGES_PER_SENDER} messages per order",
-            {"limit": MAX_MESSAGES_PER_SENDER},
-        )
+    validate_below_limit(sent_count, MAX_MESSAGES_PER_SENDER, "messages per sender and order")
     message = Message(sender_id=sender.id, recipient_id=recipient_id, **message_input.model_dump())
     db_session.add(message)
     db_session.flush()

@@ -14,6 +14,9 @@ from ataba.models.accounts.user import User
 from ataba.models.database import db_session
 from ataba.models.delivery.rider import Rider
 from ataba.models.orders.order import Order
+from ataba.services.accounts.users import (
+    validate_no_pending_deletion,
+)
 
 DISPATCH_STATUSES = {
     OrderKind.GOODS: (OrderStatus.ACCEPTED, OrderStatus.PREPARING, OrderStatus.READY),
@@ -65,14 +68,9 @@ def get_recent_location(rider: Rider) -> Point:
     return rider.location
 
 
-def validate_no_pending_deletion(rider: Rider) -> None:
-    if rider.user.is_deletion_pending:
-        raise RefusalError(ReasonCode.DELETION_PENDING, f"rider {rider.user_id} has requested deletion")
-
-
 def validate_rider_for_order(rider: Rider, order: Order) -> None:
     """Raise RefusalError unless the locked `rider` may take `order` now."""
-    validate_no_pending_deletion(rider)
+    validate_no_pending_deletion(rider.user)
     if not rider.is_available or rider.status is not ApprovalStatus.APPROVED:
         raise RefusalError(ReasonCode.RIDER_UNAVAILABLE, f"rider {rider.user_id} is not available")
     if rider.city_id != order.city_id:

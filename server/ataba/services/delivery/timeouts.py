@@ -8,11 +8,13 @@ from sqlalchemy import select
 from ataba.domain.clock import get_current_time
 from ataba.domain.delivery.rules import MAX_CONSECUTIVE_EXPIRED_OFFERS, NO_RIDER_TIMEOUT
 from ataba.domain.enums import OrderStatus
-from ataba.domain.orders.transitions import Actor
+from ataba.domain.orders.reasons import SystemReason
+from ataba.domain.orders.transitions import PREPARATION_STATUSES, Actor
 from ataba.models.database import db_session
 from ataba.models.delivery.offer import Offer, OfferStatus
 from ataba.models.delivery.rider import Rider
 from ataba.models.orders.order import Order
+from ataba.services.core.sweeps import sweep_rows
 from ataba.services.core.transactions import commit_transaction, lock_row
 from ataba.services.delivery.cycle_requests import request_dispatch_cycle
 from ataba.services.delivery.eligibility import NEEDS_RIDER
@@ -20,16 +22,12 @@ from ataba.services.delivery.offers import close_offers, set_rider_unavailable
 from ataba.services.orders.lifecycle import apply_transition
 from ataba.services.orders.sweeps import sweep_orders
 
-NO_RIDER_REASON = "no_rider"
-
 
 def advance_dispatch() -> None:
     """Expire unanswered offers, then request a cycle in each city where an order needs a rider."""
     now = get_current_time()
     expired_offers = select(Offer.rider_id).where(Offer.closed_at.is_(None), Offer.expires_at <= now)
-    for rider_id in db_session.scalars(expired_offers.distinct()).all():
-        _expire_rider_offers(rider_id, now)
-        commit_transaction()
+    sweep_rows(expired_offers.distinct(), lambda rider_id: _expire_rider_offers(rider_id, now))
     for city_id in db_session.scalars(select(Order.city_id).where(NEEDS_RIDER).distinct()):
         request_dispatch_cycle(city_id)
     commit_transaction()
@@ -37,9 +35,11 @@ def advance_dispatch() -> None:
 
 def cancel_orders_without_rider() -> None:
     sweep_orders(
-        NEEDS_RIDER & (Order.ready_at <= get_current_time() - NO_RIDER_TIMEOUT),
+        NEEDS_RIDER
+        & Order.status.not_in(PREPARATION_STATUSES)
+        & (Order.ready_at <= get_current_time() - NO_RIDER_TIMEOUT),
         lambda order: apply_transition(
-            order, OrderStatus.CANCELLED, actor=Actor.SYSTEM, reason=NO_RIDER_REASON
+            order, OrderStatus.CANCELLED, actor=Actor.SYSTEM, reason=SystemReason.NO_RIDER
         ),
     )
 

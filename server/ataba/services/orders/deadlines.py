@@ -20,7 +20,8 @@ UNANSWERED_PAUSE = timedelta(minutes=30)
 
 def reject_unanswered_orders() -> None:
     sweep_orders(
-        (Order.kind == OrderKind.GOODS)
+        Order.confirmed_at.is_not(None)
+        & (Order.kind == OrderKind.GOODS)
         & (Order.status == OrderStatus.PLACED)
         & (Order.placed_at <= get_current_time() - ANSWER_TIMEOUT),
         _reject_unanswered_order,
@@ -29,7 +30,9 @@ def reject_unanswered_orders() -> None:
 
 def release_scheduled_orders() -> None:
     sweep_orders(
-        (Order.status == OrderStatus.SCHEDULED) & (Order.placed_at <= get_current_time()),
+        Order.confirmed_at.is_not(None)
+        & (Order.status == OrderStatus.SCHEDULED)
+        & (Order.placed_at <= get_current_time()),
         _release_scheduled_order,
     )
 

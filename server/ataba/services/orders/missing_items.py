@@ -19,20 +19,21 @@ from ataba.models.orders.replacement import ReplacementProposal
 from ataba.schemas.orders.requests import MissingItemReport
 from ataba.services.catalog.ownership import get_owned_store, mark_catalog_changed
 from ataba.services.checkout.repricing import remove_order_line, replace_order_line
-from ataba.services.core.transactions import commit_transaction
+from ataba.services.core.sweeps import sweep_rows
+from ataba.services.core.transactions import commit_transaction, get_row, lock_row
 from ataba.services.notifications.pushes import notify_replacement_proposed
 from ataba.services.orders.access import get_order_for_viewer
 from ataba.services.orders.events import announce_order_change
 from ataba.services.orders.lifecycle import apply_transition
-from ataba.services.orders.sweeps import sweep_orders
 
 
 def report_missing_item(order_id: UUID, line_id: UUID, report: MissingItemReport, operator: User) -> Order:
     order = get_order_for_viewer(order_id, operator, lock=True)
     line = _get_editable_line(order, line_id)
     if report.mark_out_of_stock:
-        mark_catalog_changed(get_owned_store(operator).id)
+        # Every catalog write locks items before the store; the reverse order would deadlock with an import.
         db_session.execute(update(Item).where(Item.id == line.item_id).values(in_stock=False))
+        mark_catalog_changed(get_owned_store(operator).id)
 
     if report.replacement_item_id is not None:
         _propose_replacement(order, line, report.replacement_item_id)
@@ -58,17 +59,11 @@ def answer_replacement(order_id: UUID, line_id: UUID, is_accepted: bool, custome
 
 
 def expire_replacements() -> None:
-    is_expired = ReplacementProposal.expires_at <= get_current_time()
-
-    def remove_unanswered_lines(order: Order) -> None:
-        statement = select(ReplacementProposal).where(ReplacementProposal.order_id == order.id, is_expired)
-        for proposal in db_session.scalars(statement).all():
-            db_session.delete(proposal)
-            _remove_line(order, proposal.line)
-
-    sweep_orders(
-        Order.id.in_(select(ReplacementProposal.order_id).where(is_expired)), remove_unanswered_lines
+    # One line per transaction: a second line would lock its flash sale after the reward balance.
+    statement = select(ReplacementProposal.line_id).where(
+        ReplacementProposal.expires_at <= get_current_time()
     )
+    sweep_rows(statement, _remove_unanswered_line)
 
 
 def validate_no_pending_replacement(order: Order) -> None:
@@ -107,6 +102,13 @@ def _propose_replacement(order: Order, line: OrderLine, item_id: UUID) -> None:
     db_session.add(ReplacementProposal(line=line, order_id=order.id, item_id=item_id, expires_at=expires_at))
     announce_order_change(order)
     notify_replacement_proposed(order)
+
+
+def _remove_unanswered_line(line_id: UUID) -> None:
+    order = lock_row(Order, get_row(OrderLine, line_id).order_id)
+    if proposal := db_session.get(ReplacementProposal, line_id):
+        db_session.delete(proposal)
+        _remove_line(order, proposal.line)
 
 
 def _remove_line(order: Order, line: OrderLine) -> None:

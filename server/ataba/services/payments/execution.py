@@ -84,7 +84,10 @@ def _record_completion(operation: PaymentOperation) -> None:
 
 
 def _record_failure(operation: PaymentOperation, is_declined: bool) -> None:
-    """After FAILURE_ATTEMPT_COUNT attempts an admin is alerted. Only a declined operation stops there."""
+    """After FAILURE_ATTEMPT_COUNT attempts an admin is alerted, and a declined capture or refund stops.
+
+    A void never stops, because no admin can see or retry the order of a failed checkout.
+    """
     attempted_key = operation.idempotency_key
     lock_row(PaymentOperation, operation.id)
     # Another worker's attempt overlapped this slow one and has already recorded the result for the key.
@@ -94,5 +97,5 @@ def _record_failure(operation: PaymentOperation, is_declined: bool) -> None:
         operation.decline_count += 1
     if operation.attempt_count >= FAILURE_ATTEMPT_COUNT:
         operation.failed_at = operation.failed_at or get_current_time()
-        if is_declined:
+        if is_declined and operation.kind is not PaymentOperationKind.VOID:
             operation.next_attempt_at = None

@@ -9,14 +9,17 @@ from sqlalchemy import bindparam, select
 
 from ataba.adapters.payment_gateway import GatewayDeclineError, GatewayTimeoutError, PaymentGateway
 from ataba.domain.enums import PayMethod
-from ataba.domain.errors import NotFoundError, ReasonCode, RefusalError
+from ataba.domain.errors import NotFoundError, ReasonCode, RefusalError, validate_below_limit
 from ataba.models.accounts.user import User
 from ataba.models.database import db_session
 from ataba.models.payments.payment_method import PaymentMethod
 from ataba.schemas.checkout.payment_methods import PaymentMethodInput, PaymentSetupInput, PaymentSetupResponse
+from ataba.services.accounts.users import (
+    lock_user,
+)
 from ataba.services.core.capabilities import list_pay_methods
 from ataba.services.core.hashing import compute_keyed_hash
-from ataba.services.core.transactions import commit_transaction, get_row, lock_row
+from ataba.services.core.transactions import commit_transaction, get_row
 from ataba.services.payments.gateway import get_payment_gateway
 
 MAX_PAYMENT_METHOD_COUNT = 10
@@ -71,7 +74,7 @@ def save_payment_method(customer: User, method_input: PaymentMethodInput) -> Pay
     if payment_token is None:
         raise RefusalError(ReasonCode.PAYMENT_SETUP_INCOMPLETE, "the gateway's page was not completed")
 
-    lock_row(User, customer.id)
+    lock_user(customer)
     saved_methods = list_saved_methods(customer)
     for method in saved_methods:
         if method.token == payment_token.token:
@@ -84,7 +87,7 @@ def save_payment_method(customer: User, method_input: PaymentMethodInput) -> Pay
 
 
 def remove_payment_method(customer: User, payment_method_id: UUID) -> None:
-    lock_row(User, customer.id)
+    lock_user(customer)
     method = get_row(PaymentMethod, payment_method_id)
     if method.user_id != customer.id:
         raise NotFoundError("PaymentMethod", payment_method_id)
@@ -110,9 +113,4 @@ def _sign_session_id(session_id: str, customer: User, pay_method: PayMethod) -> 
 
 
 def _validate_method_count(saved_methods: Sequence[PaymentMethod]) -> None:
-    if len(saved_methods) >= MAX_PAYMENT_METHOD_COUNT:
-        raise RefusalError(
-            ReasonCode.LIMIT_REACHED,
-            f"a user can have at most {MAX_PAYMENT_METHOD_COUNT} payment methods",
-            {"maxCount": MAX_PAYMENT_METHOD_COUNT},
-        )
+    validate_below_limit(len(saved_methods), MAX_PAYMENT_METHOD_COUNT, "payment methods per user")

@@ -16,6 +16,7 @@ from ataba.services.core.transactions import enqueue_after_commit
 from ataba.services.rewards.earning import refund_as_cashback
 
 RUN_OPERATIONS_TASK = "payments.run_due_operations"
+PAID_STATUSES = (PaymentStatus.CAPTURED, PaymentStatus.CASH_COLLECTED)
 
 
 def schedule_capture(order: Order) -> None:
@@ -47,7 +48,7 @@ def schedule_refund(order: Order, amount: Decimal, refund_id: UUID) -> None:
             f"amount must be at most {refundable_amount}, got {amount}",
             {"maxAmount": format_money(refundable_amount, order.currency)},
         )
-    if order.payment_status not in (PaymentStatus.CAPTURED, PaymentStatus.CASH_COLLECTED):
+    if order.payment_status not in PAID_STATUSES:
         raise RefusalError(ReasonCode.PAYMENT_NOT_CAPTURED, f"payment_status is {order.payment_status}")
     order.refunded_amount += amount
     if order.refunded_amount == order.total:

@@ -12,8 +12,11 @@ from ataba.models.accounts.deletion import DeletedIdentity
 from ataba.models.accounts.user import User
 from ataba.models.database import db_session
 from ataba.models.orders.order import Order
+from ataba.services.accounts.users import (
+    lock_user,
+)
 from ataba.services.core.hashing import compute_keyed_hash
-from ataba.services.core.transactions import commit_transaction, lock_row
+from ataba.services.core.transactions import commit_transaction
 
 
 def get_referral_status(user: User) -> ReferralStatus:
@@ -27,7 +30,7 @@ def apply_referral_code(user: User, code: str) -> None:
     """Make the owner of `code` the referrer of `user`. Repeating the same code has no effect."""
     # Referrals are applied one at a time, because concurrent ones could form a cycle that neither sees.
     db_session.execute(select(func.pg_advisory_xact_lock(func.hashtext("referrals"))))
-    lock_row(User, user.id)
+    lock_user(user)
     referrer_id = db_session.scalar(
         select(User.id).where(
             User.referral_code == normalize_code(code), User.role == Role.CUSTOMER, User.deleted_at.is_(None)

@@ -45,8 +45,9 @@ def test_every_saved_form_gives_the_same_items(form_name):
     ]
 
 
-def test_utf_8_symbol_is_not_read_as_windows_1256():
-    assert list_item_values(plan_import("Name,Price\nTea™,5\n"), "name_en") == [("Tea™",)]
+@pytest.mark.parametrize("name", ["Tea™", "Café <meta charset=windows-1256>"])
+def test_valid_utf_8_is_not_read_as_windows_1256(name):
+    assert list_item_values(plan_import(f"Name,Price\n{name},5\n"), "name_en") == [(name,)]
 
 
 def test_row_numbers_count_the_title_and_blank_rows():

@@ -43,6 +43,15 @@ def test_stock_is_a_word_or_a_quantity(cell, expected_stock):
     ]
 
 
+@pytest.mark.parametrize(
+    ("sku", "cell"), [("17152", "17152.0"), ("17152", "17152,00"), ("17152", "١٧١٥٢"), ("1.0", "1.0")]
+)
+def test_numeric_sku_matches_in_any_spelling(sku, cell):
+    plan = plan_import(f"SKU;Name;Price\n{cell};Tea;10\n", [build_catalog_item(sku=sku)])
+
+    assert list_outcomes(plan) == ["unchanged"]
+
+
 def test_sku_matches_a_renamed_item():
     item = build_catalog_item(sku="A1")
 

@@ -5,7 +5,7 @@ from uuid import UUID, uuid5
 
 from sqlalchemy import exists, select
 
-from ataba.domain.enums import OrderStatus, PaymentStatus
+from ataba.domain.enums import OrderStatus
 from ataba.domain.errors import FieldError, ReasonCode, RefusalError
 from ataba.domain.money import ZERO, validate_precision
 from ataba.models.accounts.user import User
@@ -19,11 +19,9 @@ from ataba.services.admin.audit import record_order_action
 from ataba.services.core.transactions import commit_transaction
 from ataba.services.orders.access import get_order_for_viewer
 from ataba.services.orders.events import announce_order_change
-from ataba.services.payments.operations import retry_failed_operations, schedule_refund
+from ataba.services.payments.operations import PAID_STATUSES, retry_failed_operations, schedule_refund
 from ataba.services.rewards.earning import reverse_order_rewards
 from ataba.services.settlement.entries import record_refund_charge
-
-PAID_STATUSES = (PaymentStatus.CAPTURED, PaymentStatus.CASH_COLLECTED)
 
 
 def calculate_refundable_amount(order: Order) -> Decimal:

@@ -6,8 +6,7 @@ from uuid import UUID
 from sqlalchemy import exists, select
 
 from ataba.domain.clock import get_current_time
-from ataba.domain.delivery.rules import is_over_cash_limit
-from ataba.domain.enums import PaymentStatus
+from ataba.domain.delivery.rules import has_cash_to_collect, is_over_cash_limit
 from ataba.domain.geo import Point, calculate_distance_km
 from ataba.domain.orders.transitions import Actor
 from ataba.models.accounts.user import User
@@ -31,7 +30,7 @@ HAS_ACTIVE_JOB = exists().where(Order.rider_id == Rider.user_id, Order.finished_
 def list_rider_candidates(admin: User, order_id: UUID) -> list[RiderCandidate]:
     """Return the online riders without a job who are nearest to the order's pickup."""
     order = get_order_for_viewer(order_id, admin)
-    is_cash_due = order.payment_status is PaymentStatus.CASH_DUE
+    is_cash_due = has_cash_to_collect(order.payment_status, order.total)
     cash_limit = order.city.rider_cash_limit
     statement = (
         select(User.id, User.name, Rider.vehicle_type, Rider.lat, Rider.lng, Rider.cash_balance)
