@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useAdminCity } from '../../hooks/admin/useAdminCity';
 import { useFormat } from '../../hooks/core/useFormat';
