@@ -3,6 +3,9 @@ const withTabletRotation = require('./config/withTabletRotation');
 const { version } = require('./package.json');
 
 const BRAND_COLOR = '#D81B60';
+const applicationId = process.env.APPLICATION_ID ?? 'app.ataba';
+const buildNumber = process.env.BUILD_NUMBER ?? '1';
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
 // The texts that the system shows outside the app, in the device's language.
 const LOCALES = {
@@ -34,23 +37,14 @@ const BLOCKED_ANDROID_PERMISSIONS = [
 ];
 
 function assertSecureApiUrl(apiUrl) {
-  if (URL.parse(apiUrl ?? '')?.protocol !== 'https:') {
+  if (!apiUrl?.startsWith('https://')) {
     throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL in a release build, got ${apiUrl}`);
   }
 }
 
 module.exports = function buildAppConfig() {
-  const {
-    APP_VARIANT: variant,
-    APPLICATION_ID: applicationId = 'app.ataba',
-    BUILD_NUMBER: buildNumber = '1',
-    EXPO_PUBLIC_API_URL: apiUrl,
-    GOOGLE_MAPS_API_KEY: androidGoogleMapsApiKey,
-    NODE_ENV: bundleMode,
-  } = process.env;
-
   // Expo CLI sets NODE_ENV to 'production' whenever it builds a release bundle.
-  if (bundleMode === 'production') assertSecureApiUrl(apiUrl);
+  if (process.env.NODE_ENV === 'production') assertSecureApiUrl(process.env.EXPO_PUBLIC_API_URL);
 
   return {
     name: 'Ataba',
@@ -69,7 +63,7 @@ module.exports = function buildAppConfig() {
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         // Android needs no equivalent: only its debug manifest allows cleartext HTTP.
-        NSAppTransportSecurity: { NSAllowsLocalNetworking: variant === 'development' },
+        NSAppTransportSecurity: { NSAllowsLocalNetworking: process.env.APP_VARIANT === 'development' },
       },
     },
     android: {

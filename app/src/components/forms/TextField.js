@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
 
-import { CONTROL_HEIGHT, spacing, typography } from '../../constants/theme';
+import { CONTROL_HEIGHT, MAX_FONT_SCALE, spacing, typography } from '../../constants/theme';
 import { createStylesHook, useTheme } from '../../context/ThemeContext';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
@@ -46,6 +46,9 @@ export default function TextField({
         placeholderTextColor={theme.colors.hint}
         cursorColor={theme.colors.primary}
         keyboardAppearance={theme.isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        // iOS scrolls a multiline input clear of the keyboard only if the input itself cannot scroll.
+        scrollEnabled={!inputProps.multiline}
         // TextInput takes a physical side.
         style={[
           styles.input,

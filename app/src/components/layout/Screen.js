@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
-import { createStylesHook, useTheme } from '../../context/ThemeContext';
+import { createStylesHook } from '../../context/ThemeContext';
 import { usePullToRefresh } from '../../hooks/core/usePullToRefresh';
 import OfflineBanner from '../states/OfflineBanner';
 import Footer from './Footer';
@@ -28,7 +28,6 @@ export default function Screen({
   children,
 }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const route = useRoute();
   const refreshProps = usePullToRefresh(onRefresh);
@@ -56,7 +55,7 @@ export default function Screen({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrollContent}
-            refreshControl={onRefresh && <RefreshControl tintColor={colors.primary} {...refreshProps} />}
+            refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
           >
             {children}
           </ScrollView>

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
@@ -26,7 +26,7 @@ export default function Dialog({ title, message, confirmLabel, cancelLabel, isDe
   return (
     <View role="alertdialog" aria-modal aria-label={title} style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <Column gap="xl" style={styles.dialog}>
-        <Column gap="sm">
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
           <Text role="heading" variant="title">
             {title}
           </Text>
@@ -35,7 +35,7 @@ export default function Dialog({ title, message, confirmLabel, cancelLabel, isDe
               {message}
             </Text>
           )}
-        </Column>
+        </ScrollView>
         <Column gap="sm">
           <Button
             variant={isDestructive ? 'destructive' : 'primary'}
@@ -63,8 +63,10 @@ const useStyles = createStylesHook(({ colors }) => ({
   dialog: {
     width: '100%',
     maxWidth: 400,
+    maxHeight: '90%',
     padding: spacing.xl,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
+  text: { gap: spacing.sm },
 }));

@@ -2,25 +2,24 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native';
-import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '../../constants/theme';
-import { createStylesHook, useTheme } from '../../context/ThemeContext';
+import { createStylesHook } from '../../context/ThemeContext';
 import { useDiscardConfirmation } from '../../hooks/forms/useDiscardGuard';
 import { closeDialog, useOverlayStore } from '../../state/overlayStore';
 import IconButton from '../controls/IconButton';
 import Footer from '../layout/Footer';
 import Text from '../ui/Text';
-import OverlayHost from './OverlayHost';
+import SheetWindow from './SheetWindow';
 
 const SLIDE_TIMING = { duration: 220 };
 const DISMISS_DISTANCE = 100;
@@ -42,7 +41,6 @@ export default function Sheet({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { direction } = useTheme();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const confirmDiscard = useDiscardConfirmation();
@@ -76,67 +74,57 @@ export default function Sheet({
   });
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={handleBackButton}
-    >
-      <GestureHandlerRootView style={{ flex: 1, direction }}>
-        <OverlayHost>
-          <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]}>
-            <Pressable accessible={false} tabIndex={-1} style={styles.fill} onPress={dismissSheet} />
-          </Animated.View>
-          <KeyboardAvoidingView
-            behavior="padding"
-            keyboardVerticalOffset={-insets.bottom}
-            style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
-          >
-            <Animated.View
-              style={[
-                styles.sheet,
-                !scroll && styles.fill,
-                !footer && { paddingBottom: insets.bottom },
-                slideStyle,
-              ]}
-            >
-              <GestureDetector gesture={dragGesture}>
-                <View collapsable={false}>
-                  {hero ?? (
-                    <View style={styles.titleRow}>
-                      <Text role="heading" variant="title">
-                        {title}
-                      </Text>
-                    </View>
-                  )}
-                  <View style={styles.dragHandle} />
+    <SheetWindow title={title} onRequestClose={handleBackButton}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]}>
+        <Pressable accessible={false} tabIndex={-1} style={styles.fill} onPress={dismissSheet} />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
+      >
+        <Animated.View
+          style={[
+            styles.sheet,
+            !scroll && styles.fill,
+            !footer && { paddingBottom: insets.bottom },
+            slideStyle,
+          ]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false}>
+              {hero ?? (
+                <View style={styles.titleRow}>
+                  <Text role="heading" variant="title">
+                    {title}
+                  </Text>
                 </View>
-              </GestureDetector>
-              <IconButton
-                icon="close"
-                label={t('common.close')}
-                variant={hero ? 'floating' : 'plain'}
-                style={styles.closeButton}
-                onPress={dismissSheet}
-              />
-              {scroll ? (
-                <ScrollView
-                  ref={scrollRef}
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.content}
-                >
-                  {children}
-                </ScrollView>
-              ) : (
-                children
               )}
-              {Boolean(footer) && <Footer bottomInset={insets.bottom}>{footer}</Footer>}
-            </Animated.View>
-          </KeyboardAvoidingView>
-        </OverlayHost>
-      </GestureHandlerRootView>
-    </Modal>
+              <View style={styles.dragHandle} />
+            </View>
+          </GestureDetector>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            variant={hero ? 'floating' : 'plain'}
+            style={styles.closeButton}
+            onPress={dismissSheet}
+          />
+          {scroll ? (
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {Boolean(footer) && <Footer bottomInset={insets.bottom}>{footer}</Footer>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </SheetWindow>
   );
 }
 

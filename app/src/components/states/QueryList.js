@@ -44,9 +44,11 @@ export default function QueryList({
         </View>
       }
       ListFooterComponent={renderFooter()}
-      refreshControl={<RefreshControl tintColor={colors.primary} {...refreshProps} />}
+      refreshControl={<RefreshControl {...refreshProps} />}
       contentContainerStyle={[styles.content, contentContainerStyle]}
       keyboardShouldPersistTaps="handled"
+      // Android closes a row's open Sheet when the row is clipped, as when the keyboard shortens the list.
+      removeClippedSubviews={false}
       windowSize={7}
       onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
       onEndReachedThreshold={1.5}

@@ -1,10 +1,9 @@
 import { Text as NativeText } from 'react-native';
 
-import { fontFamilies, typography } from '../../constants/theme';
+import { fontFamilies, MAX_FONT_SCALE, typography } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { isolateForeignText } from '../../utils/text';
 
-const MAX_FONT_SCALE = 1.6;
 // Arabic descenders are clipped at the Latin line height when numberOfLines is set.
 const ARABIC_LINE_HEIGHT_RATIO = 1.65;
 

@@ -13,13 +13,11 @@ import EmptyState from '../../../components/states/EmptyState';
 import OwnStoreView from '../../../components/states/OwnStoreView';
 import QueryView from '../../../components/states/QueryView';
 import { spacing } from '../../../constants/theme';
-import { useTheme } from '../../../context/ThemeContext';
 import { usePullToRefresh } from '../../../hooks/core/usePullToRefresh';
 import { useSalesPeriod, useSalesSummary } from '../../../hooks/settlement/useSales';
 
 function SalesContent({ store, navigation }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { timeZone } = store.city;
   const periodSelection = useSalesPeriod(timeZone);
   const summaryQuery = useSalesSummary(periodSelection.period);
@@ -39,7 +37,7 @@ function SalesContent({ store, navigation }) {
       <PeriodSelector {...periodSelection} />
       <ScrollView
         contentContainerStyle={styles.content}
-        refreshControl={<RefreshControl tintColor={colors.primary} {...refreshProps} />}
+        refreshControl={<RefreshControl {...refreshProps} />}
       >
         <QueryView query={summaryQuery} skeleton={<SalesSkeleton />}>
           {(summary) => (
