@@ -46,6 +46,19 @@ module.exports = defineConfig([
     ignores: ['app/src/constants/theme.js'],
     rules: {
       'no-restricted-properties': ['error', ...MISSING_ON_HERMES],
+      // These browser globals would hide a missing import or variable of the same name.
+      'no-restricted-globals': [
+        'error',
+        'Image',
+        'Keyboard',
+        'StyleSheet',
+        'Text',
+        'event',
+        'location',
+        'name',
+        'navigation',
+        'status',
+      ],
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Use a color of the theme.' },

@@ -82,7 +82,7 @@ test.each([
   useDestinationStore.getState().selectAddress(buildAddress());
   await renderScreen(CityPickerScreen);
 
-  await pressButton(new RegExp(`^${cityName}`));
+  await pressButton(new RegExp(cityName));
 
   expect(useDestinationStore.getState().address).toEqual(expectedAddress);
 });
