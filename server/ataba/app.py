@@ -1,3 +1,4 @@
+import logging
 from typing import Any
 
 from apiflask import APIFlask
@@ -11,6 +12,7 @@ from ataba.config import Settings
 from ataba.middleware.errors import register_error_handlers
 from ataba.middleware.observability import register_observability
 from ataba.middleware.rate_limits import register_rate_limits
+from ataba.middleware.request_parsing import ApiRequest
 from ataba.middleware.security_headers import add_security_headers
 from ataba.models.database import close_session, create_database_engine, db_session
 from ataba.module_loading import import_package_modules
@@ -21,7 +23,9 @@ MAX_JSON_BODY_BYTES = 256 * 1024
 
 def create_api() -> APIFlask:
     """Return the HTTP routes alone, which is all that the OpenAPI document depends on."""
-    app = APIFlask("ataba", title="Ataba API", version="1.0.0", docs_path=None, spec_path=None)
+    app = APIFlask(
+        "ataba", title="Ataba API", version="1.0.0", docs_path=None, spec_path=None, static_folder=None
+    )
     configure_openapi(app)
     import_package_modules("ataba.models")
     for module in import_package_modules("ataba.routes"):
@@ -31,6 +35,7 @@ def create_api() -> APIFlask:
 
 def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     app = create_api()
+    app.request_class = ApiRequest
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
     app.extensions.update(settings=settings, adapters=adapters)
 
@@ -62,6 +67,9 @@ def register_socket_server(app: APIFlask, adapters: Adapters) -> None:
         # Sockets authenticate with a token and never a cookie, so the Origin header grants nothing.
         "cors_allowed_origins": [],
         "max_http_buffer_size": MAX_JSON_BODY_BYTES,
+        # The default loggers add a handler that prints exception messages, which log_config redacts.
+        "logger": logging.getLogger("socketio"),
+        "engineio_logger": logging.getLogger("engineio"),
     }
     socket_server = SocketIO(app, **options)
     for module in import_package_modules("ataba.sockets"):

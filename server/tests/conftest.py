@@ -17,6 +17,7 @@ from ataba.models.base import Base
 from ataba.models.database import create_database_engine, db_session
 from ataba.services.accounts.sessions import create_session
 from dev.databases import REDIS_URL, create_temporary_database
+from tests.access.scenario import Scenario
 from tests.factories.base import factory_session
 from tests.fakes.payment_gateway import FakePaymentGateway
 from tests.fakes.recorders import (
@@ -101,15 +102,19 @@ def replace_adapters(app):
     return apply_changes
 
 
-@pytest.fixture
-def payment_gateway(settings, replace_adapters):
-    """A fake gateway without payments, handed to the application."""
+@pytest.fixture(scope="session")
+def session_gateway(settings):
     engine = create_database_engine(settings.database_url)
-    gateway = FakePaymentGateway(engine)
-    replace_adapters(payment_gateway=gateway)
-    yield gateway
-    gateway.clear_state()
+    yield FakePaymentGateway(engine)
     engine.dispose()
+
+
+@pytest.fixture
+def payment_gateway(session_gateway, replace_adapters):
+    """A fake gateway without payments, handed to the application."""
+    replace_adapters(payment_gateway=session_gateway)
+    yield session_gateway
+    session_gateway.clear_state()
 
 
 @pytest.fixture
@@ -151,6 +156,17 @@ def create_client(app, create_token):
 def connect_socket(app, create_token):
     """Return a function that gives the connected Socket.IO test client of a user, by user id."""
     return lambda user_id: app.extensions["socketio"].test_client(app, auth={"token": create_token(user_id)})
+
+
+@pytest.fixture
+def create_scenario(app, create_token, payment_gateway):
+    """Return a function that gives a new customer, rider and store with the resources that they own."""
+    return lambda: Scenario(app, create_token)
+
+
+@pytest.fixture
+def scenario(create_scenario):
+    return create_scenario()
 
 
 @pytest.fixture

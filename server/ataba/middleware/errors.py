@@ -5,7 +5,7 @@ from typing import Any
 
 import structlog
 from apiflask import APIFlask, HTTPError
-from flask import request
+from flask import Response, make_response, request
 from sqlalchemy import exc as sqlalchemy_errors
 
 from ataba.domain.errors import ReasonCode, RefusalError
@@ -54,7 +54,7 @@ def handle_refusal(error: RefusalError) -> ErrorResponse:
     return serialize_refusal(error), STATUSES_BY_CODE.get(error.code, HTTPStatus.CONFLICT)
 
 
-def handle_http_error(error: HTTPError) -> ErrorResponse:
+def handle_http_error(error: HTTPError) -> Response:
     code = CODES_BY_STATUS.get(error.status_code, ReasonCode.MALFORMED_REQUEST)
     message = str(error.message)
     details: dict[str, Any] = {}
@@ -64,7 +64,9 @@ def handle_http_error(error: HTTPError) -> ErrorResponse:
     elif code is ReasonCode.REQUEST_TOO_LARGE:
         message = f"request body must be at most {request.max_content_length} bytes"
         details["maxBytes"] = request.max_content_length
-    return serialize_refusal(RefusalError(code, message, details)), error.status_code
+    return make_response(
+        serialize_refusal(RefusalError(code, message, details)), error.status_code, error.headers
+    )
 
 
 def report_database_outage(error: Exception) -> RefusalError:

@@ -3,6 +3,7 @@
 from collections.abc import Callable, Collection
 from typing import Any, TypeVar
 
+import structlog
 from flask import session
 from flask_socketio import SocketIO
 from pydantic import BaseModel, ValidationError
@@ -15,6 +16,8 @@ from ataba.services.accounts.sessions import find_session_user
 from ataba.services.accounts.users import is_approved
 
 PayloadT = TypeVar("PayloadT", bound=BaseModel)
+
+logger = structlog.get_logger()
 
 
 def register_event(
@@ -33,6 +36,12 @@ def register_event(
             return {"error": serialize_refusal(error)}
         except DATABASE_OUTAGE_ERRORS as error:
             return {"error": serialize_refusal(report_database_outage(error))}
+        except Exception:
+            # Otherwise gevent would print the exception's message, which may quote the payload.
+            logger.exception("socket_event_failed", event_name=event_name)
+            return {
+                "error": serialize_refusal(RefusalError(ReasonCode.INTERNAL_ERROR, "event handler failed"))
+            }
         return {"data": None if result is None else result.model_dump(mode="json")}
 
     socket_server.on_event(event_name, handle_event)

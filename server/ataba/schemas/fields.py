@@ -11,10 +11,21 @@ from ataba.domain.text import normalize_digits
 
 MIN_YEAR = 2000
 MAX_YEAR = 2200
+MIN_NONZERO_DEGREES = 1e-12
 
 
 def normalize_numeric_input(value: object) -> object:
     return normalize_digits(value) if isinstance(value, str) else value
+
+
+def normalize_decimal(value: Decimal) -> Decimal:
+    """Drop the sign of "-0" and any trailing zeros. PostgreSQL refuses a spelling such as "0e-99999"."""
+    return Decimal(f"{abs(value).normalize():f}")
+
+
+def round_tiny_coordinate(degrees: float) -> float:
+    """PostgreSQL raises an underflow error in the distance formula for a value such as 1e-300."""
+    return 0.0 if abs(degrees) < MIN_NONZERO_DEGREES else degrees
 
 
 def convert_to_utc(instant: datetime) -> datetime:
@@ -27,8 +38,8 @@ def convert_to_utc(instant: datetime) -> datetime:
 Text = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
 CountryCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{2}$")]
 Digits = Annotated[str, StringConstraints(pattern=r"^[0-9]*$"), BeforeValidator(normalize_numeric_input)]
-Latitude = Annotated[float, Field(ge=-90, le=90)]
-Longitude = Annotated[float, Field(ge=-180, le=180)]
+Latitude = Annotated[float, Field(ge=-90, le=90), AfterValidator(round_tiny_coordinate)]
+Longitude = Annotated[float, Field(ge=-180, le=180), AfterValidator(round_tiny_coordinate)]
 InstantInput = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 
 # A service checks the decimal places against the currency with validate_precision.
@@ -36,6 +47,7 @@ MoneyInput = Annotated[
     Decimal,
     Field(ge=0, le=MAX_AMOUNT, decimal_places=3),
     BeforeValidator(normalize_numeric_input),
+    AfterValidator(normalize_decimal),
     WithJsonSchema({"type": "string", "format": "decimal", "pattern": r"^[0-9]{1,9}(\.[0-9]{1,3})?$"}),
 ]
 

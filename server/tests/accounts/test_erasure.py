@@ -25,6 +25,7 @@ from ataba.models.orders.review import Review
 from ataba.models.payments.payment_method import PaymentMethod
 from tests.factories.base import factory_session
 from tests.factories.core import AddressFactory, ItemFactory, RiderFactory, StoreFactory, UserFactory
+from tests.factories.delivery import OfferFactory
 from tests.factories.orders import OrderFactory, OrderLineFactory
 
 TEXT = "personal text"
@@ -237,6 +238,18 @@ def test_only_order_history_references_a_deleted_customer(delete_user):
         "reward_balances",
     }
     assert find_tables_matching(str(customer.id)) == expected_tables
+
+
+@pytest.mark.parametrize("role", [Role.CUSTOMER, Role.STORE_OPERATOR])
+def test_no_exact_distance_to_an_erased_address_remains(delete_user, database, role):
+    order = OrderFactory(status=OrderStatus.DELIVERED, distance_km=2.3456)
+    offer = OfferFactory(order=order, pickup_distance_km=1.2345)
+
+    delete_user(order.customer_id if role is Role.CUSTOMER else order.store.owner_id)
+
+    database.expire_all()
+    promised_duration = order.promised_at - order.placed_at
+    assert (order.distance_km, promised_duration, offer.pickup_distance_km) == (3, timedelta(minutes=20), 0)
 
 
 def test_review_of_a_deleted_customer_keeps_its_stars(delete_user, database):

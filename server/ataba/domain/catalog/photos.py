@@ -33,11 +33,18 @@ def render_photo_sizes(content: bytes) -> dict[PhotoSize, bytes]:
     image = _decode_image(content)
     files = {}
     for size, max_side in MAX_SIDE_PIXELS.items():
-        image.thumbnail((max_side, max_side))
+        image = _shrink_image(image, max_side)
         output = BytesIO()
         image.save(output, "WEBP", quality=WEBP_QUALITY)
         files[size] = output.getvalue()
     return files
+
+
+def _shrink_image(image: Image.Image, max_side: int) -> Image.Image:
+    """Unlike Image.thumbnail, this keeps the short side of a very narrow image at one pixel."""
+    scale = min(1, max_side / max(image.size))
+    width, height = (max(1, round(side * scale)) for side in image.size)
+    return image.resize((width, height), reducing_gap=2)
 
 
 def _decode_image(content: bytes) -> Image.Image:
@@ -53,8 +60,8 @@ def _decode_image(content: bytes) -> Image.Image:
         raise RefusalError(
             ReasonCode.PHOTO_TOO_LARGE, f"file must have at most {MAX_PHOTO_MEGAPIXELS} megapixels"
         ) from error
-    # Pillow reports a damaged PNG chunk as SyntaxError.
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow has no exception base class: damaged metadata raises struct.error, TypeError and others.
+    except Exception as error:
         raise RefusalError(
             ReasonCode.PHOTO_UNREADABLE, f"file must be a complete image in one of {ACCEPTED_FORMATS}"
         ) from error

@@ -149,6 +149,7 @@ def _build_variant_name(product_name: str, option_values: Sequence[str]) -> str:
 
 def _convert_html_to_text(html: str) -> str:
     parser = HtmlTextParser()
-    parser.feed(html)
+    # HTMLParser raises AssertionError on an unknown marked section, but skips any other declaration.
+    parser.feed(html.replace("<![", "<! "))
     parser.close()
     return clean_text(" ".join("".join(parser.parts).split()))

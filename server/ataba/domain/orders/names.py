@@ -1,3 +1,3 @@
 def get_first_name(name: str) -> str:
     """Return the part of `name` that is shown to strangers."""
-    return name.partition(" ")[0]
+    return next(iter(name.split()), "")

@@ -1,11 +1,18 @@
 from decimal import Decimal
 from typing import Annotated
 
-from pydantic import BeforeValidator, Field, StringConstraints, WithJsonSchema
+from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints, WithJsonSchema
 
 from ataba.schemas.base import Page, PointInput, PointResponse, RequestModel, ResponseModel
 from ataba.schemas.cities import CityResponse
-from ataba.schemas.fields import CountryCode, Money, MoneyInput, Text, normalize_numeric_input
+from ataba.schemas.fields import (
+    CountryCode,
+    Money,
+    MoneyInput,
+    Text,
+    normalize_decimal,
+    normalize_numeric_input,
+)
 
 MAX_RADIUS_KM = 200
 
@@ -13,6 +20,7 @@ CommissionPercent = Annotated[
     Decimal,
     Field(ge=0, le=100, decimal_places=2),
     BeforeValidator(normalize_numeric_input),
+    AfterValidator(normalize_decimal),
     WithJsonSchema({"type": "number", "minimum": 0, "maximum": 100}),
 ]
 

@@ -3,16 +3,17 @@ from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import BeforeValidator, Field, WithJsonSchema
+from pydantic import AfterValidator, BeforeValidator, Field, WithJsonSchema
 
 from ataba.domain.rewards import LedgerKind, ReferralStatus
 from ataba.schemas.base import Page, RequestModel, ResponseModel
-from ataba.schemas.fields import Money, MoneyInput, Text, normalize_numeric_input
+from ataba.schemas.fields import Money, MoneyInput, Text, normalize_decimal, normalize_numeric_input
 
 RewardRateInput = Annotated[
     Decimal,
     Field(ge=0, lt=10_000, decimal_places=6),
     BeforeValidator(normalize_numeric_input),
+    AfterValidator(normalize_decimal),
     WithJsonSchema({"type": "string", "format": "decimal", "pattern": r"^[0-9]{1,4}(\.[0-9]{1,6})?$"}),
 ]
 

@@ -7,6 +7,8 @@ from ataba.domain.catalog.hours import Period, is_open_at
 from ataba.domain.checkout.pricing import LinePrice
 from ataba.domain.checkout.slots import list_slots
 from ataba.domain.clock import get_current_time
+from ataba.domain.enums import ApprovalStatus
+from ataba.domain.errors import NotFoundError
 from ataba.domain.money import format_money
 from ataba.models.catalog.store import Store
 from ataba.schemas.base import Refusal
@@ -49,6 +51,8 @@ def quote_with_coupon(application: CouponApplication, customer_id: UUID) -> Quot
 
 def build_slot_page(store_id: UUID) -> SlotPage:
     store = get_row(Store, store_id)
+    if store.status in (ApprovalStatus.PENDING, ApprovalStatus.DECLINED):
+        raise NotFoundError("Store", store_id)
     now = get_current_time()
     slots = list_slots(store.schedule, store.get_prep_minutes, now)
     return SlotPage(

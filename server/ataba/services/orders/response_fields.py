@@ -24,7 +24,7 @@ def build_summary_fields(order: Order, actor: Actor) -> Fields:
         "kind": order.kind,
         "status": order.status,
         "allowed_transitions": list_allowed_transitions(order.kind, order.status, actor),
-        "events": order.events,
+        "events": _list_events_without_reasons(order) if actor is Actor.RIDER else order.events,
         "store_id": order.store_id,
         "store": _build_store(order),
         "distance_km": round(order.distance_km, 2),
@@ -75,7 +75,7 @@ def build_content_fields(order: Order, *, is_for_store: bool = False) -> Fields:
     }
 
 
-def build_route_fields(order: Order) -> Fields:
+def build_route_fields(order: Order, *, is_for_rider: bool = False) -> Fields:
     parcel = {
         "size": order.parcel_size,
         "description": order.parcel_description,
@@ -90,7 +90,7 @@ def build_route_fields(order: Order) -> Fields:
             "lng": order.pickup_lng,
         },
         "dropoff": {
-            "label": order.dropoff_label,
+            "label": None if is_for_rider else order.dropoff_label,
             "line": order.dropoff_line,
             "notes": order.dropoff_notes,
             "phone": order.dropoff_phone,
@@ -141,6 +141,14 @@ def build_rider_location(order: Order) -> Fields | None:
     return {"lat": rider.lat, "lng": rider.lng, "heading": rider.heading, "at": rider.located_at}
 
 
+def _list_events_without_reasons(order: Order) -> list[Fields]:
+    """A typed reason may name the customer or the address, which a rider loses when the job ends."""
+    return [
+        {"status": event.status, "actor": event.actor, "reason": None, "created_at": event.created_at}
+        for event in order.events
+    ]
+
+
 def _build_store(order: Order) -> Fields | None:
     if order.store is None:
         return None
@@ -161,7 +169,7 @@ def _build_rider(order: Order) -> Fields | None:
         "rating_avg": order.rider.rating_avg,
         "rating_count": order.rider.rating_count,
         "vehicle_type": order.rider.vehicle_type,
-        "plate_number": order.rider.plate_number,
+        "plate_number": order.rider.plate_number if order.finished_at is None else None,
     }
 
 

@@ -66,7 +66,11 @@ def _build_viewer_fields(order: Order, role: Role) -> Fields:
         case Role.STORE_OPERATOR:
             return build_content_fields(order, is_for_store=True) | build_progress_fields(order)
         case Role.RIDER if is_active:
-            return build_job_fields(order) | build_content_fields(order) | build_route_fields(order)
+            return (
+                build_job_fields(order)
+                | build_content_fields(order)
+                | build_route_fields(order, is_for_rider=True)
+            )
         case Role.RIDER:
             return build_job_fields(order)
         case Role.CUSTOMER:
