@@ -112,7 +112,7 @@ test('grocery', async ({ openApp }) => {
   // A dialog keeps the language that it was opened in.
   await getButton(page, 'Keep my cart').click();
   await page.evaluate(() => window.atabaPreview.settingsStore.setState({ language: 'ar' }));
-  await getButton(page, 'أضف للسلة').click();
+  await getButton(page, 'أضف إلى السلة').click();
   await captureScreen(page, 'browse/replace-cart-arabic');
 });
 

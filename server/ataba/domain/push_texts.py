@@ -35,7 +35,7 @@ ORDER_BODIES: dict[OrderKind, dict[OrderStatus, dict[Actor, PushText]]] = {
             Actor.STORE_OPERATOR: PushText("A new order is waiting for you.", "طلب جديد بانتظار ردك."),
         },
         OrderStatus.ACCEPTED: {
-            Actor.CUSTOMER: PushText("The store accepted your order.", "قبل المتجر طلبك.")
+            Actor.CUSTOMER: PushText("The store accepted your order.", "قبِل المتجر طلبك.")
         },
         OrderStatus.PREPARING: {
             Actor.CUSTOMER: PushText("Your order is being prepared.", "طلبك قيد التحضير.")

@@ -25,7 +25,7 @@ def transition_as_store(create_client, run_enqueued_tasks):
 
 @pytest.mark.parametrize(
     ("language", "expected_body"),
-    [(Language.EN, "The store accepted your order."), (Language.AR, "قبل المتجر طلبك.")],
+    [(Language.EN, "The store accepted your order."), (Language.AR, "قبِل المتجر طلبك.")],
 )
 def test_order_push_is_in_the_language_of_the_recipient(transition_as_store, pushes, language, expected_body):
     transition_as_store(OrderFactory(customer__language=language), "accepted")
