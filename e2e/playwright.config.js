@@ -3,6 +3,9 @@ const { defineConfig } = require('@playwright/test');
 
 const { API_PORT, API_URL, PREVIEW_PORT } = require('./support/addresses');
 
+// These scenes place orders or make riders available, so in parallel they would receive each other's offers.
+const DISPATCH_SCENES = '{admin,edgeCases,orders,rider}.spec.js';
+
 module.exports = defineConfig({
   outputDir: 'results',
   timeout: 240_000,
@@ -23,7 +26,14 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'tests', testDir: 'tests' },
-    { name: 'screenshots', testDir: 'scenes', timeout: 600_000 },
+    {
+      name: 'screenshots-dispatch',
+      testDir: 'scenes',
+      testMatch: DISPATCH_SCENES,
+      timeout: 600_000,
+      workers: 1,
+    },
+    { name: 'screenshots', testDir: 'scenes', testIgnore: DISPATCH_SCENES, timeout: 600_000 },
   ],
   webServer: [
     {

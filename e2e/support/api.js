@@ -1,6 +1,9 @@
 const { randomUUID } = require('node:crypto');
+const { expect } = require('@playwright/test');
 
 const { API_URL } = require('./addresses');
+
+const SIGN_IN_TIMEOUT_MS = 20_000;
 
 /** Returns `{ get, post, put, patch, delete }`. Each resolves to the response body and throws on a refusal. */
 function createApi({ token, apiUrl = API_URL } = {}) {
@@ -36,8 +39,12 @@ async function getSentCode(recipient, api = guestApi) {
 
 /** Signs in through the real code flow. Returns the account: `{ token, user, api }`. */
 async function signIn(email) {
-  await guestApi.post('/auth/request', { email });
-  const session = await guestApi.post('/auth/verify', { email, code: await getSentCode(email) });
+  let session;
+  // A parallel worker that signs in to the same account replaces the code, so the flow is retried.
+  await expect(async () => {
+    await guestApi.post('/auth/request', { email });
+    session = await guestApi.post('/auth/verify', { email, code: await getSentCode(email) });
+  }).toPass({ timeout: SIGN_IN_TIMEOUT_MS });
   return { ...session, api: createApi({ token: session.token }) };
 }
 
