@@ -24,10 +24,17 @@ def parse_arguments() -> argparse.Namespace:
     return parser.parse_args()
 
 
+def exit_on_signal(*_arguments: object) -> None:
+    # npm and concurrently each forward the signal, and a repeat must not interrupt the cleanup.
+    signal.signal(signal.SIGTERM, signal.SIG_IGN)
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
+    sys.exit()
+
+
 def main() -> None:
     arguments = parse_arguments()
-    signal.signal(signal.SIGTERM, lambda *_: sys.exit())
-    signal.signal(signal.SIGINT, lambda *_: sys.exit())
+    signal.signal(signal.SIGTERM, exit_on_signal)
+    signal.signal(signal.SIGINT, exit_on_signal)
     load_secret_key()
     with ExitStack() as stack:
         database_url = (
@@ -44,18 +51,10 @@ def main() -> None:
         environment = {**os.environ, "DATABASE_URL": database_url}
         if not arguments.no_seed:
             subprocess.run([sys.executable, "-m", "dev.seed"], env=environment, check=True)
+        address = f"{arguments.host}:{arguments.port}"
         celery = ["celery", "--quiet", "--app=dev.worker:celery"]
         commands = [
-            [
-                "gunicorn",
-                "--worker-class=gevent",
-                "--graceful-timeout=1",
-                "--keep-alive=75",
-                "--no-control-socket",
-                "--log-level=warning",
-                f"--bind={arguments.host}:{arguments.port}",
-                "dev.app:app",
-            ],
+            ["gunicorn", "--config=python:dev.gunicorn_config", f"--bind={address}", "dev.app:app"],
             [*celery, "worker", "--pool=threads", "--concurrency=4", "--without-mingle", "--without-gossip"],
             [*celery, "beat", f"--schedule={state_directory / 'beat'}"],
         ]
