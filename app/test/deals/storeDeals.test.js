@@ -142,7 +142,7 @@ test('ending a deal removes it from the list, even with unsaved edits', async ()
 test('ended deals are listed on request', async () => {
   await renderStoreDeals();
 
-  await pressButton('Show ended');
+  await pressRadio('Ended');
 
   expect(server.getLastRequest('GET /my-store/coupons').params.scope).toBe('ended');
 });

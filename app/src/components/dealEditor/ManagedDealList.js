@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useManagedDeals } from '../../hooks/deals/useManagedDeals';
 import Button from '../controls/Button';
+import SegmentedControl from '../controls/SegmentedControl';
 import Footer from '../layout/Footer';
 import EmptyState from '../states/EmptyState';
 import QueryList from '../states/QueryList';
 import RowsSkeleton from '../states/RowsSkeleton';
-import SectionTitle from '../ui/SectionTitle';
 
+const SCOPES = ['current', 'ended'];
 const ILLUSTRATIONS = { coupons: 'ticket', flashSales: 'lightning' };
 
 /** The body of a tab: the current or ended deals at `path`. `dealType` is 'coupons' or 'flashSales'. */
@@ -16,7 +17,6 @@ export default function ManagedDealList({ dealType, path, renderDeal, onCreate }
   const { t } = useTranslation();
   const [scope, setScope] = useState('current');
   const dealsQuery = useManagedDeals(path, scope);
-  const otherScope = scope === 'current' ? 'ended' : 'current';
   const emptyKey = scope === 'current' ? `dealEditor.${dealType}.empty` : 'dealEditor.noneEnded';
 
   function createDeal() {
@@ -29,14 +29,11 @@ export default function ManagedDealList({ dealType, path, renderDeal, onCreate }
       <QueryList
         query={dealsQuery}
         header={
-          <SectionTitle title={t(`dealEditor.scopes.${scope}.title`)}>
-            <Button
-              compact
-              variant="text"
-              label={t(`dealEditor.scopes.${otherScope}.show`)}
-              onPress={() => setScope(otherScope)}
-            />
-          </SectionTitle>
+          <SegmentedControl
+            options={SCOPES.map((value) => ({ value, label: t(`dealEditor.scopes.${value}`) }))}
+            value={scope}
+            onChange={setScope}
+          />
         }
         skeleton={<RowsSkeleton rowCount={4} tileSize={60} />}
         emptyState={

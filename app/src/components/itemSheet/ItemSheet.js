@@ -5,7 +5,6 @@ import { useWindowDimensions } from 'react-native';
 
 import { useAddToCart } from '../../hooks/browse/useAddToCart';
 import { useFormat } from '../../hooks/core/useFormat';
-import { useIsKeyboardVisible } from '../../hooks/core/useIsKeyboardVisible';
 import { isGroupIncomplete, listSelectedOptions, toggleOption } from '../../utils/browse/addons';
 import { buildCartLine, calculateSubtotal } from '../../utils/cart';
 import ItemPrice from '../browse/ItemPrice';
@@ -23,14 +22,14 @@ import AddonGroupCard from './AddonGroupCard';
 
 const MAX_NOTE_LENGTH = 200;
 const PHOTO_HEIGHT_RATIOS = { withAddons: 0.27, withoutAddons: 0.34 };
-const SCROLL_MARGIN = 100;
+// Keeps a group that is scrolled into view below the sheet's close button.
+const SCROLL_MARGIN = 160;
 const MIN_WIDTH_FOR_FULL_LABEL = 360;
 
 export default function ItemSheet({ store, item, onClose }) {
   const { t } = useTranslation();
   const { formatPrice, getTranslation } = useFormat();
   const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
-  const isKeyboardVisible = useIsKeyboardVisible();
   const addToCart = useAddToCart();
   const [optionIds, setOptionIds] = useState([]);
   const [note, setNote] = useState('');
@@ -86,8 +85,7 @@ export default function ItemSheet({ store, item, onClose }) {
   return (
     <Sheet
       title={getTranslation(item)}
-      // On a small phone the photo would leave no room for the note above the keyboard.
-      hero={isKeyboardVisible ? undefined : photo}
+      hero={photo}
       footer={footer}
       scrollRef={scrollRef}
       hasUnsavedChanges={line.note !== ''}

@@ -12,7 +12,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, spacing } from '../../constants/theme';
+import { MIN_TARGET_SIZE, radius, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import { useDiscardConfirmation } from '../../hooks/forms/useDiscardGuard';
 import { closeDialog, useOverlayStore } from '../../state/overlayStore';
@@ -26,8 +26,9 @@ const DISMISS_DISTANCE = 100;
 const DISMISS_VELOCITY = 800;
 
 /**
- * A bottom sheet, open while mounted. `hero` replaces the title row. With `scroll={false}` the sheet is full
- * height and its children scroll themselves. To open a second sheet, render it among this one's children.
+ * A bottom sheet, open while mounted. `hero` replaces the title row and scrolls with the content. With
+ * `scroll={false}` the sheet is full height and its children scroll themselves. To open a second sheet, render it
+ * among this one's children.
  */
 export default function Sheet({
   title,
@@ -92,8 +93,8 @@ export default function Sheet({
           ]}
         >
           <GestureDetector gesture={dragGesture}>
-            <View collapsable={false}>
-              {hero ?? (
+            <View collapsable={false} style={hero && styles.heroDragArea}>
+              {!hero && (
                 <View style={styles.titleRow}>
                   <Text role="heading" variant="title">
                     {title}
@@ -116,6 +117,7 @@ export default function Sheet({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
+              {hero && <View style={styles.hero}>{hero}</View>}
               {children}
             </ScrollView>
           ) : (
@@ -151,6 +153,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.border,
   },
   titleRow: { paddingTop: spacing.xl, paddingStart: spacing.lg, paddingEnd: 60, paddingBottom: spacing.xs },
-  closeButton: { position: 'absolute', top: spacing.lg, end: spacing.md },
+  heroDragArea: { position: 'absolute', zIndex: 1, width: '100%', height: MIN_TARGET_SIZE },
+  hero: { marginHorizontal: -spacing.lg, marginTop: -spacing.md },
+  closeButton: { position: 'absolute', zIndex: 2, top: spacing.lg, end: spacing.md },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
 }));
