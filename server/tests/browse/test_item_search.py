@@ -2,8 +2,7 @@ import pytest
 
 from ataba.domain.clock import get_current_time
 from ataba.domain.enums import ApprovalStatus, StoreType
-from tests.factories.browse import create_store_at
-from tests.factories.core import CityFactory, ItemFactory, StoreFactory
+from tests.factories.core import CityFactory, ItemFactory, StoreFactory, create_store_at
 
 ITEM_NAMES = {
     "Chicken shawarma": "شاورما دجاج",

@@ -2,8 +2,7 @@ import pytest
 
 from ataba.domain.browse.recommendations import calculate_order_statistics
 from ataba.domain.enums import OrderStatus
-from tests.factories.browse import create_store_at
-from tests.factories.core import UserFactory
+from tests.factories.core import UserFactory, create_store_at
 from tests.factories.orders import OrderFactory
 
 

@@ -7,8 +7,7 @@ from ataba.domain.browse.cuisine_keywords import CUISINE_KEYWORDS
 from ataba.domain.catalog.cuisines import Cuisine
 from ataba.domain.enums import ApprovalStatus, StoreType
 from ataba.services.core.pagination import encode_cursor
-from tests.factories.browse import create_store_at
-from tests.factories.core import CityFactory, StoreFactory, build_daily_hours
+from tests.factories.core import CityFactory, StoreFactory, build_daily_hours, create_store_at
 
 CAIRO_NOON = datetime(2027, 1, 14, 10, tzinfo=UTC)
 

@@ -6,8 +6,14 @@ from ataba.domain.clock import get_current_time
 from ataba.domain.enums import ApprovalStatus
 from ataba.models.database import db_session
 from ataba.services.catalog.ownership import mark_catalog_changed
-from tests.factories.browse import create_store_at
-from tests.factories.core import CityFactory, ItemFactory, MenuSectionFactory, StoreFactory, build_addon_group
+from tests.factories.core import (
+    CityFactory,
+    ItemFactory,
+    MenuSectionFactory,
+    StoreFactory,
+    build_addon_group,
+    create_store_at,
+)
 
 
 @pytest.fixture

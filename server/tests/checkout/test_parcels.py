@@ -3,15 +3,13 @@ from decimal import Decimal
 import pytest
 
 from tests.factories.checkout import PaymentMethodFactory, RewardBalanceFactory
-from tests.factories.core import AddressFactory, CityFactory, RiderFactory
-
-DEGREES_PER_KM = 1 / 111.19508
+from tests.factories.core import AddressFactory, CityFactory, RiderFactory, calculate_latitude
 
 
 @pytest.fixture
 def parcel(customer):
     """A small parcel that travels 2 km: a base fee of 25 plus 6 per km."""
-    dropoff = AddressFactory(user=customer.user, lat=customer.address.lat + 2 * DEGREES_PER_KM)
+    dropoff = AddressFactory(user=customer.user, lat=calculate_latitude(2))
     return {
         "pickupAddressId": customer.address.id,
         "dropoffAddressId": dropoff.id,

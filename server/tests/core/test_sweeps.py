@@ -5,8 +5,10 @@ from datetime import timedelta
 import pytest
 from structlog.testing import capture_logs
 
+from ataba.domain.catalog.photos import PhotoSize, build_photo_file_name
 from ataba.domain.clock import get_current_time
 from ataba.domain.enums import PaymentStatus, PayMethod
+from ataba.models.catalog.photo import Photo
 from ataba.services.accounts import deletion_requests
 from tests.factories.core import UserFactory
 from tests.factories.deals import CouponFactory, get_relative_time
@@ -58,3 +60,15 @@ def test_failure_of_one_deletion_does_not_block_the_next(create_client, run_task
     run_task("accounts.process_deletion_requests")
 
     assert [user_client.get("/me").status_code for user_client in clients] == [200, 401]
+
+
+def test_undeletable_photo_file_does_not_block_the_next(adapters, run_task, database):
+    uploader_id = UserFactory().id
+    photos = [Photo(uploader_id=uploader_id, created_at=get_relative_time(days=-age)) for age in (3, 2)]
+    database.add_all(photos)
+    database.commit()
+    adapters.photo_storage.get_path(build_photo_file_name(photos[0].id, PhotoSize.LIST)).mkdir(parents=True)
+
+    run_task("catalog.delete_unused_photos")
+
+    assert database.query(Photo).all() == photos[:1]

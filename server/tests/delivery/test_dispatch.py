@@ -8,8 +8,8 @@ from ataba.domain.enums import ApprovalStatus, OrderStatus, PaymentStatus, PayMe
 from ataba.models.delivery.offer import Offer, OfferStatus
 from ataba.services.delivery.cycle_requests import RUN_CYCLE_TASK
 from tests.concurrency import run_concurrently
-from tests.factories.core import CityFactory, RiderFactory
-from tests.factories.delivery import JobFactory, OfferFactory, ReadyOrderFactory, calculate_latitude
+from tests.factories.core import CityFactory, RiderFactory, calculate_latitude
+from tests.factories.delivery import JobFactory, OfferFactory, ReadyOrderFactory
 from tests.factories.orders import OrderFactory
 
 

@@ -100,3 +100,14 @@ def test_entry_statement_count_does_not_grow_with_the_list(rider_client, add_ent
         statement_counts.add(len(statements))
 
     assert len(statement_counts) == 1
+
+
+def test_day_on_which_daylight_saving_ends_has_25_hours(clock, rider, create_client, add_entry):
+    add_entry(10, "2027-10-27T21:00Z")
+    add_entry(20, "2027-10-28T21:59Z")
+    add_entry(40, "2027-10-28T22:00Z")
+    clock.move_to(datetime.fromisoformat("2027-10-29T10:00Z"))
+
+    days = create_client(rider.user_id).get("/rider/earnings").json["days"]
+
+    assert [day["amount"] for day in days[-2:]] == ["30.00", "40.00"]

@@ -1,8 +1,8 @@
 import pytest
 
 from ataba.domain.enums import OrderStatus
-from tests.factories.core import CityFactory, RiderFactory, UserFactory
-from tests.factories.delivery import JobFactory, calculate_latitude
+from tests.factories.core import CityFactory, RiderFactory, UserFactory, calculate_latitude
+from tests.factories.delivery import JobFactory
 
 REPORT = {"lat": calculate_latitude(1), "lng": CityFactory.lng, "heading": 90}
 

@@ -7,8 +7,8 @@ import pytest
 from ataba.domain.clock import get_current_time
 from ataba.domain.enums import OrderStatus
 from tests.concurrency import run_concurrently
-from tests.factories.core import RiderFactory, UserFactory
-from tests.factories.delivery import JobFactory, OfferFactory, calculate_latitude
+from tests.factories.core import RiderFactory, UserFactory, calculate_latitude
+from tests.factories.delivery import JobFactory, OfferFactory
 from tests.factories.orders import OrderFactory, OrderLineFactory
 
 

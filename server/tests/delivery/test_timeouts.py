@@ -3,8 +3,8 @@ from datetime import timedelta
 import pytest
 
 from ataba.domain.enums import OrderStatus
-from tests.factories.core import RiderFactory
-from tests.factories.delivery import JobFactory, OfferFactory, ReadyOrderFactory, calculate_latitude
+from tests.factories.core import RiderFactory, calculate_latitude
+from tests.factories.delivery import JobFactory, OfferFactory, ReadyOrderFactory
 from tests.factories.orders import OrderFactory
 
 

@@ -15,6 +15,8 @@ from ataba.models.city import City
 from ataba.models.delivery.rider import Rider
 from tests.factories.base import ModelFactory, factory_session
 
+KM_PER_LATITUDE_DEGREE = 111.195
+
 
 def build_daily_hours(open_time="00:00", close_time="00:00"):
     return [{"day": day, "open": open_time, "close": close_time} for day in range(1, 8)]
@@ -71,6 +73,11 @@ def get_default_city():
     return factory_session.query(City).filter_by(name_en="Cairo").first() or CityFactory()
 
 
+def calculate_latitude(north_km):
+    """Return the latitude `north_km` north of the default city's center."""
+    return CityFactory.lat + north_km / KM_PER_LATITUDE_DEGREE
+
+
 class UserFactory(ModelFactory):
     class Meta:
         model = User
@@ -113,6 +120,10 @@ class StoreFactory(ModelFactory):
     delivery_fee = Decimal(10)
     status = ApprovalStatus.APPROVED
     hours = LazyFunction(build_daily_hours)
+
+
+def create_store_at(north_km, **attributes):
+    return StoreFactory(lat=calculate_latitude(north_km), **attributes)
 
 
 class MenuSectionFactory(ModelFactory):

@@ -7,15 +7,8 @@ from ataba.domain.delivery.rules import OFFER_LIFETIME
 from ataba.domain.enums import OrderStatus
 from ataba.models.delivery.offer import Offer
 from tests.factories.base import ModelFactory
-from tests.factories.core import CityFactory, RiderFactory
+from tests.factories.core import RiderFactory
 from tests.factories.orders import OrderFactory
-
-KM_PER_DEGREE_OF_LATITUDE = 111.195
-
-
-def calculate_latitude(north_km):
-    """Return the latitude `north_km` north of the default city's center."""
-    return CityFactory.lat + north_km / KM_PER_DEGREE_OF_LATITUDE
 
 
 class ReadyOrderFactory(OrderFactory):

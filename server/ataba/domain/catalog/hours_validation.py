@@ -5,10 +5,10 @@ from datetime import time
 from itertools import pairwise
 
 from ataba.domain.catalog.hours import HoursInterval, HoursOverride, WeeklyInterval
+from ataba.domain.clock import DAYS_PER_WEEK
 from ataba.domain.errors import ReasonCode, RefusalError
 
 MINUTES_PER_DAY = 24 * 60
-DAYS_PER_WEEK = 7
 
 
 def validate_weekly_hours(intervals: Sequence[WeeklyInterval]) -> None:

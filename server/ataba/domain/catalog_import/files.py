@@ -37,7 +37,7 @@ def list_sheets(content: bytes) -> list[Sheet]:
     # An empty sample disables the statistical ranking, which can prefer Windows-1256 for valid UTF-8.
     decodings = from_bytes(content, steps=1, chunk_size=0, cp_isolation=ENCODINGS, preemptive_behaviour=False)
     text = str(decodings.best())
-    if "\0" in text:
+    if "\0" in text.partition("\n")[0]:
         raise RefusalError(ReasonCode.FILE_UNREADABLE, f"file must be XLSX, or CSV in one of {ENCODINGS}")
     return [Sheet(None, _iterate_csv_rows(text, delimiter), is_delimited=True) for delimiter in DELIMITERS]
 

@@ -14,7 +14,7 @@ from ataba.domain.catalog_import.errors import RowError
 from ataba.domain.catalog_import.headers import ColumnMapping
 from ataba.domain.catalog_import.prices import PriceParser
 from ataba.domain.catalog_import.tables import Row, Table
-from ataba.domain.catalog_import.text import fold_text
+from ataba.domain.catalog_import.text import fold_sku, fold_text
 from ataba.domain.errors import ReasonCode, RefusalError
 from ataba.domain.text import normalize_digits
 
@@ -37,8 +37,6 @@ STOCK_BY_WORD = {
 TOTAL_LABELS = {"total", "totals", "grand total", "الاجمالي", "اجمالي", "المجموع"}
 
 QUANTITY_PATTERN = re.compile(r"-?[0-9]+([.,][0-9]+)?")
-# A code that has passed through a numeric column, such as "17152.0".
-WHOLE_NUMBER_PATTERN = re.compile(r"([0-9]+)(?:[.,]0{1,2})?")
 # What Excel saves in a CSV file in place of a barcode.
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?E\+[0-9]+")
 
@@ -80,7 +78,8 @@ class RowParser:
         validate_required_columns(mapping)
         self.table = table
         self.mapping = mapping
-        self.existing_skus = {item.sku for item in catalog.items}
+        self.existing_skus = {item.sku for item in catalog.items if item.sku}
+        self.skus_by_key = {fold_sku(sku): sku for sku in sorted(self.existing_skus, reverse=True)}
         self.text_columns = [(field.value, index) for field, index in mapping.items() if field in MAX_LENGTHS]
         price_texts = {row.get_cell(mapping[ImportField.PRICE]) for row in table.rows}
         self.parse_price = cache(PriceParser(catalog.currency, price_texts).parse_price)
@@ -95,7 +94,7 @@ class RowParser:
         texts = {field_name: row.get_cell(index) for field_name, index in self.text_columns}
         self._validate_texts(texts)
         if texts.get("sku") and texts["sku"] not in self.existing_skus:
-            texts["sku"] = _normalize_sku(texts["sku"])
+            texts["sku"] = self.skus_by_key.get(fold_sku(texts["sku"]), texts["sku"])
         price = self.parse_price(self.get_cell(row, ImportField.PRICE))
         return ItemRow(row.number, price, _parse_stock(self.get_cell(row, ImportField.IN_STOCK)), **texts)
 
@@ -121,11 +120,6 @@ class RowParser:
             raise RowError(RefusalCause.MISSING_NAME, name_field)
         if SCIENTIFIC_NOTATION_PATTERN.fullmatch(texts.get("sku", "")):
             raise RowError(RefusalCause.ROUNDED_SKU, ImportField.SKU)
-
-
-def _normalize_sku(sku: str) -> str:
-    match = WHOLE_NUMBER_PATTERN.fullmatch(normalize_digits(sku))
-    return match[1] if match else sku
 
 
 def _parse_stock(text: str) -> bool | None:

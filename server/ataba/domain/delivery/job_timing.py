@@ -1,10 +1,8 @@
 """How long a job takes, for planning a rider's next one."""
 
-from datetime import timedelta
-
+from ataba.domain.clock import MINUTE
 from ataba.domain.geo import calculate_travel_time
 
-MINUTE = timedelta(minutes=1)
 MINUTES_PER_KM = calculate_travel_time(1) / MINUTE
 # At each stop, this long passes before the handover and again after it.
 HANDOVER_MINUTES = 2

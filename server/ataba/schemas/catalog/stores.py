@@ -62,6 +62,14 @@ class StoreDeal(ResponseModel):
     min_subtotal: Money
 
 
+class StoreSummary(ResponseModel):
+    id: UUID
+    type: StoreType
+    name_en: str
+    name_ar: str
+    photo_url: str | None
+
+
 class StoreResponse(ResponseModel):
     id: UUID
     city_id: UUID

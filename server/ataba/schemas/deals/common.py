@@ -3,8 +3,7 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from ataba.domain.enums import StoreType
-from ataba.schemas.base import PageQuery, ResponseModel
+from ataba.schemas.base import PageQuery
 from ataba.schemas.fields import Latitude, Longitude
 
 
@@ -23,11 +22,3 @@ class LiveDealQuery(PageQuery):
     city_id: UUID
     lat: Latitude | None = None
     lng: Longitude | None = None
-
-
-class DealStore(ResponseModel):
-    id: UUID
-    type: StoreType
-    name_en: str
-    name_ar: str
-    photo_url: str | None

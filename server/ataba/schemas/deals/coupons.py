@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 
 from ataba.domain.deals import DealStatus, Season, normalize_code
 from ataba.schemas.base import Page, RequestModel, ResponseModel
-from ataba.schemas.deals.common import DealStore
+from ataba.schemas.catalog.stores import StoreSummary
 from ataba.schemas.fields import InstantInput, Money, MoneyInput, Text
 
 MAX_TITLE_LENGTH = 60
@@ -37,7 +37,7 @@ class CouponInput(RequestModel):
 
 class LiveCouponResponse(ResponseModel):
     id: UUID
-    store: DealStore | None
+    store: StoreSummary | None
     code: str | None
     title_en: str
     title_ar: str

@@ -5,7 +5,7 @@ from pydantic import Field
 
 from ataba.domain.deals import DealStatus
 from ataba.schemas.base import Page, RequestModel, ResponseModel
-from ataba.schemas.deals.common import DealStore
+from ataba.schemas.catalog.stores import StoreSummary
 from ataba.schemas.fields import InstantInput, Money, MoneyInput
 
 MAX_STOCK_CAP = 1_000_000
@@ -32,7 +32,7 @@ class FlashSaleItem(ResponseModel):
 
 class LiveFlashSaleResponse(ResponseModel):
     id: UUID
-    store: DealStore
+    store: StoreSummary
     item: FlashSaleItem
     currency: str
     sale_price: Money

@@ -10,28 +10,14 @@ from ataba.domain.enums import (
     ParcelSize,
     PaymentStatus,
     PayMethod,
-    StoreType,
     VehicleType,
 )
 from ataba.domain.orders.transitions import Actor
 from ataba.schemas.base import Page, PointResponse, ResponseModel
+from ataba.schemas.catalog.items import AddonOptionResponse
+from ataba.schemas.catalog.stores import StoreSummary
 from ataba.schemas.fields import Money
 from ataba.schemas.orders.reviews import OwnReviewResponse
-
-
-class OrderStoreResponse(ResponseModel):
-    id: UUID
-    type: StoreType
-    name_en: str
-    name_ar: str
-    photo_url: str | None
-
-
-class OrderAddonResponse(ResponseModel):
-    id: str
-    name_en: str
-    name_ar: str
-    price: Money
 
 
 class OrderLineResponse(ResponseModel):
@@ -40,7 +26,7 @@ class OrderLineResponse(ResponseModel):
     name_en: str
     name_ar: str
     qty: int
-    addons: list[OrderAddonResponse]
+    addons: list[AddonOptionResponse]
     note: str
     unit_price: Money = Field(description="The price of the first unit, with add-ons and any flash sale.")
     line_total: Money = Field(description="For the store, at its own prices.")
@@ -100,7 +86,7 @@ class OrderResponse(ResponseModel):
     allowed_transitions: list[OrderStatus]
     events: list[OrderEventResponse]
     store_id: UUID | None
-    store: OrderStoreResponse | None
+    store: StoreSummary | None
     distance_km: float
     currency: str
     subtotal: Money = Field(description="For the store, at its own prices.")

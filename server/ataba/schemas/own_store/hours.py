@@ -3,7 +3,7 @@ from typing import Annotated, Self
 
 from pydantic import Field, StringConstraints, model_validator
 
-from ataba.schemas.base import RequestModel, ResponseModel
+from ataba.schemas.base import RequestModel
 from ataba.schemas.fields import Text
 
 MAX_DAILY_INTERVAL_COUNT = 4
@@ -40,19 +40,3 @@ class HoursOverrideInput(RequestModel):
         if self.ends_on < self.starts_on:
             raise ValueError(f"endsOn must not precede startsOn={self.starts_on}, got {self.ends_on}")
         return self
-
-
-class OwnHoursInterval(ResponseModel):
-    open: str
-    close: str
-
-
-class OwnWeeklyInterval(OwnHoursInterval):
-    day: int
-
-
-class OwnHoursOverride(ResponseModel):
-    label: str
-    starts_on: date
-    ends_on: date
-    intervals: list[OwnHoursInterval]

@@ -7,14 +7,10 @@ from pydantic import Field
 from ataba.domain.catalog.cuisines import Cuisine
 from ataba.domain.enums import ApprovalStatus, StoreType
 from ataba.schemas.base import PointInput, RequestModel, ResponseModel
+from ataba.schemas.catalog.stores import SpecialOpeningHours, WeeklyOpeningInterval
 from ataba.schemas.cities import CityResponse
 from ataba.schemas.fields import Money, MoneyInput, Text
-from ataba.schemas.own_store.hours import (
-    HoursOverrideInput,
-    OwnHoursOverride,
-    OwnWeeklyInterval,
-    WeeklyHoursInput,
-)
+from ataba.schemas.own_store.hours import HoursOverrideInput, WeeklyHoursInput
 
 MAX_TIMED_MINUTES = 24 * 60
 
@@ -79,8 +75,8 @@ class OwnStoreResponse(ResponseModel):
     prep_minutes: int = Field(description="Without busyExtraMinutes.")
     status: ApprovalStatus
     status_reason: str | None
-    hours: list[OwnWeeklyInterval]
-    hours_overrides: list[OwnHoursOverride]
+    hours: list[WeeklyOpeningInterval]
+    hours_overrides: list[SpecialOpeningHours]
     is_accepting_orders: bool = Field(description="The operator's switch.")
     paused_until: datetime | None = Field(description="Null unless the store is paused now.")
     busy_until: datetime | None = Field(description="Null unless busy mode is on now.")

@@ -7,7 +7,10 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ColumnElement, Interval, func, select
 
 from ataba.domain.attention import Flag
-from ataba.domain.clock import get_current_time
+from ataba.domain.clock import (
+    get_current_time,
+    get_day_start,
+)
 from ataba.domain.enums import OrderStatus
 from ataba.models.accounts.user import User
 from ataba.models.catalog.store import Store
@@ -35,7 +38,7 @@ def build_live_board(city_id: UUID) -> LiveBoardResponse:
     local_hour_start = local_now.replace(minute=0, second=0, microsecond=0)
     is_in_city = (Order.city_id == city.id) & Order.confirmed_at.is_not(None)
     is_active = is_in_city & Order.finished_at.is_(None) & (Order.status != OrderStatus.SCHEDULED)
-    is_from_today = is_in_city & (Order.created_at >= local_hour_start.replace(hour=0).astimezone(UTC))
+    is_from_today = is_in_city & (Order.created_at >= get_day_start(local_now.date(), city.time_zone))
     riders = _list_online_riders(city)
     flags_by_order = find_flags(Order.city_id == city.id)
     return LiveBoardResponse(

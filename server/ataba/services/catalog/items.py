@@ -8,7 +8,7 @@ from sqlalchemy import exists, func, select
 from ataba.domain.catalog.addons import AddonGroup, AddonOption
 from ataba.domain.catalog.limits import MAX_ITEM_COUNT
 from ataba.domain.clock import get_current_time
-from ataba.domain.errors import NotFoundError, ReasonCode, RefusalError
+from ataba.domain.errors import NotFoundError, ReasonCode, RefusalError, validate_below_limit
 from ataba.domain.money import format_money, validate_precision
 from ataba.models.accounts.user import User
 from ataba.models.catalog.item import Item
@@ -31,10 +31,7 @@ def create_item(user: User, item_input: ItemInput) -> OwnItemResponse:
     item_count = db_session.execute(
         select(func.count()).where(Item.store_id == store.id, Item.archived_at.is_(None))
     ).scalar_one()
-    if item_count >= MAX_ITEM_COUNT:
-        raise RefusalError(
-            ReasonCode.LIMIT_REACHED, f"a store has at most {MAX_ITEM_COUNT} items", {"limit": MAX_ITEM_COUNT}
-        )
+    validate_below_limit(item_count, MAX_ITEM_COUNT, "items per store")
     item = Item(id=uuid4(), store_id=store.id, city_id=store.city_id, addon_groups=[])
     return _save_item(user, store, item, item_input)
 

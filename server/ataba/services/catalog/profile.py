@@ -3,8 +3,7 @@
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy import select
-
+from ataba.domain.approvals import validate_application_editable
 from ataba.domain.catalog.hours import get_open_state
 from ataba.domain.catalog.hours_validation import validate_overrides, validate_weekly_hours
 from ataba.domain.clock import get_current_time
@@ -19,13 +18,18 @@ from ataba.models.database import db_session
 from ataba.schemas.base import PointInput
 from ataba.schemas.own_store.profile import OwnStoreResponse, OwnStoreUpdate, StoreApplication
 from ataba.services.accounts.sessions import announce_account_change
+from ataba.services.accounts.users import (
+    lock_owned_store,
+    lock_user,
+    validate_applicant_role,
+    validate_no_pending_deletion,
+)
 from ataba.services.catalog.ownership import get_owned_store
 from ataba.services.cities import match_city
-from ataba.services.core.transactions import commit_transaction, lock_row
+from ataba.services.core.transactions import commit_transaction
 from ataba.services.photos.uploads import prepare_photo_change
 from ataba.services.photos.urls import build_photo_url
 
-EDITABLE_APPLICATION_STATUSES = (ApprovalStatus.PENDING, ApprovalStatus.DECLINED)
 # Request fields that are stored as they are.
 PLAIN_FIELDS = {
     "type",
@@ -44,13 +48,12 @@ PLAIN_FIELDS = {
 
 def submit_store_application(user: User, application: StoreApplication) -> OwnStoreResponse:
     """Create the user's store, or replace a pending or declined application, and queue it for approval."""
-    lock_row(User, user.id)
-    if user.role is not Role.STORE_OPERATOR:
-        raise RefusalError(ReasonCode.FORBIDDEN, f"role must be store_operator, got {user.role}")
-    _validate_no_pending_deletion(user)
-    store = db_session.scalar(select(Store).where(Store.owner_id == user.id).with_for_update(key_share=True))
-    if store is not None and store.status not in EDITABLE_APPLICATION_STATUSES:
-        raise RefusalError(ReasonCode.APPLICATION_NOT_EDITABLE, f"store has status={store.status}")
+    lock_user(user)
+    validate_applicant_role(user, Role.STORE_OPERATOR)
+    validate_no_pending_deletion(user)
+    store = lock_owned_store(user)
+    if store is not None:
+        validate_application_editable(store.status)
     city = match_city(Point(application.lat, application.lng))
 
     store = store or Store(owner_id=user.id)
@@ -66,7 +69,8 @@ def submit_store_application(user: User, application: StoreApplication) -> OwnSt
 
 def update_own_store(user: User, store_update: OwnStoreUpdate) -> OwnStoreResponse:
     if store_update.is_accepting_orders:
-        _validate_no_pending_deletion(lock_row(User, user.id))
+        lock_user(user)
+        validate_no_pending_deletion(user)
     store = get_owned_store(user, lock=True)
     if "photo_id" in store_update.model_fields_set:
         prepare_photo_change(user, store.photo_id, store_update.photo_id)
@@ -107,11 +111,6 @@ def build_own_store_response(store: Store) -> OwnStoreResponse:
         name: getattr(store, name) for name in OwnStoreResponse.model_fields if name not in derived_values
     }
     return OwnStoreResponse.model_validate(stored_values | derived_values)
-
-
-def _validate_no_pending_deletion(user: User) -> None:
-    if user.is_deletion_pending:
-        raise RefusalError(ReasonCode.DELETION_PENDING, f"operator {user.id} has requested deletion")
 
 
 def _apply_details(store: Store, details: StoreApplication | OwnStoreUpdate) -> None:

@@ -6,7 +6,7 @@ from ataba.domain.money import format_money
 from ataba.models.catalog.store import Store
 from ataba.models.deals.coupon import Coupon
 from ataba.models.deals.flash_sale import FlashSale
-from ataba.schemas.deals.common import DealStore
+from ataba.schemas.catalog.stores import StoreSummary
 from ataba.schemas.deals.coupons import LiveCouponResponse, ManagedCouponResponse
 from ataba.schemas.deals.flash_sales import FlashSaleItem, LiveFlashSaleResponse, ManagedFlashSaleResponse
 from ataba.services.photos.urls import build_photo_url
@@ -15,7 +15,7 @@ from ataba.services.photos.urls import build_photo_url
 def build_live_coupon_response(coupon: Coupon, currency: str) -> LiveCouponResponse:
     return LiveCouponResponse(
         id=coupon.id,
-        store=_build_deal_store(coupon.store) if coupon.store else None,
+        store=_build_store_summary(coupon.store) if coupon.store else None,
         code=coupon.code,
         title_en=coupon.title_en,
         title_ar=coupon.title_ar,
@@ -45,7 +45,7 @@ def build_managed_coupon_response(coupon: Coupon, currency: str) -> ManagedCoupo
 def build_live_flash_sale_response(sale: FlashSale, currency: str) -> LiveFlashSaleResponse:
     return LiveFlashSaleResponse(
         id=sale.id,
-        store=_build_deal_store(sale.item.store),
+        store=_build_store_summary(sale.item.store),
         item=FlashSaleItem(
             id=sale.item.id,
             name_en=sale.item.name_en,
@@ -72,8 +72,8 @@ def build_managed_flash_sale_response(sale: FlashSale, currency: str) -> Managed
     )
 
 
-def _build_deal_store(store: Store) -> DealStore:
-    return DealStore(
+def _build_store_summary(store: Store) -> StoreSummary:
+    return StoreSummary(
         id=store.id,
         type=store.type,
         name_en=store.name_en,

@@ -8,10 +8,10 @@ import numpy as np
 from numpy.typing import NDArray
 from sqlalchemy import and_, func, or_, select
 
+from ataba.domain.clock import MINUTE
 from ataba.domain.delivery.distances import calculate_distance_matrix_km
 from ataba.domain.delivery.job_timing import (
     HANDOVER_MINUTES,
-    MINUTE,
     MINUTES_PER_KM,
     estimate_delivery_minutes,
     estimate_job_minutes,

@@ -1,19 +1,14 @@
 """A rider's earnings, read from the settlement entries. Days are those of the city's time zone."""
 
-from datetime import date, datetime, time, timedelta
-from decimal import Decimal
-from typing import NamedTuple
-from zoneinfo import ZoneInfo
+from datetime import date, timedelta
 
-from sqlalchemy import ColumnElement, Date, and_, cast, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import joinedload
 
-from ataba.domain.clock import get_current_time
+from ataba.domain.clock import DAYS_PER_WEEK, get_current_date, list_dates
 from ataba.domain.money import ZERO, format_money
 from ataba.domain.settlement import SettlementKind
 from ataba.models.accounts.user import User
-from ataba.models.city import City
-from ataba.models.database import db_session
 from ataba.models.deals.settlement import SettlementEntry
 from ataba.models.delivery.rider import Rider
 from ataba.models.orders.order import Order
@@ -26,50 +21,33 @@ from ataba.schemas.delivery.earnings import (
 )
 from ataba.services.core.pagination import fetch_page
 from ataba.services.core.transactions import get_row
+from ataba.services.settlement.periods import DailyTotal, build_dates_condition, fetch_daily_totals
 
-DAYS_PER_WEEK = 7
 EARNING_KINDS = (SettlementKind.DELIVERY_PAY, SettlementKind.CANCELLATION_PAY, SettlementKind.REFUND_CHARGE)
 
 
-class DailyEarnings(NamedTuple):
-    date: date
-    amount: Decimal = ZERO
-    delivery_count: int = 0
-
-
-def get_local_date(city: City) -> date:
-    return get_current_time().astimezone(ZoneInfo(city.time_zone)).date()
-
-
-def sum_daily_earnings(rider: Rider, first_date: date, day_count: int) -> list[DailyEarnings]:
-    local_date = cast(func.timezone(rider.city.time_zone, SettlementEntry.created_at), Date).label(
-        "local_date"
-    )
+def sum_daily_earnings(rider: Rider, dates: list[date]) -> list[DailyTotal]:
     delivery_count = func.count().filter(SettlementEntry.kind == SettlementKind.DELIVERY_PAY)
-    rows = db_session.execute(
-        select(local_date, func.sum(SettlementEntry.amount), delivery_count)
-        .where(_build_period_condition(rider, first_date, day_count))
-        .group_by(local_date)
+    totals = select(func.sum(SettlementEntry.amount), delivery_count).where(
+        _build_earnings_condition(rider, dates)
     )
-    earnings_by_date = {row.local_date: DailyEarnings(*row) for row in rows}
-    dates = (first_date + timedelta(days=offset) for offset in range(day_count))
-    return [earnings_by_date.get(day, DailyEarnings(day)) for day in dates]
+    return fetch_daily_totals(totals, dates, rider.city.time_zone)
 
 
 def summarize_week(user: User, weeks_ago: int) -> EarningsWeekResponse:
     """Return the seven days that end `weeks_ago` weeks before today."""
     rider = get_row(Rider, user.id)
     currency = rider.city.currency
-    first_date = get_local_date(rider.city) - timedelta(weeks=weeks_ago, days=DAYS_PER_WEEK - 1)
-    days = sum_daily_earnings(rider, first_date, DAYS_PER_WEEK)
+    first_date = get_current_date(rider.city.time_zone) - timedelta(weeks=weeks_ago, days=DAYS_PER_WEEK - 1)
+    days = sum_daily_earnings(rider, list_dates(first_date, DAYS_PER_WEEK))
     return EarningsWeekResponse(
         currency=currency,
         time_zone=rider.city.time_zone,
         amount=format_money(sum((day.amount for day in days), ZERO), currency),
-        delivery_count=sum(day.delivery_count for day in days),
+        delivery_count=sum(day.order_count for day in days),
         days=[
             EarningsDayResponse(
-                date=day.date, amount=format_money(day.amount, currency), delivery_count=day.delivery_count
+                date=day.date, amount=format_money(day.amount, currency), delivery_count=day.order_count
             )
             for day in days
         ],
@@ -77,9 +55,10 @@ def summarize_week(user: User, weeks_ago: int) -> EarningsWeekResponse:
 
 
 def list_earning_entries(user: User, query: EarningEntryQuery) -> EarningEntryPage:
+    dates = list_dates(query.first_date, query.day_count)
     statement = (
         select(SettlementEntry)
-        .where(_build_period_condition(get_row(Rider, user.id), query.first_date, query.day_count))
+        .where(_build_earnings_condition(get_row(Rider, user.id), dates))
         .options(joinedload(SettlementEntry.order))
     )
     entries, next_cursor = fetch_page(
@@ -89,14 +68,9 @@ def list_earning_entries(user: User, query: EarningEntryQuery) -> EarningEntryPa
     return EarningEntryPage(items=items, next_cursor=next_cursor)
 
 
-def _build_period_condition(rider: Rider, first_date: date, day_count: int) -> ColumnElement[bool]:
-    start = datetime.combine(first_date, time.min, ZoneInfo(rider.city.time_zone))
-    return and_(
-        SettlementEntry.party_id == rider.user_id,
-        SettlementEntry.kind.in_(EARNING_KINDS),
-        SettlementEntry.created_at >= start,
-        SettlementEntry.created_at < start + timedelta(days=day_count),
-    )
+def _build_earnings_condition(rider: Rider, dates: list[date]) -> ColumnElement[bool]:
+    is_in_period = build_dates_condition(rider.user_id, dates, rider.city.time_zone)
+    return is_in_period & SettlementEntry.kind.in_(EARNING_KINDS)
 
 
 def _build_entry_response(entry: SettlementEntry, order: Order) -> EarningEntryResponse:

@@ -1,11 +1,13 @@
 """Each role's list of orders, and the store's figures for the day."""
 
 from datetime import timedelta
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select, true
 
-from ataba.domain.clock import get_current_time
+from ataba.domain.clock import (
+    get_current_date,
+    get_day_start,
+)
 from ataba.domain.enums import OrderStatus, Role
 from ataba.domain.money import ZERO, format_money
 from ataba.domain.orders.transitions import ABORTED_STATUSES
@@ -19,7 +21,6 @@ from ataba.schemas.orders.responses import DailyOrderSummary, OrderPage
 from ataba.services.core.pagination import fetch_page
 from ataba.services.orders.access import build_visibility_condition
 from ataba.services.orders.responses import ORDER_LOAD_OPTIONS, build_order_responses
-from ataba.services.settlement.periods import get_day_start
 
 # Longer than any order is scheduled ahead. It lets a query on placed_at use the index on created_at.
 MAX_PLACEMENT_DELAY = timedelta(days=8)
@@ -48,7 +49,7 @@ def list_visible_orders(viewer: User, query: OrderListQuery) -> OrderPage:
 
 def summarize_current_day(store: Store) -> DailyOrderSummary:
     time_zone = store.city.time_zone
-    day_start = get_day_start(get_current_time().astimezone(ZoneInfo(time_zone)).date(), time_zone)
+    day_start = get_day_start(get_current_date(time_zone), time_zone)
     order_count, items_amount = db_session.execute(
         select(func.count(Order.id.distinct()), func.sum(OrderLine.store_total))
         .join(Order.lines)

@@ -14,7 +14,7 @@ from ataba.models.catalog.photo import Photo
 from ataba.models.catalog.store import Store
 from ataba.models.database import db_session
 from ataba.services.core.context import get_adapters
-from ataba.services.core.transactions import commit_transaction
+from ataba.services.core.sweeps import sweep_rows
 
 CACHE_LIFETIME = timedelta(days=365)
 # A photo is uploaded before the form that uses it is saved.
@@ -32,19 +32,18 @@ def send_photo(photo_id: UUID, size: PhotoSize) -> Response:
 
 
 def delete_unused_photos() -> None:
-    statement = (
-        select(Photo)
-        .where(Photo.may_be_unused, Photo.created_at < get_current_time() - UNUSED_PHOTO_LIFETIME)
-        .order_by(Photo.created_at)
-        .limit(1)
-        .with_for_update(skip_locked=True)
-    )
-    while photo := db_session.scalar(statement):
-        if _is_in_use(photo):
-            photo.may_be_unused = False
-        else:
-            _delete_photo(photo)
-        commit_transaction()
+    is_due = Photo.may_be_unused & (Photo.created_at < get_current_time() - UNUSED_PHOTO_LIFETIME)
+    sweep_rows(select(Photo.id).where(is_due).order_by(Photo.created_at), _delete_photo_if_unused)
+
+
+def _delete_photo_if_unused(photo_id: UUID) -> None:
+    photo = db_session.get(Photo, photo_id, with_for_update={"skip_locked": True})
+    if photo is None:
+        return
+    if _is_in_use(photo):
+        photo.may_be_unused = False
+    else:
+        _delete_photo(photo)
 
 
 def _is_in_use(photo: Photo) -> bool:

@@ -23,6 +23,11 @@ from ataba.models.orders.order import Order
 from ataba.services.core.transactions import lock_row
 
 
+def get_payable_amount(party_id: UUID) -> Decimal:
+    balance = db_session.get(PayableBalance, party_id)
+    return balance.amount if balance else ZERO
+
+
 def post_settlement_entry(entry: SettlementEntry) -> None:
     """Append `entry` and add its signed amount to the balance that its kind belongs to."""
     db_session.add(entry)

@@ -1,22 +1,19 @@
 """A store's sales figures. They are read from its settlement entries, so they agree with its statement."""
 
-from decimal import Decimal
-
 from sqlalchemy import ColumnElement, and_, func, select
-from sqlalchemy.dialects.postgresql import array
 
 from ataba.domain.money import ZERO, format_money
 from ataba.domain.settlement import SettlementKind
 from ataba.models.accounts.user import User
 from ataba.models.catalog.item import Item
-from ataba.models.city import City
 from ataba.models.database import db_session
-from ataba.models.deals.settlement import PayableBalance, SettlementEntry
+from ataba.models.deals.settlement import SettlementEntry
 from ataba.models.orders.order_line import OrderLine
 from ataba.schemas.deals.sales import SalesDay, SalesPeriod, SalesSummary, TopItem
 from ataba.services.catalog.ownership import get_owned_store
 from ataba.services.photos.urls import build_photo_url
-from ataba.services.settlement.periods import build_period_condition, get_day_start, list_period_dates
+from ataba.services.settlement.entries import get_payable_amount
+from ataba.services.settlement.periods import build_period_condition, fetch_daily_totals, list_period_dates
 
 TOP_ITEM_COUNT = 5
 
@@ -25,38 +22,22 @@ def get_sales_summary(operator: User, period: SalesPeriod) -> SalesSummary:
     store = get_owned_store(operator)
     currency = store.city.currency
     is_sale = and_(build_period_condition(store, period), SettlementEntry.kind == SettlementKind.SALE)
-    days = _list_sales_days(is_sale, period, store.city)
+    totals = select(func.sum(SettlementEntry.items_amount), func.count()).where(is_sale)
+    days = fetch_daily_totals(totals, list_period_dates(period), store.city.time_zone)
     order_count = sum(day.order_count for day in days)
-    amount = sum((Decimal(day.amount) for day in days), ZERO)
-    balance = db_session.get(PayableBalance, store.id)
+    amount = sum((day.amount for day in days), ZERO)
     return SalesSummary(
         currency=currency,
         order_count=order_count,
         amount=format_money(amount, currency),
         average_amount=format_money(amount / order_count if order_count else ZERO, currency),
-        days=days,
+        days=[
+            SalesDay(date=day.date, order_count=day.order_count, amount=format_money(day.amount, currency))
+            for day in days
+        ],
         top_items=_list_top_items(is_sale, currency),
-        payable=format_money(balance.amount if balance else ZERO, currency),
+        payable=format_money(get_payable_amount(store.id), currency),
     )
-
-
-def _list_sales_days(is_sale: ColumnElement[bool], period: SalesPeriod, city: City) -> list[SalesDay]:
-    dates = list_period_dates(period)
-    # Day boundaries are passed in, because PostgreSQL's time zone data may differ from this process's.
-    day_starts = array([get_day_start(local_date, city.time_zone) for local_date in dates])
-    day_number = func.width_bucket(SettlementEntry.created_at, day_starts).label("day_number")
-    rows = db_session.execute(
-        select(day_number, func.count(), func.sum(SettlementEntry.items_amount))
-        .where(is_sale)
-        .group_by("day_number")
-    )
-    totals_by_date = dict.fromkeys(dates, (0, ZERO))
-    for number, order_count, amount in rows:
-        totals_by_date[dates[number - 1]] = (order_count, amount)
-    return [
-        SalesDay(date=local_date, order_count=order_count, amount=format_money(amount, city.currency))
-        for local_date, (order_count, amount) in totals_by_date.items()
-    ]
 
 
 def _list_top_items(is_sale: ColumnElement[bool], currency: str) -> list[TopItem]:

@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
+from ataba.domain.clock import get_day_start
 from ataba.domain.money import ZERO, format_money, round_money
 from ataba.domain.settlement import SettlementKind
 from ataba.domain.spreadsheets import CellValue
@@ -17,7 +18,7 @@ from ataba.models.deals.settlement import PayableBalance, SettlementEntry
 from ataba.models.orders.order import Order
 from ataba.schemas.deals.sales import SalesPeriod, StatementResponse
 from ataba.services.catalog.ownership import get_owned_store
-from ataba.services.settlement.periods import build_period_condition, get_day_start
+from ataba.services.settlement.periods import build_period_condition
 
 COLUMN_TITLES = (
     ("Date", "التاريخ"),

@@ -22,6 +22,7 @@ SAVED_FORMS = {
     "semicolons_and_decimal_commas": MENU.replace(",", ";").replace(".", ","),
     "quoted_semicolons": '"' + MENU.strip().replace(",", '";"').replace("\n", '"\n"') + '"',
     "arabic_indic_digits": MENU.replace("12.5", "١٢٫٥").replace("30", "٣٠"),
+    "nul_after_a_name": MENU.replace("Coffee", "Coffee\0"),
     "blank_rows": MENU.replace("\n", "\n\n,,\n"),
     "title_above_the_header": "Price list, winter 2027\n\n" + MENU,
     "excel_separator_line": "sep=;\n" + MENU.replace(",", ";"),

@@ -44,12 +44,20 @@ def test_stock_is_a_word_or_a_quantity(cell, expected_stock):
 
 
 @pytest.mark.parametrize(
-    ("sku", "cell"), [("17152", "17152.0"), ("17152", "17152,00"), ("17152", "١٧١٥٢"), ("1.0", "1.0")]
+    ("sku", "cell"), [("17152", "17152.0"), ("17152", "17,152"), ("17152", "١٧١٥٢"), ("17152.0", "17152")]
 )
 def test_numeric_sku_matches_in_any_spelling(sku, cell):
     plan = plan_import(f"SKU;Name;Price\n{cell};Tea;10\n", [build_catalog_item(sku=sku)])
 
     assert list_outcomes(plan) == ["unchanged"]
+
+
+def test_exact_sku_has_priority_over_another_spelling():
+    items = [build_catalog_item(sku="1"), build_catalog_item(sku="1.0")]
+
+    plan = plan_import("SKU,Name,Price\n1,Tea,10\n1.0,Tea,10\n", items)
+
+    assert list_item_values(plan, "id") == [(item.id,) for item in items]
 
 
 def test_sku_matches_a_renamed_item():
