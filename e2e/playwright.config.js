@@ -1,7 +1,7 @@
 const { execFileSync } = require('node:child_process');
 const { defineConfig } = require('@playwright/test');
 
-const { API_PORT, API_URL, PREVIEW_PORT } = require('./support/addresses');
+const { API_PORT, API_URL, PREVIEW_PORT } = require('./support/urls');
 
 // These scenes place orders or make riders available, so in parallel they would receive each other's offers.
 const DISPATCH_SCENES = '{admin,edgeCases,orders,rider}.spec.js';

@@ -1,16 +1,16 @@
 const { signUp } = require('../support/api');
+const { getButton, openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const { createCustomer, getCity, signInAsAdmin } = require('../support/scenario');
 const { captureQueryStates, captureScreen } = require('../support/screenshots');
 
 const WORK_ADDRESS = { label: 'Work', line: 'Nile City Towers, Corniche El Nil', lat: 30.0719, lng: 31.2275 };
 
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
-const goBack = (page) => clickButton(page, /^Back$/);
+const goBack = (page) => getButton(page, /^Back$/).click();
 
 async function openAccountTab(openApp, account) {
   const page = await openApp({ account });
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await openTab(page, 'Account');
   return page;
 }
 
@@ -20,35 +20,35 @@ test('account, profile and tastes', async ({ openApp }) => {
   const page = await openAccountTab(openApp, customer);
   await captureScreen(page, 'account/customer');
 
-  await clickButton(page, 'Edit profile');
+  await getButton(page, 'Edit profile').click();
   await captureScreen(page, 'account/profile');
   await goBack(page);
 
-  await clickButton(page, 'Your tastes');
+  await getButton(page, 'Your tastes').click();
   await captureScreen(page, 'account/cuisines');
   await goBack(page);
 
-  await clickButton(page, /^City/);
+  await getButton(page, /^City/).click();
   await captureScreen(page, 'account/city-picker');
 });
 
 test('settings, privacy and deletion', async ({ openApp }) => {
   const page = await openAccountTab(openApp, await createCustomer());
-  await clickButton(page, 'Settings');
+  await getButton(page, 'Settings').click();
   await captureScreen(page, 'account/settings');
 
-  await clickButton(page, 'Sign out');
+  await getButton(page, 'Sign out').click();
   await captureScreen(page, 'account/sign-out');
-  await clickButton(page, 'Cancel');
+  await getButton(page, 'Cancel').click();
 
-  await clickButton(page, 'Privacy');
+  await getButton(page, 'Privacy').click();
   await captureScreen(page, 'account/privacy');
   await goBack(page);
 
-  await clickButton(page, 'Delete my data');
+  await getButton(page, 'Delete my data').click();
   await captureScreen(page, 'account/deletion');
-  await clickButton(page, 'Request deletion');
-  await clickButton(page, 'Delete my account');
+  await getButton(page, 'Request deletion').click();
+  await getButton(page, 'Delete my account').click();
   await expect(page.getByText('Request received')).toBeVisible();
   await captureScreen(page, 'account/deletion-pending');
   await captureQueryStates(page, 'account/deletion-pending');
@@ -58,32 +58,32 @@ test('addresses', async ({ openApp }) => {
   const customer = await createCustomer();
   await customer.api.post('/addresses', WORK_ADDRESS);
   const page = await openAccountTab(openApp, customer);
-  await clickButton(page, 'Addresses');
+  await getButton(page, 'Addresses').click();
   await expect(page.getByText(WORK_ADDRESS.line)).toBeVisible();
   await captureScreen(page, 'account/addresses');
   await captureQueryStates(page, 'account/addresses');
 
-  await clickButton(page, /^Home/);
+  await getButton(page, /^Home/).click();
   await captureScreen(page, 'account/address-editor');
-  await clickButton(page, 'Close');
+  await getButton(page, 'Close').click();
   await goBack(page);
 
-  await page.getByRole('tab', { name: 'Home' }).click();
-  await clickButton(page, 'Deliver to');
+  await openTab(page, 'Home');
+  await getButton(page, 'Deliver to').click();
   await captureScreen(page, 'account/destination-sheet');
 });
 
 test('no addresses', async ({ openApp }) => {
   const page = await openAccountTab(openApp, { ...(await signUp({ name: 'Salma' })), city: await getCity() });
-  await clickButton(page, 'Addresses');
+  await getButton(page, 'Addresses').click();
   await expect(page.getByText('No addresses yet')).toBeVisible();
   await captureScreen(page, 'account/addresses-empty');
 
-  await clickButton(page, 'Add an address');
-  await clickButton(page, 'Save address');
+  await getButton(page, 'Add an address').click();
+  await getButton(page, 'Save address').click();
   await captureScreen(page, 'account/address-editor-invalid');
 
-  await clickButton(page, 'Set the pin on the map');
+  await getButton(page, 'Set the pin on the map').click();
   await captureScreen(page, 'account/address-pin');
 });
 
@@ -96,11 +96,11 @@ test('rider application', async ({ openApp }) => {
   await expect(page.getByText('Ride with Ataba')).toBeVisible();
   await captureScreen(page, 'application/new');
 
-  await clickButton(page, 'Start application');
+  await getButton(page, 'Start application').click();
   await page.getByLabel('Plate number').fill('4821');
   await captureScreen(page, 'application/rider-form');
 
-  await clickButton(page, 'Send application');
+  await getButton(page, 'Send application').click();
   await expect(page.getByText('We’re reviewing your application')).toBeVisible();
   await captureScreen(page, 'application/pending');
 
@@ -108,14 +108,14 @@ test('rider application', async ({ openApp }) => {
   await expect(page.getByText('From our team')).toBeVisible();
   await captureScreen(page, 'application/declined');
 
-  await clickButton(page, 'Edit and resubmit');
+  await getButton(page, 'Edit and resubmit').click();
   await expect(page.getByLabel('Plate number')).toBeVisible();
   await captureQueryStates(page, 'application/rider-form');
   await page.getByLabel('Plate number').fill('KMS 4821');
-  await clickButton(page, 'Send application');
+  await getButton(page, 'Send application').click();
   await expect(page.getByText('We’re reviewing your application')).toBeVisible();
   await setStatus('approved');
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await openTab(page, 'Account');
   await expect(page.getByText('KMS 4821')).toBeVisible();
   await captureScreen(page, 'account/rider');
 

@@ -1,3 +1,4 @@
+const { getLastButton, openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const {
   acceptOffer,
@@ -11,8 +12,6 @@ const {
 } = require('../support/scenario');
 const { captureQueryStates, captureScreen } = require('../support/screenshots');
 
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
-const selectTab = (page, name) => page.getByRole('tab', { name }).click();
 const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible();
 const scrollToText = (page, text) =>
   page
@@ -23,7 +22,7 @@ const subtractMinutes = (minutes) => new Date(Date.now() - minutes * 60_000).toI
 
 async function closeSheet(page) {
   const sheetCount = await page.getByRole('button', { name: 'Close', exact: true }).count();
-  await pressButton(page, /^Close$/);
+  await getLastButton(page, /^Close$/).click();
   await expect(page.getByRole('button', { name: 'Close', exact: true })).toHaveCount(sheetCount - 1);
 }
 
@@ -40,9 +39,9 @@ async function rewriteResponse(page, pathPattern, rewriteBody) {
 }
 
 async function openOrder(page, order) {
-  await pressButton(page, 'Find an order');
+  await getLastButton(page, 'Find an order').click();
   await page.getByLabel('Order number or phone').fill(String(order.number));
-  await pressButton(page, new RegExp(`#${order.number}`));
+  await getLastButton(page, new RegExp(`#${order.number}`)).click();
   await waitForText(page, 'History');
 }
 
@@ -80,7 +79,7 @@ test('live board', async ({ openApp }) => {
   await rewriteResponse(page, /live-board$/, (board) => ({ ...board, flaggedOrders, flaggedOrderCount: 2 }));
   await waitForText(page, 'Not answered');
   await captureScreen(page, 'admin/live');
-  await pressButton(page, 'Assign a rider');
+  await getLastButton(page, 'Assign a rider').click();
   await waitForText(page, /Offer to/);
   await captureScreen(page, 'admin/assign-rider');
   await rewriteResponse(page, /rider-candidates$/, (body) => ({ ...body, items: [] }));
@@ -88,7 +87,7 @@ test('live board', async ({ openApp }) => {
   await closeSheet(page);
   await scrollToText(page, 'Riders on the map');
   await captureScreen(page, 'admin/live-riders');
-  await pressButton(page, 'Enlarge the map');
+  await getLastButton(page, 'Enlarge the map').click();
   await captureScreen(page, 'admin/rider-map');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
@@ -100,10 +99,10 @@ test('order in progress, then cancelled', async ({ openApp }) => {
   await openOrder(page, order);
   await captureScreen(page, 'admin/order');
   await captureQueryStates(page, 'admin/order');
-  await pressButton(page, 'Cancel order');
+  await getLastButton(page, 'Cancel order').click();
   await page.getByRole('radio').first().click();
   await captureScreen(page, 'admin/order-cancel');
-  await pressButton(page, 'Cancel order');
+  await getLastButton(page, 'Cancel order').click();
   await waitForText(page, 'Pay the store anyway');
   await captureScreen(page, 'admin/order-cancelled');
 });
@@ -115,14 +114,14 @@ test('reported problem and refund', async ({ openApp }) => {
   const page = await openApp({ account: await signInAsAdmin() });
   await openOrder(page, order);
   await captureScreen(page, 'admin/order-problem');
-  await pressButton(page, 'Refund');
-  await pressButton(page, 'Delivery fee');
+  await getLastButton(page, 'Refund').click();
+  await getLastButton(page, 'Delivery fee').click();
   await captureScreen(page, 'admin/refund');
-  await pressButton(page, /^Refund EGP/);
-  await pressButton(page, 'Reply and resolve');
+  await getLastButton(page, /^Refund EGP/).click();
+  await getLastButton(page, 'Reply and resolve').click();
   await page.getByRole('radio').first().click();
   await captureScreen(page, 'admin/problem-reply');
-  await pressButton(page, 'Send reply');
+  await getLastButton(page, 'Send reply').click();
   await waitForText(page, 'Problem resolved');
   await scrollToText(page, 'History');
   await captureScreen(page, 'admin/order-history');
@@ -141,27 +140,27 @@ test('approvals', async ({ openApp }) => {
   });
   await createRider({ name: 'Youssef Hamdy', isApproved: false });
   const page = await openApp({ account: await signInAsAdmin() });
-  await selectTab(page, 'Approvals');
+  await openTab(page, 'Approvals');
   await waitForText(page, 'Al Amal Pharmacy');
   await captureScreen(page, 'admin/approvals');
   await captureQueryStates(page, 'admin/approvals');
-  await pressButton(page, 'Feteer Corner');
+  await getLastButton(page, 'Feteer Corner').click();
   await captureScreen(page, 'admin/store-application');
   await closeSheet(page);
   await page.getByRole('radio', { name: 'Riders' }).click();
-  await pressButton(page, 'Youssef Hamdy');
+  await getLastButton(page, 'Youssef Hamdy').click();
   await captureScreen(page, 'admin/rider-application');
-  await pressButton(page, 'Decline');
+  await getLastButton(page, 'Decline').click();
   await captureScreen(page, 'admin/decline');
 });
 
 test('cities', async ({ openApp }) => {
   const page = await openApp({ account: await signInAsAdmin() });
-  await selectTab(page, 'Cities');
+  await openTab(page, 'Cities');
   await waitForText(page, 'Kuwait City');
   await captureScreen(page, 'admin/cities');
   await captureQueryStates(page, 'admin/cities');
-  await pressButton(page, /^Cairo/);
+  await getLastButton(page, /^Cairo/).click();
   await waitForText(page, 'Name and country');
   await captureScreen(page, 'admin/city-editor');
   await scrollToText(page, 'Time zone');
@@ -169,9 +168,9 @@ test('cities', async ({ openApp }) => {
   await scrollToText(page, 'Parcel prices');
   await captureScreen(page, 'admin/city-editor-tariffs');
   await captureQueryStates(page, 'admin/city-editor');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Add a city');
-  await pressButton(page, 'Create city');
+  await getLastButton(page, 'Back').click();
+  await getLastButton(page, 'Add a city').click();
+  await getLastButton(page, 'Create city').click();
   await captureScreen(page, 'admin/city-editor-errors');
 });
 
@@ -193,8 +192,8 @@ for (const { name, linkName, loadedText, emptyText } of LISTS) {
       text: 'Quick rider, but the food was cold.',
     });
     const page = await openApp({ account: await signInAsAdmin() });
-    await selectTab(page, 'More');
-    await pressButton(page, linkName);
+    await openTab(page, 'More');
+    await getLastButton(page, linkName).click();
     await waitForText(page, loadedText);
     await captureScreen(page, `admin/${name}`);
     await captureQueryStates(page, `admin/${name}`);
@@ -206,12 +205,12 @@ for (const { name, linkName, loadedText, emptyText } of LISTS) {
 
 test('more, store details and suspension', async ({ openApp }) => {
   const page = await openApp({ account: await signInAsAdmin() });
-  await selectTab(page, 'More');
+  await openTab(page, 'More');
   await captureScreen(page, 'admin/more');
-  await pressButton(page, /^Stores$/);
-  await pressButton(page, 'Bayt Al Sham');
+  await getLastButton(page, /^Stores$/).click();
+  await getLastButton(page, 'Bayt Al Sham').click();
   await captureScreen(page, 'admin/store-details');
-  await pressButton(page, /^Suspend$/);
+  await getLastButton(page, /^Suspend$/).click();
   await captureScreen(page, 'admin/suspend');
 });
 
@@ -220,7 +219,7 @@ test('new installation', async ({ openApp }) => {
   await waitForText(page, 'Orders by hour');
   await rewriteResponse(page, /^\/admin\/(cities|stores)$/, () => ({ items: [], nextCursor: null }));
   await captureScreen(page, 'admin/live-no-city');
-  await selectTab(page, 'Approvals');
+  await openTab(page, 'Approvals');
   await waitForText(page, 'All caught up');
   await captureScreen(page, 'admin/approvals-empty');
 });
@@ -228,12 +227,12 @@ test('new installation', async ({ openApp }) => {
 test('problem report', async ({ openApp }) => {
   const { customer, order } = await createOrder('delivered');
   const page = await openApp({ account: customer });
-  await selectTab(page, 'Orders');
-  await pressButton(page, /^Bayt Al Sham/);
-  await pressButton(page, 'Report a problem');
+  await openTab(page, 'Orders');
+  await getLastButton(page, /^Bayt Al Sham/).click();
+  await getLastButton(page, 'Report a problem').click();
   await page.getByRole('radio', { name: 'Items are missing' }).click();
   await captureScreen(page, 'admin/problem-report');
-  await pressButton(page, 'Send report');
+  await getLastButton(page, 'Send report').click();
   await waitForText(page, 'In review');
   const [problem] = (await customer.api.get(`/orders/${order.id}/problems`)).items;
   const admin = await signInAsAdmin();

@@ -1,4 +1,5 @@
-const { getButton, getSearchField, openStore } = require('../support/browsing');
+const { getSearchField, openStore } = require('../support/browsing');
+const { getFirstButton, openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const {
   createCustomer,
@@ -23,7 +24,7 @@ test('home', async ({ openApp }) => {
   await scrollDown(page, 480);
   await captureScreen(page, 'browse/home-scrolled');
 
-  await getButton(page, /^See all$/).click();
+  await getFirstButton(page, /^See all$/).click();
   await captureScreen(page, 'browse/recommended');
   await captureQueryStates(page, 'browse/recommended');
 });
@@ -36,19 +37,19 @@ test('home without stores', async ({ openApp }) => {
 
 test('search', async ({ openApp }) => {
   const page = await openApp({ account: await createCustomer() });
-  await getButton(page, /^Food$/).click();
-  await getButton(page, 'Filters').click();
+  await getFirstButton(page, /^Food$/).click();
+  await getFirstButton(page, 'Filters').click();
   await page.getByRole('radio', { name: '4.0+' }).click();
   await captureScreen(page, 'browse/search-filters');
-  await getButton(page, 'Show results').click();
+  await getFirstButton(page, 'Show results').click();
   await captureScreen(page, 'browse/search');
   await captureQueryStates(page, 'browse/search');
 
-  await getButton(page, 'Nearest').click();
+  await getFirstButton(page, 'Nearest').click();
   await captureScreen(page, 'browse/search-sort');
   await page.getByRole('radio', { name: 'Top rated' }).click();
 
-  await getButton(page, 'Remove filter: 4.0+').click();
+  await getFirstButton(page, 'Remove filter: 4.0+').click();
   await getSearchField(page).fill('shawerma');
   await expect(page.getByText('Dishes and products', { exact: true })).toBeVisible();
   await getSearchField(page).press('Enter');
@@ -65,36 +66,36 @@ test('search', async ({ openApp }) => {
 test('restaurant', async ({ openApp }) => {
   const page = await openApp({ account: await createCustomer() });
   await openStore(page, 'Bayt Al Sham');
-  await getButton(page, 'Add Chicken shawarma').click();
+  await getFirstButton(page, 'Add Chicken shawarma').click();
   await page.getByRole('checkbox').first().click();
   await captureScreen(page, 'browse/item-sheet');
-  await getButton(page, 'Add to cart').click();
+  await getFirstButton(page, 'Add to cart').click();
   await captureScreen(page, 'browse/item-sheet-incomplete');
   await page.getByRole('radio', { name: 'Large' }).click();
-  await getButton(page, 'Add to cart').click();
+  await getFirstButton(page, 'Add to cart').click();
   await captureScreen(page, 'browse/restaurant');
   await captureQueryStates(page, 'browse/restaurant');
 
-  await getButton(page, /Minimum/).click();
+  await getFirstButton(page, /Minimum/).click();
   await captureScreen(page, 'browse/store-information');
-  await getButton(page, 'Close').click();
+  await getFirstButton(page, 'Close').click();
 
   await page.getByRole('radio', { name: 'Plates' }).click();
   await captureScreen(page, 'browse/restaurant-scrolled');
 
-  await getButton(page, 'Search the menu').click();
+  await getFirstButton(page, 'Search the menu').click();
   await page.getByRole('textbox', { name: 'Search the menu' }).fill('shawarma');
-  await expect(getButton(page, /^Falafel plate/)).toBeHidden();
+  await expect(getFirstButton(page, /^Falafel plate/)).toBeHidden();
   await captureScreen(page, 'browse/menu-search');
   await captureQueryStates(page, 'browse/menu-search');
 });
 
 test('grocery', async ({ openApp }) => {
   const page = await openApp({ account: await createCustomer() });
-  await getButton(page, /Strawberries/).click();
-  await expect(getButton(page, 'Add to cart')).toBeVisible();
+  await getFirstButton(page, /Strawberries/).click();
+  await expect(getFirstButton(page, 'Add to cart')).toBeVisible();
   await captureScreen(page, 'browse/item-sheet-sale');
-  await getButton(page, 'Add to cart').click();
+  await getFirstButton(page, 'Add to cart').click();
   await captureScreen(page, 'browse/grocery');
   await captureQueryStates(page, 'browse/grocery');
 
@@ -102,17 +103,17 @@ test('grocery', async ({ openApp }) => {
   await expect(page.getByText('No results for')).toBeVisible();
   await captureScreen(page, 'browse/grocery-no-results');
 
-  await getButton(page, 'Back').click();
+  await getFirstButton(page, 'Back').click();
   await openStore(page, 'Koi Kitchen');
   await captureScreen(page, 'browse/restaurant-coupon');
-  await getButton(page, /^Salmon nigiri/).click();
-  await getButton(page, 'Add to cart').click();
+  await getFirstButton(page, /^Salmon nigiri/).click();
+  await getFirstButton(page, 'Add to cart').click();
   await captureScreen(page, 'browse/replace-cart');
 
   // A dialog keeps the language that it was opened in.
-  await getButton(page, 'Keep my cart').click();
+  await getFirstButton(page, 'Keep my cart').click();
   await page.evaluate(() => window.atabaPreview.settingsStore.setState({ language: 'ar' }));
-  await getButton(page, 'أضف إلى السلة').click();
+  await getFirstButton(page, 'أضف إلى السلة').click();
   await captureScreen(page, 'browse/replace-cart-arabic');
 });
 
@@ -123,11 +124,11 @@ test('closed store without items', async ({ openApp }) => {
     hours: [{ day: dayAfterTomorrow, open: '18:00', close: '23:00' }],
   });
   const page = await openApp({ city: await getCity() });
-  await page.getByRole('tab', { name: 'Search' }).click();
+  await openTab(page, 'Search');
   await getSearchField(page).fill(store.nameEn);
   await expect(page.getByRole('heading', { name: 'Stores' })).toBeVisible();
   await captureScreen(page, 'browse/search-closed-store');
-  await getButton(page, /^Feteer Night/).click();
+  await getFirstButton(page, /^Feteer Night/).click();
   await expect(page.getByText('This store is still adding its items.')).toBeVisible();
   await captureScreen(page, 'browse/restaurant-closed');
 
@@ -142,17 +143,17 @@ test('closed store without items', async ({ openApp }) => {
 
 test('favorites', async ({ openApp }) => {
   const page = await openApp({ account: await createCustomer() });
-  await page.getByRole('tab', { name: 'Account' }).click();
-  await getButton(page, /^Favorite/).click();
+  await openTab(page, 'Account');
+  await getFirstButton(page, /^Favorite/).click();
   await expect(page.getByText('No favorites yet')).toBeVisible();
   await captureScreen(page, 'browse/favorites-empty');
 
-  await getButton(page, 'Browse stores').click();
-  await getButton(page, /to favorites$/).click();
-  await expect(getButton(page, /from favorites$/)).toBeVisible();
-  await getButton(page, /to favorites$/).click();
-  await page.getByRole('tab', { name: 'Account' }).click();
-  await getButton(page, /^Favorite/).click();
+  await getFirstButton(page, 'Browse stores').click();
+  await getFirstButton(page, /to favorites$/).click();
+  await expect(getFirstButton(page, /from favorites$/)).toBeVisible();
+  await getFirstButton(page, /to favorites$/).click();
+  await openTab(page, 'Account');
+  await getFirstButton(page, /^Favorite/).click();
   await captureScreen(page, 'browse/favorites');
   await captureQueryStates(page, 'browse/favorites');
 });

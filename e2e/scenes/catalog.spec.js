@@ -1,3 +1,4 @@
+const { getLastButton, openTab } = require('../support/controls');
 const { buildCsvFile, chooseFile } = require('../support/files');
 const { expect, test } = require('../support/fixtures');
 const { createStore, signInAsStore } = require('../support/scenario');
@@ -13,8 +14,6 @@ const PRICE_LIST = [
   'Sweet,Party tray,صينية حفلات,1.250',
 ];
 
-const getButton = (page, name) => page.getByRole('button', { name }).last();
-
 async function closeSheet(page) {
   await page.getByRole('button', { name: 'Close', exact: true }).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -22,7 +21,7 @@ async function closeSheet(page) {
 
 test('catalog', async ({ openApp }) => {
   const page = await openApp({ account: await signInAsStore() });
-  await page.getByRole('tab', { name: 'Catalog' }).click();
+  await openTab(page, 'Catalog');
   await page
     .getByRole('switch', { name: /in stock/ })
     .first()
@@ -34,37 +33,37 @@ test('catalog', async ({ openApp }) => {
   await page.getByText('No items found').waitFor();
   await captureScreen(page, 'catalog/items-no-match');
 
-  await getButton(page, 'Manage catalog').click();
+  await getLastButton(page, 'Manage catalog').click();
   await captureScreen(page, 'catalog/tools');
-  await getButton(page, /^Sections/).click();
+  await getLastButton(page, /^Sections/).click();
   await captureScreen(page, 'catalog/sections');
   await captureQueryStates(page, 'catalog/sections');
-  await getButton(page, /\d items$/).click();
+  await getLastButton(page, /\d items$/).click();
   await captureScreen(page, 'catalog/section-sheet');
 });
 
 test('item editor', async ({ openApp }) => {
   const page = await openApp({ account: await signInAsStore() });
-  await page.getByRole('tab', { name: 'Catalog' }).click();
+  await openTab(page, 'Catalog');
   await page.getByRole('button', { name: /EGP/ }).first().click();
   await captureScreen(page, 'catalog/item-editor');
-  await getButton(page, 'Delete item').scrollIntoViewIfNeeded();
+  await getLastButton(page, 'Delete item').scrollIntoViewIfNeeded();
   await captureScreen(page, 'catalog/item-editor-end');
-  await getButton(page, /^Size/).click();
+  await getLastButton(page, /^Size/).click();
   await captureScreen(page, 'catalog/addon-group');
 });
 
 test('empty catalog', async ({ openApp }) => {
   const page = await openApp({ account: await createStore() });
-  await page.getByRole('tab', { name: 'Catalog' }).click();
+  await openTab(page, 'Catalog');
   await page.getByText('Fill your shelves').waitFor();
   await captureScreen(page, 'catalog/items-empty');
-  await getButton(page, 'New item').click();
-  await getButton(page, 'Save item').click();
+  await getLastButton(page, 'New item').click();
+  await getLastButton(page, 'Save item').click();
   await captureScreen(page, 'catalog/item-editor-invalid');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Manage catalog').click();
-  await getButton(page, /^Sections/).click();
+  await getLastButton(page, 'Back').click();
+  await getLastButton(page, 'Manage catalog').click();
+  await getLastButton(page, /^Sections/).click();
   await captureScreen(page, 'catalog/sections-empty');
 });
 
@@ -73,26 +72,26 @@ test('catalog import', async ({ openApp }) => {
   const section = await account.api.post('/my-store/sections', { nameEn: 'Savory' });
   await account.api.post('/my-store/items', { sectionId: section.id, nameEn: 'Cheese feteer', price: '85' });
   const page = await openApp({ account });
-  await page.getByRole('tab', { name: 'Catalog' }).click();
-  await getButton(page, 'Manage catalog').click();
-  await getButton(page, 'Import from a file').click();
+  await openTab(page, 'Catalog');
+  await getLastButton(page, 'Manage catalog').click();
+  await getLastButton(page, 'Import from a file').click();
   await captureScreen(page, 'catalog/import-intro');
 
-  await chooseFile(getButton(page, 'Choose a file'), buildCsvFile('menu.csv', ['Name,Price']));
+  await chooseFile(getLastButton(page, 'Choose a file'), buildCsvFile('menu.csv', ['Name,Price']));
   await page.getByText('Nothing was imported').waitFor();
   await captureScreen(page, 'catalog/import-failed');
 
-  await chooseFile(getButton(page, 'Choose a file'), buildCsvFile('menu.csv', PRICE_LIST.slice(1)));
+  await chooseFile(getLastButton(page, 'Choose a file'), buildCsvFile('menu.csv', PRICE_LIST.slice(1)));
   await page.getByText('Which column is which?').waitFor();
   await captureScreen(page, 'catalog/import-unmapped');
 
-  await chooseFile(getButton(page, 'menu.csv'), buildCsvFile('Winter menu.csv', PRICE_LIST));
+  await chooseFile(getLastButton(page, 'menu.csv'), buildCsvFile('Winter menu.csv', PRICE_LIST));
   await page.getByText('Tuna feteer').waitFor();
   await captureScreen(page, 'catalog/import-refused');
   await page.getByRole('radio', { name: 'Changed' }).click();
   await page.getByText('Row 2').waitFor();
   await captureScreen(page, 'catalog/import-changed');
-  await getButton(page, 'Match columns').click();
+  await getLastButton(page, 'Match columns').click();
   await captureScreen(page, 'catalog/import-mapping');
   await closeSheet(page);
 
@@ -103,14 +102,14 @@ test('catalog import', async ({ openApp }) => {
       json: { ...(await response.json()), status: 'applying', appliedCount: 2 },
     });
   });
-  await getButton(page, 'Import 3 items').click();
+  await getLastButton(page, 'Import 3 items').click();
   await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '67');
   await captureScreen(page, 'catalog/import-applying');
   await page.unrouteAll({ behavior: 'wait' });
   await page.getByText('Tuna feteer').waitFor();
   await captureScreen(page, 'catalog/import-done');
 
-  await getButton(page, 'View catalog').click();
+  await getLastButton(page, 'View catalog').click();
   await page.getByRole('switch', { name: 'Honey feteer in stock' }).click();
   await captureScreen(page, 'catalog/items-without-photos');
 });

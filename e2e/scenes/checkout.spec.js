@@ -1,7 +1,7 @@
 const { signUp } = require('../support/api');
 const { buildSavedLine, completePaymentSetup, openCart } = require('../support/checkout');
+const { getExactButton, openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
-const { getButton } = require('../support/orders');
 const { createCustomer, getCity, signInAsSeedUser, signInAsStore } = require('../support/scenario');
 const { captureQueryStates, captureScreen } = require('../support/screenshots');
 
@@ -25,7 +25,7 @@ test('cart', async ({ openApp }) => {
   await captureScreen(page, 'checkout/cart');
 
   await page.getByRole('textbox', { name: 'Coupon code' }).fill('winter40');
-  await getButton(page, 'Apply').click();
+  await getExactButton(page, 'Apply').click();
   await page.getByRole('switch', { name: 'Use my points' }).click();
   await expect(page.getByRole('group', { name: /points/ })).toBeVisible();
   await page.getByRole('radio', { name: /^Schedule/ }).click();
@@ -33,13 +33,13 @@ test('cart', async ({ openApp }) => {
   await page.getByRole('radio', { name: /^7:30\sAM/ }).click();
   await captureScreen(page, 'checkout/slots');
   await captureQueryStates(page, 'checkout/slots');
-  await getButton(page, /^Confirm/).click();
+  await getExactButton(page, /^Confirm/).click();
   await scrollToEnd(page);
   await captureScreen(page, 'checkout/cart-scrolled');
   await captureQueryStates(page, 'checkout/cart');
 
-  await getButton(page, 'Clear cart').click();
-  await getButton(page, 'Clear').click();
+  await getExactButton(page, 'Clear cart').click();
+  await getExactButton(page, 'Clear').click();
   await captureScreen(page, 'checkout/cart-empty');
 });
 
@@ -53,29 +53,29 @@ test('cart problems', async ({ openApp }) => {
   await expect(page.getByText('Out of stock')).toBeVisible();
   await captureScreen(page, 'checkout/cart-flagged');
 
-  await getButton(page, 'Remove Falafel plate').click();
-  await expect(getButton(page, 'Add items')).toBeVisible();
+  await getExactButton(page, 'Remove Falafel plate').click();
+  await expect(getExactButton(page, 'Add items')).toBeVisible();
   await captureScreen(page, 'checkout/cart-below-minimum');
 });
 
 test('checkout', async ({ openApp }) => {
   const page = await openApp({ account: await createCustomer() });
   await openDinnerCart(page);
-  await getButton(page, /^Go to checkout/).click();
+  await getExactButton(page, /^Go to checkout/).click();
   await completePaymentSetup(page, page.getByRole('radio', { name: 'Card' }), '9995');
-  await expect(getButton(page, 'Change card')).toBeVisible();
+  await expect(getExactButton(page, 'Change card')).toBeVisible();
   await captureScreen(page, 'checkout/checkout');
   await captureQueryStates(page, 'checkout/checkout');
 
-  await getButton(page, /^Place order/).click();
+  await getExactButton(page, /^Place order/).click();
   await expect(page.getByRole('alert')).toBeVisible();
   await scrollToEnd(page);
   await captureScreen(page, 'checkout/checkout-declined');
 
-  await getButton(page, /^If an item is missing/).click();
+  await getExactButton(page, /^If an item is missing/).click();
   await captureScreen(page, 'checkout/missing-item-policy');
   await page.getByRole('radio', { name: /^Remove it/ }).click();
-  await getButton(page, 'Change card').click();
+  await getExactButton(page, 'Change card').click();
   await captureScreen(page, 'checkout/saved-cards');
 });
 
@@ -85,19 +85,19 @@ test('checkout without an address', async ({ openApp }) => {
   await openCart(page, store, [await buildSavedLine(store, 'Chicken machboos', { qty: 3 })]);
   await expect(page.getByRole('group', { name: /^Total KWD/ })).toBeVisible();
   await captureScreen(page, 'checkout/cart-three-digit-currency');
-  await getButton(page, /^Go to checkout/).click();
+  await getExactButton(page, /^Go to checkout/).click();
   await captureScreen(page, 'checkout/checkout-no-address');
 });
 
 test('payment methods', async ({ openApp }) => {
   const page = await openApp({ account: await createCustomer() });
-  await page.getByRole('tab', { name: 'Account' }).click();
-  await getButton(page, /^Payment methods/).click();
+  await openTab(page, 'Account');
+  await getExactButton(page, /^Payment methods/).click();
   await expect(page.getByText('No saved cards yet')).toBeVisible();
   await captureScreen(page, 'checkout/payment-methods-empty');
 
-  await completePaymentSetup(page, getButton(page, 'Link a wallet'), '4567');
-  await completePaymentSetup(page, getButton(page, 'Add a card'), '4242');
+  await completePaymentSetup(page, getExactButton(page, 'Link a wallet'), '4567');
+  await completePaymentSetup(page, getExactButton(page, 'Add a card'), '4242');
   await expect(page.getByText('•••• 4242')).toBeVisible();
   await captureScreen(page, 'checkout/payment-methods');
   await captureQueryStates(page, 'checkout/payment-methods');
@@ -107,17 +107,17 @@ test('parcel', async ({ openApp }) => {
   const customer = await createCustomer();
   await customer.api.post('/addresses', { label: 'Office', line: '9 Tahrir St', lat: 30.0385, lng: 31.2119 });
   const page = await openApp({ account: customer });
-  await getButton(page, 'Parcel').click();
+  await getExactButton(page, 'Parcel').click();
   await captureScreen(page, 'checkout/parcel');
-  await getButton(page, /^Continue/).click();
+  await getExactButton(page, /^Continue/).click();
   await captureScreen(page, 'checkout/parcel-errors');
 
-  await getButton(page, /^Drop-off/).click();
+  await getExactButton(page, /^Drop-off/).click();
   await page.getByRole('radio', { name: /^Office/ }).click();
   await page.getByRole('textbox', { name: 'What’s inside' }).fill('House keys');
   await page.getByRole('textbox', { name: 'Recipient’s name' }).fill('Omar Said');
   await page.getByRole('textbox', { name: 'Recipient’s phone' }).fill('01223456789');
-  await getButton(page, /^Continue · EGP/).click();
-  await expect(getButton(page, /^Place order · EGP/)).toBeEnabled();
+  await getExactButton(page, /^Continue · EGP/).click();
+  await expect(getExactButton(page, /^Place order · EGP/)).toBeEnabled();
   await captureScreen(page, 'checkout/parcel-checkout');
 });

@@ -1,4 +1,5 @@
 const { guestApi } = require('../support/api');
+const { getButton, openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const {
   createCustomer,
@@ -9,8 +10,6 @@ const {
 } = require('../support/scenario');
 const { captureQueryStates, captureScreen } = require('../support/screenshots');
 
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const scrollTo = (locator) => locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
 async function findCityWithoutStores() {
@@ -28,7 +27,7 @@ test('customer deals', async ({ openApp }) => {
   await scrollTo(page.getByText('SUSHI15'));
   await captureScreen(page, 'deals/deals-stores');
   await captureQueryStates(page, 'deals/deals');
-  await pressButton(page, 'See all flash sales');
+  await getButton(page, 'See all flash sales').click();
   await captureScreen(page, 'deals/flash-sales');
   await captureQueryStates(page, 'deals/flash-sales');
 });
@@ -42,7 +41,7 @@ test('no deals', async ({ openApp }) => {
 
 test('wallet', async ({ openApp }) => {
   const page = await openApp({ account: await signInAsSeedUser('customer') });
-  await pressButton(page, /^[\d,]+ points/);
+  await getButton(page, /^[\d,]+ points/).click();
   await expect(page.getByText('Points earned').first()).toBeVisible();
   await captureScreen(page, 'deals/wallet');
   await captureQueryStates(page, 'deals/wallet');
@@ -51,7 +50,7 @@ test('wallet', async ({ openApp }) => {
 test('wallet in a city with another currency', async ({ openApp }) => {
   const account = await signInAsSeedUser('customer');
   const page = await openApp({ account, city: await getCity('Kuwait City'), address: null });
-  await pressButton(page, '0 points');
+  await getButton(page, '0 points').click();
   await expect(page.getByText('For orders priced in EGP')).toBeVisible();
   await captureScreen(page, 'deals/wallet-other-currency');
 });
@@ -59,16 +58,16 @@ test('wallet in a city with another currency', async ({ openApp }) => {
 test('wallet of a new customer', async ({ openApp }) => {
   const referrer = await createCustomer();
   const page = await openApp({ account: await createCustomer() });
-  await pressButton(page, '0 points');
+  await getButton(page, '0 points').click();
   await expect(page.getByText('No rewards yet')).toBeVisible();
   await captureScreen(page, 'deals/wallet-empty');
-  await pressButton(page, 'Have an invite code?');
+  await getButton(page, 'Have an invite code?').click();
   await page.getByRole('textbox', { name: 'Invite code' }).fill('K7M2QX');
-  await pressButton(page, 'Add code');
+  await getButton(page, 'Add code').click();
   await expect(page.getByText('We don’t recognize that invite code.')).toBeVisible();
   await captureScreen(page, 'deals/invite-code');
   await page.getByRole('textbox', { name: 'Invite code' }).fill(referrer.user.referralCode);
-  await pressButton(page, 'Add code');
+  await getButton(page, 'Add code').click();
   await expect(page.getByText('is yours after your first delivery')).toBeVisible();
   await captureScreen(page, 'deals/wallet-pending-bonus');
 });
@@ -79,7 +78,7 @@ test('store deals', async ({ openApp }) => {
   await expect(page.getByText('No deals running')).toBeVisible();
   await captureScreen(page, 'deals/store-deals-empty');
 
-  await pressButton(page, 'New deal');
+  await getButton(page, 'New deal').click();
   await page.getByRole('radio', { name: 'With a code' }).click();
   await page.getByRole('textbox', { name: 'Code' }).fill(`IFTAR${Date.now() % 10_000}`);
   await page.getByLabel('Percent off').fill('25');
@@ -94,14 +93,14 @@ test('store deals', async ({ openApp }) => {
   await scrollTo(page.getByText('What customers see'));
   await captureScreen(page, 'deals/coupon-editor');
 
-  await pressButton(page, 'Publish');
+  await getButton(page, 'Publish').click();
   await expect(page.getByText('0 of 200 used')).toBeVisible();
   await captureScreen(page, 'deals/store-deals');
   await captureQueryStates(page, 'deals/store-deals');
-  await pressButton(page, 'Iftar for the family');
-  await pressButton(page, 'End this deal');
+  await getButton(page, 'Iftar for the family').click();
+  await getButton(page, 'End this deal').click();
   await captureScreen(page, 'deals/end-deal');
-  await pressButton(page, 'End now');
+  await getButton(page, 'End now').click();
   await expect(page.getByText('No deals running')).toBeVisible();
 });
 
@@ -114,7 +113,7 @@ test('admin coupons and rewards', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Rewards' }).click();
   await expect(page.getByText('Value of a point')).toBeVisible();
   await captureScreen(page, 'deals/admin-rewards');
-  await pressButton(page, 'Edit reward rules');
+  await getButton(page, 'Edit reward rules').click();
   await captureScreen(page, 'deals/reward-rule-editor');
 });
 
@@ -124,13 +123,13 @@ test('admin flash sales', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Flash sales' }).click();
   await expect(page.getByText('Strawberries 500 g')).toBeVisible();
   await captureScreen(page, 'deals/admin-flash-sales');
-  await pressButton(page, 'New flash sale');
-  await pressButton(page, 'Publish');
+  await getButton(page, 'New flash sale').click();
+  await getButton(page, 'Publish').click();
   await captureScreen(page, 'deals/flash-sale-editor-errors');
-  await pressButton(page, /^Store/);
-  await pressButton(page, 'Bayt Al Sham');
-  await pressButton(page, /^Item/);
-  await pressButton(page, /^Chicken shawarma ·/);
+  await getButton(page, /^Store/).click();
+  await getButton(page, 'Bayt Al Sham').click();
+  await getButton(page, /^Item/).click();
+  await getButton(page, /^Chicken shawarma ·/).click();
   await page.getByLabel('Sale price').fill('65');
   await captureScreen(page, 'deals/flash-sale-editor');
 });

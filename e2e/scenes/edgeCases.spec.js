@@ -1,5 +1,4 @@
-const { APP_URL } = require('../support/addresses');
-const { getButton } = require('../support/browsing');
+const { getFirstButton, openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const { openTracking } = require('../support/orders');
 const {
@@ -13,6 +12,7 @@ const {
   signInAsStore,
 } = require('../support/scenario');
 const { captureScreen } = require('../support/screenshots');
+const { API_PORT, APP_ORIGIN } = require('../support/urls');
 
 const LONG_STORE_NAMES = {
   nameEn: 'Abu Abdulrahman and Sons Traditional Kuwaiti Kitchen',
@@ -25,7 +25,7 @@ const LONG_ITEM_NAMES = {
 
 async function openWithoutMap(openApp, options) {
   const page = await openApp(options);
-  await page.goto(`${APP_URL}&map=off`);
+  await page.goto(`${APP_ORIGIN}/?apiPort=${API_PORT}&map=off`);
   return page;
 }
 
@@ -47,28 +47,28 @@ test('long names, a three-digit currency and no photos', async ({ openApp }) => 
     },
   });
   const page = await openApp({ account: customer });
-  await page.getByRole('tab', { name: 'Search' }).click();
+  await openTab(page, 'Search');
   await captureScreen(page, 'edgeCases/search');
-  await getButton(page, /^Abu Abdulrahman/).click();
-  await getButton(page, /^Whole slow-roasted/).click();
+  await getFirstButton(page, /^Abu Abdulrahman/).click();
+  await getFirstButton(page, /^Whole slow-roasted/).click();
   await captureScreen(page, 'edgeCases/item-sheet');
-  await getButton(page, /^Add.* · KWD/).click();
+  await getFirstButton(page, /^Add.* · KWD/).click();
   await captureScreen(page, 'edgeCases/restaurant');
-  await getButton(page, 'View cart').click();
+  await getFirstButton(page, 'View cart').click();
   await captureScreen(page, 'edgeCases/cart');
-  await getButton(page, 'Go to checkout').click();
+  await getFirstButton(page, 'Go to checkout').click();
   await captureScreen(page, 'edgeCases/checkout');
-  await getButton(page, 'Place order').click();
-  await expect(getButton(page, 'Cancel order')).toBeVisible();
+  await getFirstButton(page, 'Place order').click();
+  await expect(getFirstButton(page, 'Cancel order')).toBeVisible();
   await captureScreen(page, 'edgeCases/tracking');
   await page.reload();
-  await expect(getButton(page, 'Track order')).toBeVisible();
+  await expect(getFirstButton(page, 'Track order')).toBeVisible();
   await captureScreen(page, 'edgeCases/home');
 
   const operatorPage = await openApp({ account: operator });
-  await expect(getButton(operatorPage, 'Reject')).toBeVisible();
+  await expect(getFirstButton(operatorPage, 'Reject')).toBeVisible();
   await captureScreen(operatorPage, 'edgeCases/board');
-  await operatorPage.getByRole('tab', { name: 'Catalog' }).click();
+  await openTab(operatorPage, 'Catalog');
   await captureScreen(operatorPage, 'edgeCases/catalog');
 });
 
@@ -77,20 +77,20 @@ test('build without a map', async ({ openApp }) => {
   await advanceOrder(await placeOrder(customer, store.store), 'picked_up', { store, rider });
 
   const riderPage = await openWithoutMap(openApp, { account: rider, point: rider.point });
-  await riderPage.getByRole('tab', { name: 'Active job' }).click();
-  await expect(getButton(riderPage, 'Delivered')).toBeVisible();
+  await openTab(riderPage, 'Active job');
+  await expect(getFirstButton(riderPage, 'Delivered')).toBeVisible();
   await captureScreen(riderPage, 'edgeCases/no-map-job');
   await riderPage.close();
 
   const page = await openWithoutMap(openApp, { account: customer });
   await openTracking(page);
   await captureScreen(page, 'edgeCases/no-map-tracking');
-  await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Account' }).click();
-  await getButton(page, 'Addresses').click();
-  await getButton(page, /^Home/).click();
+  await getFirstButton(page, 'Back').click();
+  await openTab(page, 'Account');
+  await getFirstButton(page, 'Addresses').click();
+  await getFirstButton(page, /^Home/).click();
   await captureScreen(page, 'edgeCases/no-map-address');
-  await getButton(page, 'Location').click();
+  await getFirstButton(page, 'Location').click();
   await captureScreen(page, 'edgeCases/no-map-pin');
 
   const adminPage = await openWithoutMap(openApp, { account: await signInAsAdmin() });

@@ -1,6 +1,7 @@
 const { guestApi } = require('../support/api');
+const { getExactButton, openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
-const { getButton, openOrdersTab, openTracking } = require('../support/orders');
+const { openTracking } = require('../support/orders');
 const { placeParcel } = require('../support/parcels');
 const {
   advanceOrder,
@@ -31,11 +32,11 @@ async function placeScheduledOrder(customer, store) {
 
 test('orders: empty', async ({ openApp }) => {
   const guestPage = await openApp({ city: await getCity() });
-  await openOrdersTab(guestPage);
+  await openTab(guestPage, 'Orders');
   await captureScreen(guestPage, 'orders/guest');
 
   const page = await openApp({ account: await createCustomer() });
-  await openOrdersTab(page);
+  await openTab(page, 'Orders');
   await expect(page.getByText('No orders yet')).toBeVisible();
   await captureScreen(page, 'orders/empty');
 });
@@ -46,9 +47,9 @@ test('orders: from placement to review', async ({ openApp }) => {
   const page = await openApp({ account: customer });
   await openTracking(page);
   await captureScreen(page, 'orders/tracking-placed');
-  await getButton(page, 'Cancel order').click();
+  await getExactButton(page, 'Cancel order').click();
   await captureScreen(page, 'orders/cancel');
-  await getButton(page, 'Keep order').click();
+  await getExactButton(page, 'Keep order').click();
 
   await advanceOrder(order, 'picked_up', { store, rider });
   await rider.api.post('/rider/location', { lat: 30.0635, lng: 31.2215, heading: 330 });
@@ -57,26 +58,26 @@ test('orders: from placement to review', async ({ openApp }) => {
   await captureQueryStates(page, 'orders/tracking');
 
   await advanceOrder(order, 'delivered', { store, rider });
-  await expect(getButton(page, 'Rate your order')).toBeVisible();
+  await expect(getExactButton(page, 'Rate your order')).toBeVisible();
   await captureScreen(page, 'orders/tracking-delivered');
-  await getButton(page, 'Rate your order').click();
+  await getExactButton(page, 'Rate your order').click();
   await captureQueryStates(page, 'orders/rate');
   await page.getByRole('radio', { name: '4 out of 5' }).first().click();
   await page.getByRole('radio', { name: '5 out of 5' }).nth(1).click();
-  await getButton(page, 'Send review').click();
+  await getExactButton(page, 'Send review').click();
   await captureScreen(page, 'orders/rate');
   await page.getByRole('radio', { name: '5 out of 5' }).last().click();
   await page.getByRole('textbox').fill('Arrived hot, and the garlic cream is the best in town.');
-  await getButton(page, 'Send review').click();
+  await getExactButton(page, 'Send review').click();
 
-  await getButton(page, `Order ${order.number}`).click();
-  await expect(getButton(page, 'Edit review')).toBeVisible();
+  await getExactButton(page, `Order ${order.number}`).click();
+  await expect(getExactButton(page, 'Edit review')).toBeVisible();
   await captureScreen(page, 'orders/details');
-  await getButton(page, 'Report a problem').scrollIntoViewIfNeeded();
+  await getExactButton(page, 'Report a problem').scrollIntoViewIfNeeded();
   await captureScreen(page, 'orders/details-end');
   await captureQueryStates(page, 'orders/details');
-  await getButton(page, 'View store').click();
-  await getButton(page, /reviews/).click();
+  await getExactButton(page, 'View store').click();
+  await getExactButton(page, /reviews/).click();
   await expect(page.getByText('Quality 5/5').first()).toBeVisible();
   await captureScreen(page, 'orders/reviews');
   await captureQueryStates(page, 'orders/reviews');
@@ -89,22 +90,22 @@ test('orders: list, parcel, scheduled and rejected', async ({ openApp }) => {
   await placeScheduledOrder(customer, store.store);
   await advanceOrder(await placeParcel(customer), 'picked_up', { rider });
   const page = await openApp({ account: customer });
-  await openOrdersTab(page);
-  await expect(getButton(page, 'Reorder')).toBeVisible();
+  await openTab(page, 'Orders');
+  await expect(getExactButton(page, 'Reorder')).toBeVisible();
   await captureScreen(page, 'orders/list');
   await captureQueryStates(page, 'orders/list');
 
-  await getButton(page, /Scheduled/).click();
+  await getExactButton(page, /Scheduled/).click();
   await captureScreen(page, 'orders/tracking-scheduled');
-  await getButton(page, 'Back').click();
+  await getExactButton(page, 'Back').click();
 
-  await getButton(page, /Waiting for the store/).click();
+  await getExactButton(page, /Waiting for the store/).click();
   await store.api.patch(`/orders/${order.id}/status`, { status: 'rejected', reason: 'too_busy' });
   await expect(page.getByText('The store is too busy')).toBeVisible();
   await captureScreen(page, 'orders/tracking-rejected');
-  await getButton(page, 'Back').click();
+  await getExactButton(page, 'Back').click();
 
-  await getButton(page, /delivering your parcel/).click();
+  await getExactButton(page, /delivering your parcel/).click();
   await page.clock.setFixedTime(Date.now() + 120_000);
   await expect(page.getByText(/Location last updated/)).toBeVisible();
   await captureScreen(page, 'orders/tracking-parcel-stale');
@@ -115,8 +116,8 @@ test('board: empty', async ({ openApp }) => {
   await expect(page.getByText('No new orders')).toBeVisible();
   await captureScreen(page, 'board/empty');
 
-  await page.getByRole('tab', { name: 'Sales' }).click();
-  await getButton(page, /^Reviews/).click();
+  await openTab(page, 'Sales');
+  await getExactButton(page, /^Reviews/).click();
   await expect(page.getByRole('heading', { name: 'No reviews yet' })).toBeVisible();
   await captureScreen(page, 'orders/reviews-empty');
 });
@@ -129,34 +130,34 @@ test('board: orders and a missing item', async ({ openApp }) => {
   await placeOrder(customer, store.store);
   await placeScheduledOrder(customer, store.store);
   const page = await openApp({ account: store });
-  await expect(getButton(page, /2 new orders/)).toBeVisible();
+  await expect(getExactButton(page, /2 new orders/)).toBeVisible();
   await captureScreen(page, 'board/new');
   await captureQueryStates(page, 'board/new');
-  await getButton(page, 'Reject').first().click();
+  await getExactButton(page, 'Reject').first().click();
   await page.getByRole('radio', { name: 'Another reason' }).click();
   await captureScreen(page, 'board/reject');
-  await getButton(page, 'Close').click();
+  await getExactButton(page, 'Close').click();
   await page.getByRole('radio', { name: 'Scheduled' }).click();
   await captureScreen(page, 'board/scheduled');
 
   await page.getByRole('radio', { name: 'Preparing' }).click();
-  await getButton(page, 'Edit').click();
+  await getExactButton(page, 'Edit').click();
   await captureScreen(page, 'board/order');
   await captureQueryStates(page, 'board/order');
-  await getButton(page, 'Missing: Falafel plate').click();
+  await getExactButton(page, 'Missing: Falafel plate').click();
   await captureScreen(page, 'board/missing-item');
   await page.getByRole('checkbox', { name: 'Mark it sold out' }).click();
-  await getButton(page, 'Suggest a replacement').click();
+  await getExactButton(page, 'Suggest a replacement').click();
   await page.getByRole('dialog').last().locator('input').fill('Fattoush');
-  await getButton(page, /^Fattoush/).click();
+  await getExactButton(page, /^Fattoush/).click();
   await expect(page.getByText(/You suggested Fattoush/).last()).toBeVisible();
 
   const customerPage = await openApp({ account: customer });
   await openTracking(customerPage);
-  await expect(getButton(customerPage, 'Replace it')).toBeVisible();
+  await expect(getExactButton(customerPage, 'Replace it')).toBeVisible();
   await captureScreen(customerPage, 'orders/tracking-replacement');
 
   const tabletPage = await openApp({ account: store, viewport: TABLET_VIEWPORT });
-  await expect(getButton(tabletPage, 'Mark ready')).toBeVisible();
+  await expect(getExactButton(tabletPage, 'Mark ready')).toBeVisible();
   await captureScreen(tabletPage, 'board/tablet');
 });

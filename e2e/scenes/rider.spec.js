@@ -1,3 +1,4 @@
+const { getExactButton, openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const { placeParcel } = require('../support/parcels');
 const {
@@ -12,9 +13,6 @@ const {
   signInAsStore,
 } = require('../support/scenario');
 const { captureQueryStates, captureScreen } = require('../support/screenshots');
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 async function createOrder(status, fields) {
   const [customer, store] = [await createCustomer(), await signInAsStore()];
@@ -32,9 +30,9 @@ test('rider availability', async ({ openApp }) => {
   const page = await openApp({ account: rider });
   await expect(page.getByText('Ready to ride?')).toBeVisible();
   await captureScreen(page, 'rider/off-duty');
-  await pressButton(page, 'Go online');
+  await getExactButton(page, 'Go online').click();
   await captureScreen(page, 'rider/location-explanation');
-  await pressButton(page, 'Close');
+  await getExactButton(page, 'Close').click();
   await openTab(page, 'Active job');
   await captureScreen(page, 'rider/job-empty');
   await openTab(page, 'Earnings');
@@ -57,26 +55,26 @@ test('rider goods job', async ({ openApp }) => {
   const { order } = await createOrder('ready', { requirePin: true });
   await expect(page.getByRole('timer')).toBeVisible();
   await captureScreen(page, 'rider/offer');
-  await pressButton(page, 'Accept');
+  await getExactButton(page, 'Accept').click();
   await expect(page.getByText('Go to the store')).toBeVisible();
   await captureScreen(page, 'rider/job-to-store');
-  await pressButton(page, 'Picked up');
+  await getExactButton(page, 'Picked up').click();
   await page.getByRole('checkbox').first().click();
   await captureScreen(page, 'rider/pickup-checklist');
-  await pressButton(page, 'Confirm pickup');
+  await getExactButton(page, 'Confirm pickup').click();
   await expect(page.getByText('Go to the customer')).toBeVisible();
   await captureScreen(page, 'rider/job-to-customer');
   await captureQueryStates(page, 'rider/job');
 
-  await pressButton(page, 'Delivered');
+  await getExactButton(page, 'Delivered').click();
   await page
     .getByRole('textbox', { name: 'Delivery code' })
     .fill(order.deliveryPin === '0000' ? '1111' : '0000');
-  await pressButton(page, 'Cash collected');
+  await getExactButton(page, 'Cash collected').click();
   await expect(page.getByText('4 tries left')).toBeVisible();
   await captureScreen(page, 'rider/delivery');
   await page.getByRole('textbox', { name: 'Delivery code' }).fill(order.deliveryPin);
-  await pressButton(page, 'Cash collected');
+  await getExactButton(page, 'Cash collected').click();
   await expect(page.getByText('Delivery complete')).toBeVisible();
   await captureScreen(page, 'rider/job-delivered');
 });
@@ -86,17 +84,17 @@ test('rider parcel job', async ({ openApp }) => {
   const page = await openApp({ account: rider, point: rider.point });
   await openTab(page, 'Earnings');
   const order = await placeParcel(await createCustomer());
-  await pressButton(page, 'View');
+  await getExactButton(page, 'View').click();
   await captureScreen(page, 'rider/parcel-offer');
-  await pressButton(page, 'Accept');
+  await getExactButton(page, 'Accept').click();
   await expect(page.getByText('Go to the sender')).toBeVisible();
   await captureScreen(page, 'rider/parcel-job');
-  await pressButton(page, 'Parcel');
+  await getExactButton(page, 'Parcel').click();
   await captureScreen(page, 'rider/parcel-contents');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Leave job');
+  await getExactButton(page, 'Close').click();
+  await getExactButton(page, 'Leave job').click();
   await captureScreen(page, 'rider/leave-job');
-  await pressButton(page, 'Keep the job');
+  await getExactButton(page, 'Keep the job').click();
 
   const admin = await signInAsAdmin();
   await admin.api.patch(`/orders/${order.id}/status`, { status: 'cancelled', reason: 'Sender is away' });
@@ -115,7 +113,7 @@ test('rider earnings', async ({ openApp }) => {
   await expect(page.getByText('Your pay')).toBeVisible();
   await captureScreen(page, 'rider/job-details');
   await captureQueryStates(page, 'rider/job-details');
-  await pressButton(page, 'Back');
+  await getExactButton(page, 'Back').click();
   await page.getByRole('radio', { name: 'Day' }).click();
   await expect(page.getByRole('progressbar')).toBeHidden();
   await captureScreen(page, 'rider/earnings-day');
@@ -130,27 +128,27 @@ test('chat', async ({ openApp }) => {
   const page = await openApp({ account: customer });
   await openTab(page, 'Orders');
   await openTab(riderPage, 'Active job');
-  await pressButton(riderPage, 'Chat');
+  await getExactButton(riderPage, 'Chat').click();
   await expect(riderPage.getByText('No messages')).toBeVisible();
   await captureScreen(riderPage, 'chat/empty');
 
-  await pressButton(riderPage, 'I’m on my way');
-  await pressButton(page, 'View');
+  await getExactButton(riderPage, 'I’m on my way').click();
+  await getExactButton(page, 'View').click();
   await page
     .getByRole('textbox', { name: 'Write a message' })
     .fill('Thanks! The entrance is next to the pharmacy.');
-  await pressButton(page, 'Send');
-  await pressButton(riderPage, 'Which floor?');
+  await getExactButton(page, 'Send').click();
+  await getExactButton(riderPage, 'Which floor?').click();
   await expect(page.getByText('Which floor?')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Message read' })).toBeVisible();
   await captureQueryStates(page, 'chat/thread');
   await expect(page.getByText('Which floor?')).toBeVisible();
   await page.context().setOffline(true);
   await page.getByRole('textbox', { name: 'Write a message' }).fill('الدور الثالث، شقة 7');
-  await pressButton(page, 'Send');
+  await getExactButton(page, 'Send').click();
   await captureScreen(page, 'chat/thread');
 
-  await pressButton(riderPage, 'Back');
+  await getExactButton(riderPage, 'Back').click();
   await page.context().setOffline(false);
   await expect(riderPage.getByText('Message from the customer')).toBeVisible();
   await captureScreen(riderPage, 'chat/banner');

@@ -1,10 +1,11 @@
+const { openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const { createStore, signInAsAdmin, signInAsSeedUser } = require('../support/scenario');
 const { captureQueryStates, captureScreen } = require('../support/screenshots');
 
 async function openSales(openApp, account) {
   const page = await openApp({ account });
-  await page.getByRole('tab', { name: 'Sales' }).click();
+  await openTab(page, 'Sales');
   await expect(page.getByText('Ataba owes you')).toBeVisible();
   return page;
 }
@@ -53,7 +54,7 @@ test('sales of a new store', async ({ openApp }) => {
 test('settlement', async ({ openApp }) => {
   const page = await openApp({ account: await signInAsAdmin() });
   const firstAccount = page.getByRole('button', { name: /EGP/ }).first();
-  await page.getByRole('tab', { name: 'More' }).click();
+  await openTab(page, 'More');
   await page.getByRole('button', { name: 'Settlement' }).click();
   await expect(firstAccount).toBeVisible();
   await captureScreen(page, 'settlement/stores');

@@ -1,12 +1,11 @@
 const { generateEmail } = require('../support/api');
+const { getButton, openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const { getCity } = require('../support/scenario');
 const { captureQueryStates, captureScreen } = require('../support/screenshots');
 const { enterCode, requestEmailCode } = require('../support/signInSteps');
 
 const ALEXANDRIA = { lat: 31.2001, lng: 29.9187 };
-
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
 test('first run', async ({ openApp }) => {
   const page = await openApp();
@@ -28,23 +27,23 @@ test('first run outside every city', async ({ openApp }) => {
 
 test('sign-in and onboarding', async ({ openApp }) => {
   const page = await openApp({ city: await getCity() });
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await openTab(page, 'Account');
   await captureScreen(page, 'account/guest');
-  await clickButton(page, 'Sign in');
+  await getButton(page, 'Sign in').click();
   await expect(page.getByLabel('Phone number')).toBeVisible();
   await captureScreen(page, 'signIn/phone');
 
-  await clickButton(page, 'Country code');
+  await getButton(page, 'Country code').click();
   await captureScreen(page, 'signIn/country-code');
   await page.getByRole('radio', { name: 'Kuwait' }).click();
   await page.getByLabel('Phone number').fill('1234');
-  await clickButton(page, 'Send code');
+  await getButton(page, 'Send code').click();
   await expect(page.getByText('That phone number doesn’t look right.')).toBeVisible();
   await captureScreen(page, 'signIn/phone-refused');
 
   await page.route('**/auth/request', (route) => route.abort(), { times: 1 });
   await page.getByLabel('Phone number').fill('5001 2345');
-  await clickButton(page, 'Send code');
+  await getButton(page, 'Send code').click();
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreen(page, 'signIn/unreachable');
 
@@ -59,7 +58,7 @@ test('sign-in and onboarding', async ({ openApp }) => {
 
 test('wrong codes', async ({ openApp }) => {
   const page = await openApp();
-  await clickButton(page, 'Sign in');
+  await getButton(page, 'Sign in').click();
   const wrongCode = (await requestEmailCode(page, generateEmail())) === '000000' ? '111111' : '000000';
 
   for (const remainingAttemptCount of [4, 3, 2, 1]) {

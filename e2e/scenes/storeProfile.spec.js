@@ -1,11 +1,12 @@
 const { signUp } = require('../support/api');
+const { openTab } = require('../support/controls');
 const { test } = require('../support/fixtures');
 const { createStore, signInAsAdmin, signInAsStore } = require('../support/scenario');
 const { captureQueryStates, captureScreen } = require('../support/screenshots');
 
 async function openProfile(openApp, account) {
   const page = await openApp({ account });
-  await page.getByRole('tab', { name: 'Store' }).click();
+  await openTab(page, 'Store');
   await page.getByRole('button', { name: 'Opening hours' }).waitFor();
   return page;
 }

@@ -1,7 +1,7 @@
 const { randomUUID } = require('node:crypto');
 const { expect } = require('@playwright/test');
 
-const { API_URL } = require('./addresses');
+const { API_URL } = require('./urls');
 
 const SIGN_IN_TIMEOUT_MS = 20_000;
 

@@ -1,16 +1,15 @@
-const { expect } = require('@playwright/test');
+const { getFirstButton, openTab } = require('./controls');
 
-/** Returns the first button that matches `name`; a store can appear in several rows of one screen. */
-const getButton = (page, name) => page.getByRole('button', { name }).first();
+const { expect } = require('@playwright/test');
 
 const getSearchField = (page) => page.getByRole('textbox', { name: 'Stores, dishes, products' });
 
 /** Opens the store named `nameEn` through the Search tab. */
 async function openStore(page, nameEn) {
-  await page.getByRole('tab', { name: 'Search' }).click();
+  await openTab(page, 'Search');
   await getSearchField(page).fill(nameEn);
   await expect(page.getByRole('heading', { name: 'Stores' })).toBeVisible();
-  await getButton(page, new RegExp(`^${nameEn}`)).click();
+  await getFirstButton(page, new RegExp(`^${nameEn}`)).click();
 }
 
-module.exports = { getButton, getSearchField, openStore };
+module.exports = { getSearchField, openStore };

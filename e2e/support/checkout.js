@@ -1,7 +1,7 @@
 const { STORAGE_KEYS } = require('../../app/src/constants/storageKeys');
 const { buildCartLine } = require('../../app/src/utils/cart');
 const { guestApi } = require('./api');
-const { getButton } = require('./orders');
+const { getExactButton } = require('./controls');
 
 /** Returns a cart line for the item named `nameEn`, with the last option of each of its add-on groups. */
 async function buildSavedLine(store, nameEn, fields) {
@@ -18,7 +18,7 @@ async function openCart(page, store, lines) {
   const savedCart = JSON.stringify({ state: { store, lines }, version: 1 });
   await page.evaluate(([key, value]) => localStorage.setItem(key, value), [STORAGE_KEYS.cart, savedCart]);
   await page.reload();
-  await getButton(page, /View cart/).click();
+  await getExactButton(page, /View cart/).click();
 }
 
 /** Presses `trigger`, then picks the test card or wallet with `lastDigits` on the gateway's page. */

@@ -5,8 +5,8 @@ const { createInterface } = require('node:readline');
 const { promisify } = require('node:util');
 const { expect } = require('@playwright/test');
 
-const { EMPTY_API_PORT, buildApiUrl } = require('./addresses');
 const { createApi } = require('./api');
+const { EMPTY_API_PORT, buildApiUrl } = require('./urls');
 
 const SERVER_DIRECTORY = path.join(__dirname, '..', '..', 'server');
 const STARTUP_TIMEOUT_MS = 120_000;

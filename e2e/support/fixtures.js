@@ -1,8 +1,8 @@
 const { test: baseTest, expect } = require('@playwright/test');
 
 const { STORAGE_KEYS } = require('../../app/src/constants/storageKeys');
-const { API_PORT, APP_ORIGIN } = require('./addresses');
 const { cleanUpScenario } = require('./scenario');
+const { API_PORT, APP_ORIGIN } = require('./urls');
 
 const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
 

@@ -1,13 +1,11 @@
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
-
-const openOrdersTab = (page) => page.getByRole('tab', { name: 'Orders' }).click();
+const { getExactButton, openTab } = require('./controls');
 
 /** Opens Tracking for the customer's order that is due first. */
 async function openTracking(page) {
-  await openOrdersTab(page);
-  await getButton(page, /^Track order/)
+  await openTab(page, 'Orders');
+  await getExactButton(page, /^Track order/)
     .first()
     .click();
 }
 
-module.exports = { getButton, openOrdersTab, openTracking };
+module.exports = { openTracking };

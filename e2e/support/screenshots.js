@@ -4,7 +4,7 @@ const { AxeBuilder } = require('@axe-core/playwright');
 const { expect } = require('@playwright/test');
 const sharp = require('sharp');
 
-const { API_PORT } = require('./addresses');
+const { API_PORT } = require('./urls');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'screenshots');
 const GAP = 16;

@@ -1,4 +1,5 @@
 const { guestApi } = require('../support/api');
+const { getLastButton, openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const {
   advanceOrder,
@@ -8,8 +9,6 @@ const {
   signInAsAdmin,
   signInAsStore,
 } = require('../support/scenario');
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 test('an admin creates and opens a city', async ({ openApp }) => {
   const page = await openApp({ account: await signInAsAdmin() });
@@ -23,16 +22,16 @@ test('an admin creates and opens a city', async ({ openApp }) => {
     'Large adds': '0.500',
   };
 
-  await page.getByRole('tab', { name: 'Cities' }).click();
-  await pressButton(page, 'Add a city');
+  await openTab(page, 'Cities');
+  await getLastButton(page, 'Add a city').click();
   await page.getByLabel(/English/).fill('Muscat');
   await page.getByLabel(/Arabic/).fill('مسقط');
-  await pressButton(page, 'Country');
+  await getLastButton(page, 'Country').click();
   await page.getByRole('radio', { name: 'Oman', exact: true }).click();
-  await pressButton(page, 'City center');
-  await pressButton(page, 'Confirm location');
+  await getLastButton(page, 'City center').click();
+  await getLastButton(page, 'Confirm location').click();
   for (const [label, amount] of Object.entries(tariffs)) await page.getByLabel(label).fill(amount);
-  await pressButton(page, 'Create city');
+  await getLastButton(page, 'Create city').click();
   await page.getByRole('switch', { name: 'Muscat is open' }).click();
 
   await expect(page.getByText('Muscat is now open')).toBeVisible();
@@ -46,9 +45,9 @@ test('an approval takes the waiting rider to their tabs', async ({ openApp }) =>
   const riderPage = await openApp({ account: await createRider({ name: 'Samir Awad', isApproved: false }) });
   const adminPage = await openApp({ account: await signInAsAdmin() });
 
-  await adminPage.getByRole('tab', { name: 'Approvals' }).click();
+  await openTab(adminPage, 'Approvals');
   await adminPage.getByRole('radio', { name: 'Riders' }).click();
-  await pressButton(adminPage.getByRole('group', { name: 'Samir Awad' }), 'Approve');
+  await getLastButton(adminPage.getByRole('group', { name: 'Samir Awad' }), 'Approve').click();
 
   await expect(riderPage.getByRole('tab', { name: 'Offers' })).toBeVisible();
 });
@@ -58,21 +57,21 @@ test('a customer reports a problem and sees the refund and the reply', async ({ 
   const order = await placeOrder(customer, store.store);
   await advanceOrder(order, 'delivered', { store, rider });
   const customerPage = await openApp({ account: customer });
-  await customerPage.getByRole('tab', { name: 'Orders' }).click();
-  await pressButton(customerPage, /^Bayt Al Sham/);
-  await pressButton(customerPage, 'Report a problem');
+  await openTab(customerPage, 'Orders');
+  await getLastButton(customerPage, /^Bayt Al Sham/).click();
+  await getLastButton(customerPage, 'Report a problem').click();
   await customerPage.getByRole('radio', { name: 'The order is very late' }).click();
-  await pressButton(customerPage, 'Send report');
+  await getLastButton(customerPage, 'Send report').click();
   await expect(customerPage.getByText('In review')).toBeVisible();
 
   const adminPage = await openApp({ account: await signInAsAdmin() });
-  await pressButton(adminPage, `#${order.number}`);
-  await pressButton(adminPage, 'Refund');
-  await pressButton(adminPage, 'Delivery fee');
-  await pressButton(adminPage, /^Refund EGP/);
-  await pressButton(adminPage, 'Reply and resolve');
+  await getLastButton(adminPage, `#${order.number}`).click();
+  await getLastButton(adminPage, 'Refund').click();
+  await getLastButton(adminPage, 'Delivery fee').click();
+  await getLastButton(adminPage, /^Refund EGP/).click();
+  await getLastButton(adminPage, 'Reply and resolve').click();
   await adminPage.getByRole('radio', { name: 'issued a refund' }).click();
-  await pressButton(adminPage, 'Send reply');
+  await getLastButton(adminPage, 'Send reply').click();
 
   await expect(customerPage.getByText('We’re sorry. We’ve issued a refund.')).toBeVisible();
   await expect(customerPage.getByRole('group', { name: 'Refunded' })).toContainText(order.deliveryFee);

@@ -1,8 +1,9 @@
 const { STORAGE_KEYS } = require('../../app/src/constants/storageKeys');
-const { API_PORT } = require('../support/addresses');
-const { getButton, openStore } = require('../support/browsing');
+const { openStore } = require('../support/browsing');
+const { getFirstButton, openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const { createCustomer, getCity, placeOrder, signInAsStore } = require('../support/scenario');
+const { API_PORT } = require('../support/urls');
 
 const OFFLINE_TEXT = 'You’re offline. Showing what we saved.';
 const ERROR_COLOR = 'rgb(185, 28, 28)';
@@ -24,9 +25,9 @@ test('acceptance 2: an unselected required add-on group blocks adding and is hig
 }) => {
   const page = await openApp({ account: await createCustomer() });
   await openStore(page, 'Bayt Al Sham');
-  await getButton(page, /^Chicken shawarma/).click();
+  await getFirstButton(page, /^Chicken shawarma/).click();
 
-  await getButton(page, 'Add to cart').click();
+  await getFirstButton(page, 'Add to cart').click();
 
   const sizeGroup = page.getByRole('group', { name: 'Size' });
   await expect(sizeGroup.getByRole('alert')).toContainText('Choose one to continue');
@@ -37,15 +38,15 @@ test('acceptance 2: an unselected required add-on group blocks adding and is hig
 test('acceptance 3: an item from another store replaces the cart after confirmation', async ({ openApp }) => {
   const page = await openApp({ city: await getCity() });
   await openStore(page, 'Bayt Al Sham');
-  await getButton(page, 'Add Falafel plate').click();
-  await getButton(page, 'Back').click();
+  await getFirstButton(page, 'Add Falafel plate').click();
+  await getFirstButton(page, 'Back').click();
   await openStore(page, 'Green Basket');
 
-  await getButton(page, 'Add Strawberries').click();
+  await getFirstButton(page, 'Add Strawberries').click();
   await expect(page.getByText('Your cart has items from Bayt Al Sham.')).toBeVisible();
-  await getButton(page, 'Replace cart').click();
+  await getFirstButton(page, 'Replace cart').click();
 
-  await getButton(page, /View cart/).click();
+  await getFirstButton(page, /View cart/).click();
   await expect(page.getByRole('heading', { name: 'Cart' })).toBeVisible();
   await expect(getVisibleText(page, 'Strawberries 500 g')).toHaveCount(1);
   await expect(getVisibleText(page, 'Falafel plate')).toHaveCount(0);
@@ -53,12 +54,12 @@ test('acceptance 3: an item from another store replaces the cart after confirmat
 
 test('a misspelled Arabic search opens the item in its store', async ({ openApp }) => {
   const page = await openApp({ city: await getCity() });
-  await getButton(page, 'Search stores, dishes and products').click();
+  await getFirstButton(page, 'Search stores, dishes and products').click();
 
   await page.getByRole('textbox').fill('شورما دجاج');
-  await getButton(page, /^Chicken shawarma.*Bayt Al Sham/).click();
+  await getFirstButton(page, /^Chicken shawarma.*Bayt Al Sham/).click();
 
-  await expect(getButton(page, 'Add to cart · EGP 95')).toBeVisible();
+  await expect(getFirstButton(page, 'Add to cart · EGP 95')).toBeVisible();
 });
 
 test('a cold start with no network shows saved stores, menus and orders, then recovers', async ({
@@ -67,7 +68,7 @@ test('a cold start with no network shows saved stores, menus and orders, then re
   const customer = await createCustomer();
   const order = await placeOrder(customer, (await signInAsStore('bayt-al-sham')).store);
   const page = await openApp({ account: customer });
-  await getButton(page, /^Forno Nile/).click();
+  await getFirstButton(page, /^Forno Nile/).click();
   await page.waitForFunction(
     ([key, texts]) => texts.every((text) => localStorage.getItem(key)?.includes(text)),
     [STORAGE_KEYS.queryCache, [order.id, 'hoursOverrides', 'Margherita']],
@@ -76,11 +77,11 @@ test('a cold start with no network shows saved stores, menus and orders, then re
   await restartOffline(page);
 
   await expect(getVisibleText(page, OFFLINE_TEXT)).toBeVisible();
-  await page.getByRole('tab', { name: 'Orders' }).click();
-  await expect(getButton(page, /Bayt Al Sham/)).toBeVisible();
-  await page.getByRole('tab', { name: 'Home' }).click();
-  await getButton(page, /^Forno Nile/).click();
-  await expect(getButton(page, /^Margherita/)).toBeVisible();
+  await openTab(page, 'Orders');
+  await expect(getFirstButton(page, /Bayt Al Sham/)).toBeVisible();
+  await openTab(page, 'Home');
+  await getFirstButton(page, /^Forno Nile/).click();
+  await expect(getFirstButton(page, /^Margherita/)).toBeVisible();
 
   await page.context().setOffline(false);
   await expect(page.getByText(OFFLINE_TEXT)).toHaveCount(0);

@@ -1,6 +1,7 @@
 const sharp = require('sharp');
 
 const { guestApi, signUp } = require('../support/api');
+const { openTab } = require('../support/controls');
 const { buildCsvFile, chooseFile } = require('../support/files');
 const { expect, test } = require('../support/fixtures');
 const { createStore, signInAsStore } = require('../support/scenario');
@@ -9,7 +10,7 @@ const listPublicItems = async ({ store }) => (await guestApi.get(`/stores/${stor
 
 async function openCatalog(openApp, account) {
   const page = await openApp({ account });
-  await page.getByRole('tab', { name: 'Catalog' }).click();
+  await openTab(page, 'Catalog');
   return page;
 }
 

@@ -1,3 +1,4 @@
+const { openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const { placeParcel } = require('../support/parcels');
 const { acceptOffer, createCustomer, createRider } = require('../support/scenario');
@@ -6,7 +7,7 @@ test('acceptance 8: a message sent offline is pending, then reaches the rider', 
   const [customer, rider] = [await createCustomer(), await createRider()];
   await acceptOffer(rider, await placeParcel(customer));
   const riderPage = await openApp({ account: rider, point: rider.point });
-  await riderPage.getByRole('tab', { name: 'Active job' }).click();
+  await openTab(riderPage, 'Active job');
   const customerPage = await openApp({ account: customer });
   await customerPage.getByRole('button', { name: /Karim/ }).click();
   await customerPage.getByRole('button', { name: 'Chat' }).click();

@@ -1,4 +1,5 @@
 const { generateEmail, signIn } = require('../support/api');
+const { openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const {
   advanceOrder,
@@ -34,7 +35,7 @@ test('acceptance 12: both ledgers show the referral bonus after the first delive
 test('a customer copies the code of a coupon that a store has just published', async ({ openApp }) => {
   const code = `EID${Date.now()}`;
   const storePage = await openApp({ account: await createStore() });
-  await storePage.getByRole('tab', { name: 'Deals' }).click();
+  await openTab(storePage, 'Deals');
   await storePage.getByRole('button', { name: 'New deal' }).click();
   await storePage.getByRole('radio', { name: 'With a code' }).click();
   await storePage.getByRole('textbox', { name: 'Code' }).fill(code.toLowerCase());
@@ -43,7 +44,7 @@ test('a customer copies the code of a coupon that a store has just published', a
   await expect(storePage.getByRole('button', { name: 'Eid sweets' })).toBeVisible();
 
   const customerPage = await openApp({ city: await getCity() });
-  await customerPage.getByRole('tab', { name: 'Deals' }).click();
+  await openTab(customerPage, 'Deals');
   await customerPage.getByRole('button', { name: `Copy code ${code}` }).click();
 
   await expect.poll(() => customerPage.evaluate(() => navigator.clipboard.readText())).toBe(code);

@@ -114,7 +114,7 @@ async function placeCashOrder(customerPage) {
   await getButton(customerPage, 'Muscat').click();
   await getFirstButton(customerPage, /^Shuwa House/).click();
   await getButton(customerPage, 'Add Lamb shuwa').click();
-  await getButton(customerPage, /^View cart/).click();
+  await getButton(customerPage, 'View cart').click();
   await getButton(customerPage, /^Go to checkout/).click();
   await getButton(customerPage, 'Choose an address').click();
   await getButton(customerPage, 'Add an address').click();

@@ -1,5 +1,6 @@
+const { getExactButton, openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
-const { getButton, openOrdersTab, openTracking } = require('../support/orders');
+const { openTracking } = require('../support/orders');
 const { saveCard } = require('../support/payments');
 const {
   advanceOrder,
@@ -41,24 +42,24 @@ test('customer, store and rider take one order to the door', async ({ openApp })
     .first()
     .click();
   await customerPage.getByRole('radio', { name: 'Large' }).click();
-  await getButton(customerPage, /^Add to cart/).click();
-  await getButton(customerPage, /View cart/).click();
-  await getButton(customerPage, /^Go to checkout/).click();
-  await getButton(customerPage, /^Place order/).click();
+  await getExactButton(customerPage, /^Add to cart/).click();
+  await getExactButton(customerPage, /View cart/).click();
+  await getExactButton(customerPage, /^Go to checkout/).click();
+  await getExactButton(customerPage, /^Place order/).click();
   await expect(getCurrentStep(customerPage, 'Order placed')).toBeVisible();
 
   const [order] = (await customer.api.get('/orders?scope=active')).items;
-  await getButton(getBoardCard(storePage, order), /^Accept/).click();
+  await getExactButton(getBoardCard(storePage, order), /^Accept/).click();
   await storePage.getByRole('radio', { name: 'Preparing' }).click();
-  await getButton(getBoardCard(storePage, order), 'Start preparing').click();
-  await getButton(getBoardCard(storePage, order), 'Mark ready').click();
+  await getExactButton(getBoardCard(storePage, order), 'Start preparing').click();
+  await getExactButton(getBoardCard(storePage, order), 'Mark ready').click();
 
-  await getButton(riderPage, 'Accept').click();
-  await getButton(riderPage, 'Picked up').click();
-  await getButton(riderPage, 'Confirm pickup').click();
+  await getExactButton(riderPage, 'Accept').click();
+  await getExactButton(riderPage, 'Picked up').click();
+  await getExactButton(riderPage, 'Confirm pickup').click();
   await expect(customerPage.getByRole('img', { name: 'Your rider' })).toBeVisible();
-  await getButton(riderPage, 'Delivered').click();
-  await getButton(riderPage, /^Cash collected/).click();
+  await getExactButton(riderPage, 'Delivered').click();
+  await getExactButton(riderPage, /^Cash collected/).click();
 
   await expect(customerPage.getByRole('heading', { name: 'Delivered' })).toBeVisible();
   expect((await customer.api.get(`/orders/${order.id}`)).paymentStatus).toBe('cash_collected');
@@ -74,14 +75,14 @@ test('acceptance 6: the timeline of a card order follows the store without a ref
   await openTracking(customerPage);
   const storePage = await openApp({ account: store });
 
-  await getButton(getBoardCard(storePage, order), /^Accept/).click();
+  await getExactButton(getBoardCard(storePage, order), /^Accept/).click();
   await expect(getCurrentStep(customerPage, 'Accepted')).toBeVisible();
 
   await storePage.getByRole('radio', { name: 'Preparing' }).click();
-  await getButton(getBoardCard(storePage, order), 'Start preparing').click();
+  await getExactButton(getBoardCard(storePage, order), 'Start preparing').click();
   await expect(getCurrentStep(customerPage, 'Being prepared')).toBeVisible();
 
-  await getButton(getBoardCard(storePage, order), 'Mark ready').click();
+  await getExactButton(getBoardCard(storePage, order), 'Mark ready').click();
   await expect(getCurrentStep(customerPage, 'Ready')).toBeVisible();
 });
 
@@ -111,21 +112,21 @@ test('acceptance 9: a review appears on the store, and a second one is refused',
   const reviewText = `Order ${order.number} arrived hot`;
   const [page, secondPage] = [await openApp({ account: customer }), await openApp({ account: customer })];
   for (const devicePage of [page, secondPage]) {
-    await openOrdersTab(devicePage);
-    await getButton(devicePage, 'Rate').click();
+    await openTab(devicePage, 'Orders');
+    await getExactButton(devicePage, 'Rate').click();
     await selectStars(devicePage, 'How was the store?', 4);
     await selectStars(devicePage, 'How was the food?', 5);
     await selectStars(devicePage, 'How was the delivery?', 3);
     await devicePage.getByRole('textbox').fill(reviewText);
   }
 
-  await getButton(page, 'Send review').click();
-  await getButton(page, /^Bayt Al Sham Delivered/).click();
-  await getButton(page, 'View store').click();
-  await getButton(page, /reviews/).click();
+  await getExactButton(page, 'Send review').click();
+  await getExactButton(page, /^Bayt Al Sham Delivered/).click();
+  await getExactButton(page, 'View store').click();
+  await getExactButton(page, /reviews/).click();
   await expect(page.getByText(reviewText).filter({ visible: true })).toBeVisible();
 
-  await getButton(secondPage, 'Send review').click();
+  await getExactButton(secondPage, 'Send review').click();
   await expect(secondPage.getByText('You’ve already rated this order.')).toBeVisible();
 });
 
@@ -139,16 +140,16 @@ test('acceptance 10: reorder fills the cart and flags the sold-out line', async 
   const setInStock = (inStock) => store.api.put(`/my-store/items/${lines[1].itemId}/stock`, { inStock });
   const page = await openApp({ account: customer });
   const getVisibleText = (text) => page.getByText(text, { exact: true }).filter({ visible: true });
-  await openOrdersTab(page);
+  await openTab(page, 'Orders');
 
   await setInStock(false);
   try {
-    await getButton(page, 'Reorder').click();
+    await getExactButton(page, 'Reorder').click();
 
     await expect(getVisibleText('Chicken shawarma')).toBeVisible();
     await expect(getVisibleText('Fattoush')).toBeVisible();
     await expect(getVisibleText('Out of stock')).toHaveCount(1);
-    await expect(getButton(page, /^Go to checkout/)).toBeDisabled();
+    await expect(getExactButton(page, /^Go to checkout/)).toBeDisabled();
   } finally {
     await setInStock(true);
   }
