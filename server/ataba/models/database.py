@@ -7,6 +7,15 @@ from sqlalchemy.orm import scoped_session, sessionmaker
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+SESSION_SETTINGS = {
+    "timezone": "UTC",
+    "lock_timeout": "10s",
+    # Compiling a statement or starting a parallel worker takes longer than the statements themselves.
+    "jit": "off",
+    "max_parallel_workers_per_gather": "0",
+    # The default of 4 assumes spinning disks, and makes the planner read all cities' rows to join one city's.
+    "random_page_cost": "1.1",
+}
 
 # Objects keep their values after a commit, so building a response issues no further SQL.
 db_session = scoped_session(sessionmaker(expire_on_commit=False))
@@ -26,7 +35,7 @@ def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "options": "-c timezone=UTC -c lock_timeout=10s -c jit=off",
+            "options": " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items()),
         },
     )
     event.listen(engine, "checkout", _reject_closed_connection)

@@ -25,7 +25,7 @@ class User(Base):
     )
 
     id: Mapped[PrimaryKey]
-    role: Mapped[Role] = mapped_column(default=Role.CUSTOMER, index=True)
+    role: Mapped[Role] = mapped_column(default=Role.CUSTOMER)
     # Empty until onboarding is complete.
     name: Mapped[str] = mapped_column(default="")
     # `phone` and `email` are verified sign-in identities. `contact_phone` is unverified and only for calls.

@@ -2,7 +2,7 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -18,7 +18,7 @@ from ataba.models.city import City
 
 class Store(Base):
     __tablename__ = "stores"
-    __table_args__ = (CheckConstraint("delivery_fee >= 0 AND min_order >= 0", "amounts_not_negative"),)
+    __table_args__ = (CheckConstraint("delivery_fee >= 0 AND min_order >= 0", "amounts_not_negative"), Index(None, "status", "city_id"),)
 
     id: Mapped[PrimaryKey]
     city_id: Mapped[UUID] = mapped_column(ForeignKey("cities.id"), index=True)

@@ -20,6 +20,8 @@ class Coupon(Base):
     __table_args__ = (
         UniqueConstraint("city_id", "code"),
         Index(None, "city_id", "ends_at"),
+        Index(None, "store_id", "ends_at"),
+        Index(None, "city_id", "funded_by", "created_at", "id"),
         CheckConstraint("(percent IS NULL) <> (fixed IS NULL)", "percent_or_fixed"),
         CheckConstraint("percent BETWEEN 1 AND 100", "percent_range"),
         CheckConstraint("used_count >= 0 AND used_count <= max_uses", "used_count_range"),
@@ -28,7 +30,7 @@ class Coupon(Base):
 
     id: Mapped[PrimaryKey]
     city_id: Mapped[UUID] = mapped_column(ForeignKey("cities.id"))
-    store_id: Mapped[UUID | None] = mapped_column(ForeignKey("stores.id"), index=True)
+    store_id: Mapped[UUID | None] = mapped_column(ForeignKey("stores.id"))
     funded_by: Mapped[CostBearer]
     code: Mapped[str | None]
     title_en: Mapped[str]

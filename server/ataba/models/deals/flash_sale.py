@@ -15,6 +15,7 @@ class FlashSale(Base):
         Index(None, "city_id", "ends_at"),
         Index(None, "store_id", "ends_at"),
         Index(None, "item_id", "ends_at"),
+        Index(None, "city_id", "created_at", "id"),
         CheckConstraint("sold_count BETWEEN 0 AND stock_cap", "sold_count_range"),
         CheckConstraint("starts_at <= ends_at", "period_order"),
     )

@@ -2,7 +2,7 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ataba.domain.enums import ApprovalStatus, VehicleType
@@ -16,6 +16,7 @@ from ataba.models.city import City
 
 class Rider(Base):
     __tablename__ = "riders"
+    __table_args__ = (Index(None, "status", "city_id"),)
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     city_id: Mapped[UUID] = mapped_column(ForeignKey("cities.id"), index=True)

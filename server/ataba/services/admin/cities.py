@@ -3,8 +3,9 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, exists, func, or_, select
 
+from ataba.domain.enums import ApprovalStatus
 from ataba.domain.errors import FieldError, ReasonCode, RefusalError
 from ataba.domain.money import ZERO, format_money, validate_precision
 from ataba.models.accounts.user import User
@@ -34,8 +35,11 @@ IS_CURRENCY_LOCKED = or_(
 
 
 def list_admin_cities(*conditions: ColumnElement[bool]) -> list[AdminCityResponse]:
-    store_counts, rider_counts = _count_partners(Store), _count_partners(Rider)
     statement = select(City, IS_CURRENCY_LOCKED).where(*conditions).order_by(City.created_at, City.name_en)
+    rows = db_session.execute(statement).all()
+    city_ids = [city.id for city, _ in rows]
+    store_counts = _count_partners(Store, Store.owner_id, city_ids)
+    rider_counts = _count_partners(Rider, Rider.user_id, city_ids)
     return [
         AdminCityResponse(
             **dict(CityResponse.model_validate(city)),
@@ -45,7 +49,7 @@ def list_admin_cities(*conditions: ColumnElement[bool]) -> list[AdminCityRespons
             store_counts=PartnerCounts(**store_counts[city.id]),
             rider_counts=PartnerCounts(**rider_counts[city.id]),
         )
-        for city, is_currency_locked in db_session.execute(statement)
+        for city, is_currency_locked in rows
     ]
 
 
@@ -73,12 +77,18 @@ def set_city_active(admin: User, city_id: UUID, active: bool) -> AdminCityRespon
     return _commit_change(admin, city, AuditAction.CITY_ACTIVATED if active else AuditAction.CITY_DEACTIVATED)
 
 
-def _count_partners(model: type[Store] | type[Rider]) -> dict[UUID, dict[str, int]]:
+def _count_partners(
+    model: type[Store] | type[Rider], user_id: SQLColumnExpression[UUID], city_ids: list[UUID]
+) -> dict[UUID, dict[str, int]]:
     counts_by_city: dict[UUID, dict[str, int]] = defaultdict(dict)
+    # An approved partner cannot change roles and is suspended on deletion, so its account is not looked up.
+    is_counted = or_(
+        model.status == ApprovalStatus.APPROVED,
+        select(IS_PARTNER_ACCOUNT[model]).where(User.id == user_id).scalar_subquery(),
+    )
     statement = (
         select(model.city_id, model.status, func.count())
-        .join(User)
-        .where(IS_PARTNER_ACCOUNT[model])
+        .where(model.city_id.in_(city_ids), is_counted)
         .group_by(model.city_id, model.status)
     )
     for city_id, status, row_count in db_session.execute(statement):

@@ -76,13 +76,14 @@ def search_items(
         "first_word": first_word,
         "row_count": page.row_count,
     }
+    fuzzy_search = _build_fuzzy_search(scope, has_several_words=len(words) > 1)
     items = (
         db_session.scalars(_build_exact_search(scope, len(words)), parameters).all()
-        or db_session.scalars(_build_fuzzy_search(scope), parameters).all()
+        or db_session.scalars(fuzzy_search, parameters).all()
     )
     if not items and len(first_word) >= MIN_RELAXED_WORD_LENGTH:
         db_session.execute(RELAX_THRESHOLD)
-        items = db_session.scalars(_build_fuzzy_search(scope), parameters).all()
+        items = db_session.scalars(fuzzy_search, parameters).all()
     return page.slice_rows(items)
 
 
@@ -109,11 +110,12 @@ def _build_exact_search(scope: ColumnElement[bool], word_count: int) -> Select[I
 
 
 @cache
-def _build_fuzzy_search(scope: ColumnElement[bool]) -> Select[Item]:
+def _build_fuzzy_search(scope: ColumnElement[bool], *, has_several_words: bool) -> Select[Item]:
     """Match the whole text, and also its first word alone, which usually names the dish or the brand."""
+    texts = [FIRST_WORD, QUERY_TEXT] if has_several_words else [QUERY_TEXT]
     statements = [
         _select_matches(scope, Item.search_text.bool_op("%>")(text)).limit(MAX_FUZZY_MATCH_COUNT)
-        for text in (FIRST_WORD, QUERY_TEXT)
+        for text in texts
     ]
     matches = union(*statements).subquery()
     return _rank_matches(matches, preselection_order=-func.word_similarity(QUERY_TEXT, matches.c.search_text))

@@ -30,6 +30,7 @@ from ataba.services.search.text import build_text_match, normalize_search_text
 CURSOR_SCALE = 3
 
 # A store or rider has an account from its first settlement entry on.
+# Users are outer-joined so that PostgreSQL omits the join when a statement reads none of their columns.
 ACCOUNTS = union_all(
     select(
         Store.id,
@@ -43,7 +44,7 @@ ACCOUNTS = union_all(
         PayableBalance.amount.label("payable"),
         literal(ZERO).label("cash"),
     )
-    .join_from(Store, User, User.id == Store.owner_id)
+    .outerjoin_from(Store, User, User.id == Store.owner_id)
     .join(PayableBalance, PayableBalance.party_id == Store.id),
     select(
         Rider.user_id,
@@ -57,7 +58,7 @@ ACCOUNTS = union_all(
         PayableBalance.amount,
         Rider.cash_balance,
     )
-    .join_from(Rider, User)
+    .outerjoin_from(Rider, User)
     .join(PayableBalance, PayableBalance.party_id == Rider.user_id),
 ).subquery()
 
