@@ -18,7 +18,10 @@ from ataba.models.city import City
 
 class Store(Base):
     __tablename__ = "stores"
-    __table_args__ = (CheckConstraint("delivery_fee >= 0 AND min_order >= 0", "amounts_not_negative"), Index(None, "status", "city_id"),)
+    __table_args__ = (
+        CheckConstraint("delivery_fee >= 0 AND min_order >= 0", "amounts_not_negative"),
+        Index(None, "status", "city_id"),
+    )
 
     id: Mapped[PrimaryKey]
     city_id: Mapped[UUID] = mapped_column(ForeignKey("cities.id"), index=True)
