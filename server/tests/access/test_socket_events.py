@@ -41,7 +41,7 @@ def test_every_event_has_a_rule(app):
 
     event_names = {namespace: set(handlers_by_name) for namespace, handlers_by_name in handlers.items()}
 
-    assert event_names == {"/": {"connect", *(rule.route for rule in EVENT_RULES)}}
+    assert event_names == {"/": {"connect", "disconnect", *(rule.route for rule in EVENT_RULES)}}
 
 
 def test_only_signed_in_callers_connect(scenario):
