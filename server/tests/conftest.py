@@ -12,6 +12,7 @@ from ataba.adapters.registry import Adapters
 from ataba.app import create_app
 from ataba.celery_app import create_celery_app
 from ataba.config import Settings
+from ataba.domain.enums import Role
 from ataba.models.accounts.user import User
 from ataba.models.base import Base
 from ataba.models.database import create_database_engine, db_session
@@ -19,6 +20,7 @@ from ataba.services.accounts.sessions import create_session
 from dev.databases import REDIS_URL, create_temporary_database
 from tests.access.scenario import Scenario
 from tests.factories.base import factory_session
+from tests.factories.core import UserFactory
 from tests.fakes.payment_gateway import FakePaymentGateway
 from tests.fakes.recorders import (
     RecordingCodeSender,
@@ -150,6 +152,11 @@ def create_client(app, create_token):
         return user_client
 
     return create_user_client
+
+
+@pytest.fixture
+def admin_client(create_client):
+    return create_client(UserFactory(role=Role.ADMIN, name="Dina").id)
 
 
 @pytest.fixture

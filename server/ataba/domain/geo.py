@@ -1,7 +1,7 @@
 """Straight-line distance and travel time."""
 
 from datetime import timedelta
-from math import asin, cos, radians, sin, sqrt
+from math import asin, ceil, cos, radians, sin, sqrt
 from typing import NamedTuple
 
 EARTH_RADIUS_KM = 6371.0088
@@ -26,3 +26,8 @@ def calculate_distance_km(origin: Point, destination: Point) -> float:
 
 def calculate_travel_time(distance_km: float) -> timedelta:
     return timedelta(hours=distance_km / TRAVEL_SPEED_KMH)
+
+
+def calculate_travel_minutes(distance_km: float) -> int:
+    """Return the travel time rounded up to whole minutes."""
+    return ceil(distance_km * 60 / TRAVEL_SPEED_KMH)

@@ -1,6 +1,6 @@
 """Field types that request and response models share."""
 
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from decimal import Decimal
 from typing import Annotated
 
@@ -40,6 +40,7 @@ CountryCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{2}$")]
 Digits = Annotated[str, StringConstraints(pattern=r"^[0-9]*$"), BeforeValidator(normalize_numeric_input)]
 Latitude = Annotated[float, Field(ge=-90, le=90), AfterValidator(round_tiny_coordinate)]
 Longitude = Annotated[float, Field(ge=-180, le=180), AfterValidator(round_tiny_coordinate)]
+DateInput = Annotated[date, Field(ge=date(MIN_YEAR, 1, 1), le=date(MAX_YEAR, 12, 31))]
 InstantInput = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 
 # A service checks the decimal places against the currency with validate_precision.

@@ -1,13 +1,5 @@
 import pytest
 
-from ataba.domain.enums import Role
-from tests.factories.core import UserFactory
-
-
-@pytest.fixture
-def admin_client(create_client):
-    return create_client(UserFactory(role=Role.ADMIN, name="Dina").id)
-
 
 @pytest.fixture
 def list_audit_entries(admin_client):

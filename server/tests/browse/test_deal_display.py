@@ -54,6 +54,12 @@ def test_store_is_marked_during_a_flash_sale(item, get_store):
     assert get_store()["hasFlashSale"] is True
 
 
+def test_store_is_not_marked_for_the_sale_of_a_sold_out_item(get_store):
+    FlashSaleFactory(item__in_stock=False)
+
+    assert get_store()["hasFlashSale"] is False
+
+
 def test_sale_price_starts_on_time(item, get_menu_sale, time_machine):
     sale = FlashSaleFactory(item=item, sale_price=Decimal(60), starts_at=get_relative_time(hours=1))
     assert get_menu_sale() is None

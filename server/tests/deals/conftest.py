@@ -3,10 +3,10 @@ from uuid import uuid4
 
 import pytest
 
-from ataba.domain.enums import OrderStatus, Role
+from ataba.domain.enums import OrderStatus
 from ataba.models.orders.order import Order
 from tests.factories.checkout import CheckoutClient
-from tests.factories.core import ItemFactory, RiderFactory, UserFactory
+from tests.factories.core import ItemFactory, RiderFactory
 
 
 @pytest.fixture
@@ -38,11 +38,6 @@ def customer(create_client, item):
 @pytest.fixture
 def store_client(create_client, store):
     return create_client(store.owner_id)
-
-
-@pytest.fixture
-def admin_client(create_client):
-    return create_client(UserFactory(role=Role.ADMIN).id)
 
 
 @pytest.fixture

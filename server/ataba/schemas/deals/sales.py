@@ -1,14 +1,11 @@
 from datetime import date
-from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
 from ataba.schemas.base import PageQuery, RequestModel, ResponseModel
-from ataba.schemas.fields import MAX_YEAR, MIN_YEAR, Money
+from ataba.schemas.fields import DateInput, Money
 from ataba.schemas.files import SpreadsheetQuery
-
-DateInput = Annotated[date, Field(ge=date(MIN_YEAR, 1, 1), le=date(MAX_YEAR, 12, 31))]
 
 
 class SalesPeriod(RequestModel):

@@ -6,7 +6,7 @@ from pydantic import Field
 from ataba.domain.enums import OrderKind
 from ataba.domain.settlement import SettlementKind
 from ataba.schemas.base import Page, PageQuery, RequestModel, ResponseModel
-from ataba.schemas.fields import MAX_YEAR, MIN_YEAR, Money
+from ataba.schemas.fields import DateInput, Money
 
 
 class EarningsWeekQuery(RequestModel):
@@ -28,7 +28,7 @@ class EarningsWeekResponse(ResponseModel):
 
 
 class EarningEntryQuery(PageQuery):
-    first_date: date = Field(ge=date(MIN_YEAR, 1, 1), le=date(MAX_YEAR, 12, 31))
+    first_date: DateInput
     day_count: int = Field(default=1, ge=1, le=7)
 
 

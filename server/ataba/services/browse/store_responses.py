@@ -3,7 +3,6 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime, timedelta
-from math import ceil
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -13,14 +12,18 @@ from sqlalchemy.orm import contains_eager
 
 from ataba.domain.catalog.hours import get_open_state
 from ataba.domain.clock import get_current_time
-from ataba.domain.geo import Point, calculate_distance_km, calculate_travel_time
+from ataba.domain.geo import Point, calculate_distance_km, calculate_travel_minutes
 from ataba.domain.money import format_money
 from ataba.models.catalog.store import Store
 from ataba.models.database import db_session
 from ataba.models.deals.coupon import Coupon
 from ataba.models.deals.flash_sale import FlashSale
 from ataba.schemas.catalog.stores import OptionalPointQuery, StoreDeal, StoreResponse
-from ataba.services.deals.live_deals import build_live_coupon_condition, build_live_flash_sale_condition
+from ataba.services.deals.live_deals import (
+    DISCOUNTS_AVAILABLE_ITEM,
+    build_live_coupon_condition,
+    build_live_flash_sale_condition,
+)
 from ataba.services.photos.urls import build_photo_url
 
 MAX_CACHED_STORE_COUNT = 5000
@@ -29,7 +32,9 @@ MAX_CACHE_AGE = timedelta(days=1)
 
 NOW = bindparam("now", type_=Coupon.starts_at.type)
 IS_LIVE_STORE_COUPON = (Coupon.store_id == Store.id) & build_live_coupon_condition(NOW)
-HAS_FLASH_SALE = exists().where(FlashSale.store_id == Store.id, build_live_flash_sale_condition(NOW))
+HAS_FLASH_SALE = exists().where(
+    FlashSale.store_id == Store.id, build_live_flash_sale_condition(NOW), DISCOUNTS_AVAILABLE_ITEM
+)
 
 # PostgreSQL's xmin changes with every update of a row, so no writer has to invalidate the cache.
 STORE_VERSION: ColumnElement[str] = func.concat_ws(
@@ -89,7 +94,7 @@ def build_store_response(store: CachedStore, query: OptionalPointQuery) -> Store
     response = store.response
     point = store.city_center if query.lat is None or query.lng is None else Point(query.lat, query.lng)
     distance_km = calculate_distance_km(Point(response.lat, response.lng), point)
-    travel_minutes = ceil(calculate_travel_time(distance_km).total_seconds() / 60)
+    travel_minutes = calculate_travel_minutes(distance_km)
     return response.model_copy(
         update={
             "distance_km": round(distance_km, 2),

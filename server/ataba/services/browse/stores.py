@@ -3,11 +3,10 @@
 from collections.abc import Collection
 from functools import cache, lru_cache
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ARRAY, Integer, Select, Uuid, any_, bindparam, func, select
 
-from ataba.domain.clock import get_current_time
+from ataba.domain.clock import get_current_date
 from ataba.domain.errors import NotFoundError
 from ataba.models.catalog.item import Item, MenuSection
 from ataba.models.catalog.store import Store
@@ -79,7 +78,7 @@ def get_store_details(store_id: UUID, query: OptionalPointQuery) -> StoreDetailR
     response = get_store_response(store_id, query)
     store = get_row(Store, store_id)
     sections = _list_sections(store_id, store.catalog_version)
-    local_date = get_current_time().astimezone(ZoneInfo(response.time_zone)).date().isoformat()
+    local_date = get_current_date(response.time_zone).isoformat()
     return StoreDetailResponse(
         **vars(response),
         address_line=store.address_line,

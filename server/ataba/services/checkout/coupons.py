@@ -4,18 +4,19 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, or_, select
+from sqlalchemy import bindparam, or_, select
 
 from ataba.domain.checkout.pricing import CouponTerms
 from ataba.domain.deals import DealStatus, get_deal_status, normalize_code
-from ataba.domain.enums import OrderStatus
 from ataba.domain.errors import ReasonCode, RefusalError
 from ataba.domain.money import format_money
 from ataba.models.catalog.store import Store
 from ataba.models.database import db_session
 from ataba.models.deals.coupon import Coupon
-from ataba.models.orders.order import Order
-from ataba.services.deals.live_deals import build_live_coupon_condition
+from ataba.services.deals.live_deals import (
+    IS_UNDER_CUSTOMER_LIMIT,
+    build_live_coupon_condition,
+)
 
 REASON_CODES_BY_STATUS = {
     DealStatus.SCHEDULED: ReasonCode.COUPON_NOT_STARTED,
@@ -23,17 +24,6 @@ REASON_CODES_BY_STATUS = {
     DealStatus.EXHAUSTED: ReasonCode.COUPON_EXHAUSTED,
 }
 
-CUSTOMER_USE_COUNT = (
-    select(func.count())
-    .where(
-        Order.coupon_id == Coupon.id,
-        Order.customer_id == bindparam("customer_id"),
-        Order.status != OrderStatus.CANCELLED,
-        Order.status != OrderStatus.REJECTED,
-    )
-    .scalar_subquery()
-)
-IS_UNDER_CUSTOMER_LIMIT = or_(Coupon.per_user_uses.is_(None), Coupon.per_user_uses > CUSTOMER_USE_COUNT)
 
 SELECT_PROMOTIONS = (
     select(Coupon)

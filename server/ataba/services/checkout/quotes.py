@@ -1,13 +1,11 @@
 """What a goods quote and a parcel quote have in common."""
 
 from dataclasses import dataclass
-from datetime import timedelta
-from math import ceil
 from typing import NamedTuple
 
 from ataba.domain.checkout.pricing import Breakdown
 from ataba.domain.enums import OrderKind
-from ataba.domain.geo import calculate_travel_time
+from ataba.domain.geo import calculate_travel_minutes
 from ataba.domain.money import ZERO, format_money
 from ataba.domain.rewards import Rewards, calculate_earned_rewards
 from ataba.models.accounts.address import Address
@@ -97,4 +95,4 @@ def build_quote_response(quote: Quote) -> QuoteResponse:
 def _calculate_eta_minutes(quote: Quote) -> int | None:
     if quote.distance_km is None:
         return None
-    return quote.prep_minutes + ceil(calculate_travel_time(quote.distance_km) / timedelta(minutes=1))
+    return quote.prep_minutes + calculate_travel_minutes(quote.distance_km)

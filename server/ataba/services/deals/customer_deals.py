@@ -1,26 +1,27 @@
 """The deals that a customer or guest can use now."""
 
-from uuid import UUID
-
-from sqlalchemy import Select, and_, func, or_, select
+from sqlalchemy import and_, or_, select
 from sqlalchemy.orm import contains_eager, undefer
 
 from ataba.domain.clock import get_current_time
 from ataba.domain.enums import ApprovalStatus
-from ataba.domain.orders.transitions import ABORTED_STATUSES
 from ataba.models.accounts.user import User
 from ataba.models.catalog.item import Item
 from ataba.models.catalog.store import Store
 from ataba.models.city import City
 from ataba.models.deals.coupon import Coupon
 from ataba.models.deals.flash_sale import FlashSale
-from ataba.models.orders.order import Order
 from ataba.schemas.deals.common import LiveDealQuery
 from ataba.schemas.deals.coupons import LiveCouponPage
 from ataba.schemas.deals.flash_sales import LiveFlashSalePage
 from ataba.services.core.pagination import fetch_page
 from ataba.services.core.transactions import get_row
-from ataba.services.deals.live_deals import build_live_coupon_condition, build_live_flash_sale_condition
+from ataba.services.deals.live_deals import (
+    DISCOUNTS_AVAILABLE_ITEM,
+    IS_UNDER_CUSTOMER_LIMIT,
+    build_live_coupon_condition,
+    build_live_flash_sale_condition,
+)
 from ataba.services.deals.responses import build_live_coupon_response, build_live_flash_sale_response
 from ataba.services.search.stores import DISTANCE_KM
 
@@ -44,7 +45,7 @@ def list_live_coupons(query: LiveDealQuery, user: User | None) -> LiveCouponPage
         .options(contains_eager(Coupon.store), undefer(Coupon.display_rank))
     )
     if user is not None:
-        statement = statement.where(Coupon.id.not_in(_select_exhausted_coupon_ids(user)))
+        statement = statement.where(IS_UNDER_CUSTOMER_LIMIT).params(customer_id=user.id)
     coupons, next_cursor = fetch_page(statement, [Coupon.display_rank, Coupon.ends_at, Coupon.id], query)
     return LiveCouponPage(
         items=[build_live_coupon_response(coupon, city.currency) for coupon in coupons],
@@ -63,9 +64,7 @@ def list_live_flash_sales(query: LiveDealQuery) -> LiveFlashSalePage:
             FlashSale.city_id == city.id,
             City.active,
             build_live_flash_sale_condition(get_current_time()),
-            FlashSale.sale_price < Item.price,
-            Item.in_stock,
-            Item.archived_at.is_(None),
+            DISCOUNTS_AVAILABLE_ITEM,
             STORE_DELIVERS,
         )
         .params(lat=query.lat, lng=query.lng)
@@ -74,15 +73,4 @@ def list_live_flash_sales(query: LiveDealQuery) -> LiveFlashSalePage:
     sales, next_cursor = fetch_page(statement, [FlashSale.ends_at, FlashSale.id], query)
     return LiveFlashSalePage(
         items=[build_live_flash_sale_response(sale, city.currency) for sale in sales], next_cursor=next_cursor
-    )
-
-
-def _select_exhausted_coupon_ids(user: User) -> Select[UUID]:
-    """Select the coupons whose `per_user_uses` the orders of `user` have reached."""
-    return (
-        select(Coupon.id)
-        .join(Order, Order.coupon_id == Coupon.id)
-        .where(Order.customer_id == user.id, Order.status.not_in(ABORTED_STATUSES))
-        .group_by(Coupon.id)
-        .having(func.count() >= Coupon.per_user_uses)
     )
