@@ -121,7 +121,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("referral_code", name=op.f("uq_users_referral_code")),
     )
     op.create_index(op.f("ix_users_contact_phone"), "users", ["contact_phone"], unique=False)
-    op.create_index(op.f("ix_users_role"), "users", ["role"], unique=False)
     op.create_table(
         "addresses",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -180,9 +179,17 @@ def upgrade() -> None:
         "photos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("may_be_unused", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_photos_uploader_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(
+        op.f("ix_photos_created_at"),
+        "photos",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("may_be_unused"),
     )
     op.create_index(op.f("ix_photos_uploader_id"), "photos", ["uploader_id"], unique=False)
     op.create_table(
@@ -234,6 +241,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_riders")),
     )
     op.create_index(op.f("ix_riders_city_id"), "riders", ["city_id"], unique=False)
+    op.create_index(op.f("ix_riders_status_city_id"), "riders", ["status", "city_id"], unique=False)
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -311,6 +319,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_stores_city_id"), "stores", ["city_id"], unique=False)
     op.create_index(op.f("ix_stores_photo_id"), "stores", ["photo_id"], unique=False)
+    op.create_index(op.f("ix_stores_status_city_id"), "stores", ["status", "city_id"], unique=False)
     op.create_table(
         "catalog_imports",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -489,7 +498,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("city_id", "code", name=op.f("uq_coupons_city_id_code")),
     )
     op.create_index(op.f("ix_coupons_city_id_ends_at"), "coupons", ["city_id", "ends_at"], unique=False)
-    op.create_index(op.f("ix_coupons_store_id"), "coupons", ["store_id"], unique=False)
+    op.create_index(
+        op.f("ix_coupons_city_id_funded_by_created_at_id"),
+        "coupons",
+        ["city_id", "funded_by", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_coupons_store_id_ends_at"), "coupons", ["store_id", "ends_at"], unique=False)
     op.create_table(
         "favorites",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -760,11 +775,11 @@ def upgrade() -> None:
         postgresql_where=sa.text("confirmed_at IS NULL AND finished_at IS NULL"),
     )
     op.create_index(
-        op.f("ix_orders_rider_id_finished_at"),
+        op.f("ix_orders_rider_id_created_at"),
         "orders",
-        ["rider_id", "finished_at"],
+        ["rider_id", "created_at"],
         unique=False,
-        postgresql_where=sa.text("finished_at IS NOT NULL"),
+        postgresql_where=sa.text("rider_id IS NOT NULL"),
     )
     op.create_index(op.f("ix_orders_store_id_created_at"), "orders", ["store_id", "created_at"], unique=False)
     op.create_index(
@@ -866,6 +881,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_flash_sales_item_id")),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_flash_sales_store_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_flash_sales")),
+    )
+    op.create_index(
+        op.f("ix_flash_sales_city_id_created_at_id"),
+        "flash_sales",
+        ["city_id", "created_at", "id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_flash_sales_city_id_ends_at"), "flash_sales", ["city_id", "ends_at"], unique=False
@@ -1329,6 +1350,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_flash_sales_store_id_ends_at"), table_name="flash_sales")
     op.drop_index(op.f("ix_flash_sales_item_id_ends_at"), table_name="flash_sales")
     op.drop_index(op.f("ix_flash_sales_city_id_ends_at"), table_name="flash_sales")
+    op.drop_index(op.f("ix_flash_sales_city_id_created_at_id"), table_name="flash_sales")
     op.drop_table("flash_sales")
     op.drop_index(op.f("ix_audit_entries_subject_user_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_order_id"), table_name="audit_entries")
@@ -1341,9 +1363,9 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_orders_store_id_created_at"), table_name="orders")
     op.drop_index(
-        op.f("ix_orders_rider_id_finished_at"),
+        op.f("ix_orders_rider_id_created_at"),
         table_name="orders",
-        postgresql_where=sa.text("finished_at IS NOT NULL"),
+        postgresql_where=sa.text("rider_id IS NOT NULL"),
     )
     op.drop_index(
         "ix_orders_payment_pending",
@@ -1384,20 +1406,26 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_menu_sections_store_id"), table_name="menu_sections")
     op.drop_table("menu_sections")
     op.drop_table("favorites")
-    op.drop_index(op.f("ix_coupons_store_id"), table_name="coupons")
+    op.drop_index(op.f("ix_coupons_store_id_ends_at"), table_name="coupons")
+    op.drop_index(op.f("ix_coupons_city_id_funded_by_created_at_id"), table_name="coupons")
     op.drop_index(op.f("ix_coupons_city_id_ends_at"), table_name="coupons")
     op.drop_table("coupons")
     op.drop_table("catalog_imports")
+    op.drop_index(op.f("ix_stores_status_city_id"), table_name="stores")
     op.drop_index(op.f("ix_stores_photo_id"), table_name="stores")
     op.drop_index(op.f("ix_stores_city_id"), table_name="stores")
     op.drop_table("stores")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_index(op.f("ix_user_sessions_expires_at"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_riders_status_city_id"), table_name="riders")
     op.drop_index(op.f("ix_riders_city_id"), table_name="riders")
     op.drop_table("riders")
     op.drop_table("reward_balances")
     op.drop_index(op.f("ix_photos_uploader_id"), table_name="photos")
+    op.drop_index(
+        op.f("ix_photos_created_at"), table_name="photos", postgresql_where=sa.text("may_be_unused")
+    )
     op.drop_table("photos")
     op.drop_table("payment_methods")
     op.drop_table("dispatch_cycles")
@@ -1405,7 +1433,6 @@ def downgrade() -> None:
     op.drop_table("deletion_requests")
     op.drop_index(op.f("ix_addresses_user_id"), table_name="addresses")
     op.drop_table("addresses")
-    op.drop_index(op.f("ix_users_role"), table_name="users")
     op.drop_index(op.f("ix_users_contact_phone"), table_name="users")
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_challenges_retry_at"), table_name="sign_in_challenges")
