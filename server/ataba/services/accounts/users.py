@@ -1,6 +1,6 @@
 """The signed-in user's own account."""
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 
 from ataba.domain.enums import ApprovalStatus, Role
 from ataba.domain.errors import ReasonCode, RefusalError
@@ -12,6 +12,11 @@ from ataba.models.delivery.rider import Rider
 from ataba.models.orders.order import Order
 from ataba.schemas.accounts.users import UserResponse, UserUpdate
 from ataba.services.core.transactions import commit_transaction, lock_row
+
+APPROVAL_STATEMENTS = {
+    Role.RIDER: select(Rider.status, Rider.status_reason).where(Rider.user_id == bindparam("id")),
+    Role.STORE_OPERATOR: select(Store.status, Store.status_reason).where(Store.owner_id == bindparam("id")),
+}
 
 
 def lock_user(user: User) -> None:
@@ -41,13 +46,10 @@ def validate_applicant_role(user: User, role: Role) -> None:
 
 def get_approval(user: User) -> tuple[ApprovalStatus | None, str | None]:
     """Return the status of the user's application and the admin's reason. Other roles need no approval."""
-    if user.role is Role.RIDER:
-        statement = select(Rider.status, Rider.status_reason).where(Rider.user_id == user.id)
-    elif user.role is Role.STORE_OPERATOR:
-        statement = select(Store.status, Store.status_reason).where(Store.owner_id == user.id)
-    else:
+    statement = APPROVAL_STATEMENTS.get(user.role)
+    if statement is None:
         return ApprovalStatus.APPROVED, None
-    application = db_session.execute(statement).first()
+    application = db_session.execute(statement, {"id": user.id}).first()
     return (application.status, application.status_reason) if application else (None, None)
 
 

@@ -2,6 +2,9 @@
 
 from datetime import datetime
 
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import load_only
+
 from ataba.domain.clock import get_current_time
 from ataba.domain.enums import OrderStatus
 from ataba.domain.geo import Point, calculate_distance_km, calculate_travel_time
@@ -10,11 +13,20 @@ from ataba.models.database import db_session
 from ataba.models.delivery.rider import Rider
 from ataba.models.orders.order import Order
 from ataba.schemas.delivery.locations import LocationReport, LocationReportResponse, RiderLocationEvent
-from ataba.services.core.transactions import commit_transaction, lock_row, publish_after_commit
+from ataba.services.core.transactions import commit_transaction, publish_after_commit
 from ataba.services.delivery.cycle_requests import request_dispatch_cycle
 from ataba.services.delivery.eligibility import SELECT_ACTIVE_JOB, has_recent_location
 
-LOCK_ACTIVE_JOB = SELECT_ACTIVE_JOB.with_for_update(key_share=True)
+# This is the most frequent write, so its statements are prebuilt and load only the columns that it reads.
+LOCK_ACTIVE_JOB = SELECT_ACTIVE_JOB.with_for_update(key_share=True).options(
+    load_only(Order.status, Order.version, Order.customer_id, Order.dropoff_lat, Order.dropoff_lng)
+)
+LOCK_RIDER = (
+    select(Rider)
+    .where(Rider.user_id == bindparam("rider_id"))
+    .with_for_update(key_share=True)
+    .options(load_only(Rider.city_id, Rider.is_available, Rider.located_at))
+)
 
 
 def record_location(user: User, report: LocationReport) -> LocationReportResponse:
@@ -23,7 +35,7 @@ def record_location(user: User, report: LocationReport) -> LocationReportRespons
     # A device clock that runs ahead must not make later reports look older.
     located_at = min(report.at or now, now)
     job = db_session.scalar(LOCK_ACTIVE_JOB, {"rider_id": user.id})
-    rider = lock_row(Rider, user.id)
+    rider = db_session.scalars(LOCK_RIDER, {"rider_id": user.id}).one()
     if rider.located_at is None or located_at >= rider.located_at:
         if rider.is_available and not has_recent_location(rider):
             request_dispatch_cycle(rider.city_id)
