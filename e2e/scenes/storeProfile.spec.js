@@ -22,6 +22,12 @@ test('store profile', async ({ openApp }) => {
   await captureScreen(page, 'storeProfile/delivery');
 });
 
+test('settings of an operator', async ({ openApp }) => {
+  const page = await openProfile(openApp, await signInAsStore());
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await captureScreen(page, 'storeProfile/settings');
+});
+
 test('pause and busy mode', async ({ openApp }) => {
   const page = await openProfile(openApp, await createStore());
   await page.getByRole('switch', { name: 'Busy mode' }).click();

@@ -1,6 +1,6 @@
-const { getFirstButton, openTab } = require('./controls');
-
 const { expect } = require('@playwright/test');
+
+const { getFirstButton, openTab } = require('./controls');
 
 const getSearchField = (page) => page.getByRole('textbox', { name: 'Stores, dishes, products' });
 

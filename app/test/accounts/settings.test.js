@@ -6,7 +6,7 @@ import { useSessionStore } from '../../src/state/sessionStore';
 import { useSettingsStore } from '../../src/state/settingsStore';
 import { buildUser } from '../support/fixtures';
 import { NETWORK_ERROR } from '../support/inMemoryServer';
-import { pressRadio } from '../support/interactions';
+import { pressButton, pressRadio } from '../support/interactions';
 import { renderScreen, server, setOnline } from '../support/render';
 import { applyAccountUpdate } from './fixtures';
 
@@ -95,4 +95,15 @@ describe('notifications', () => {
 
     expect(screen.queryAllByRole('switch')).toHaveLength(expectedCount);
   });
+});
+
+test.each([
+  ['store_operator', 'approved'],
+  ['rider', 'declined'],
+])('a %s who is %s reaches the profile from Settings', async (role, approvalStatus) => {
+  const { navigationActions } = await renderSettings(buildUser({ role, approvalStatus }));
+
+  await pressButton(/Edit profile/);
+
+  expect(navigationActions).toMatchObject([{ name: 'Profile' }]);
 });

@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { useAddToCart } from '../../hooks/browse/useAddToCart';
 import { useFormat } from '../../hooks/core/useFormat';
+import inputRules from '../../services/generated/inputRules.json';
 import { isGroupIncomplete, listSelectedOptions, toggleOption } from '../../utils/browse/addons';
 import { buildCartLine, calculateSubtotal } from '../../utils/cart';
 import ItemPrice from '../browse/ItemPrice';
@@ -20,7 +21,7 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 import AddonGroupCard from './AddonGroupCard';
 
-const MAX_NOTE_LENGTH = 200;
+const MAX_NOTE_LENGTH = inputRules.CartLineInput.note.maxLength;
 const PHOTO_HEIGHT_RATIOS = { withAddons: 0.27, withoutAddons: 0.34 };
 // Keeps a group that is scrolled into view below the sheet's close button.
 const SCROLL_MARGIN = 160;

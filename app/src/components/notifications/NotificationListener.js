@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/account/useAccount';
 import { useChatEvents } from '../../hooks/chat/useChatThread';
 import { useOutboxDelivery } from '../../hooks/chat/useOutboxDelivery';
-import { useSocketEvent } from '../../hooks/core/useSocketEvent';
 import { useBanner } from '../../hooks/notifications/useBanner';
+import { useSocketEvent } from '../../hooks/socket/useSocketEvent';
 
 const TONES_BY_STATUS = { delivered: 'success', rejected: 'error', cancelled: 'error' };
 

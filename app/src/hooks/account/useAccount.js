@@ -5,7 +5,7 @@ import { useApi } from '../../context/ServicesContext';
 import { REFETCH_INTERVAL_MS } from '../../services/queryClient';
 import { useSessionStore } from '../../state/sessionStore';
 import { replaceQueryData } from '../../utils/queries';
-import { useSocketEvent } from '../core/useSocketEvent';
+import { useSocketEvent } from '../socket/useSocketEvent';
 
 export const accountKeys = { all: ['account'] };
 

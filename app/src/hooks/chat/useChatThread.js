@@ -9,7 +9,7 @@ import { emitEvent } from '../../services/socketRequests';
 import { insertMessage } from '../../utils/chat/thread';
 import { flattenPages } from '../../utils/queries';
 import { usePagedQuery } from '../core/usePagedQuery';
-import { useSocketEvent } from '../core/useSocketEvent';
+import { useSocketEvent } from '../socket/useSocketEvent';
 
 const chatKeys = { all: ['chat'], thread: (orderId) => ['chat', orderId] };
 

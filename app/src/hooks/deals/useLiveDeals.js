@@ -5,7 +5,7 @@ import { PERSISTED_QUERY } from '../../services/queryPersistence';
 import { getServerTime } from '../../services/serverClock';
 import { useDestination } from '../addresses/useDestination';
 import { usePagedQuery } from '../core/usePagedQuery';
-import { useSocketEvent } from '../core/useSocketEvent';
+import { useSocketEvent } from '../socket/useSocketEvent';
 
 const liveDealKeys = { list: (path, params) => ['liveDeals', path, params] };
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { MINUTE_MS } from '../../constants/time';
 import { useServerTime } from '../core/useServerTime';
-import { useSocketEvent } from '../core/useSocketEvent';
+import { useSocketEvent } from '../socket/useSocketEvent';
 
 const TICK_INTERVAL_MS = 5000;
 

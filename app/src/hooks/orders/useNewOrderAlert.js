@@ -3,7 +3,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 
 import { selectColumnOrders } from '../../utils/orders/board';
 import { useRepeatingAlert } from '../core/useRepeatingAlert';
-import { useSocketEvent } from '../core/useSocketEvent';
+import { useSocketEvent } from '../socket/useSocketEvent';
 import { ownStoreKeys } from '../store/useOwnStore';
 import { useOrders } from './useOrders';
 

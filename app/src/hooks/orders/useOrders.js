@@ -6,7 +6,7 @@ import { PERSISTED_QUERY } from '../../services/queryPersistence';
 import { flattenPages, updatePages } from '../../utils/queries';
 import { useUser } from '../account/useAccount';
 import { usePagedQuery } from '../core/usePagedQuery';
-import { useRefetchOnEvent } from '../core/useRefetchOnEvent';
+import { useRefetchOnEvent } from '../socket/useRefetchOnEvent';
 
 /** @typedef {import('../../services/generated/api').OrderResponse} Order */
 

@@ -5,7 +5,7 @@ import { REFETCH_INTERVAL_MS } from '../../services/queryClient';
 import { PERSISTED_QUERY } from '../../services/queryPersistence';
 import { replaceQueryData } from '../../utils/queries';
 import { usePagedQuery } from '../core/usePagedQuery';
-import { useRefetchOnEvent } from '../core/useRefetchOnEvent';
+import { useRefetchOnEvent } from '../socket/useRefetchOnEvent';
 
 export const riderKeys = {
   all: ['rider'],

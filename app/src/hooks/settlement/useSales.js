@@ -8,8 +8,8 @@ import { DEFAULT_PERIOD_KEY, listSalesPeriods } from '../../utils/deals/salesPer
 import { getLocalDate } from '../../utils/format';
 import { usePagedQuery } from '../core/usePagedQuery';
 import { useServerTime } from '../core/useServerTime';
-import { useSocketEvent } from '../core/useSocketEvent';
 import { useFileExport } from '../files/useFileExport';
+import { useSocketEvent } from '../socket/useSocketEvent';
 
 const buildKey = (resourceName, { startDate, endDate }) => ['sales', resourceName, startDate, endDate];
 const buildParams = ({ startDate, endDate }) => ({ startDate, endDate });

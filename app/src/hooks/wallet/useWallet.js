@@ -6,7 +6,7 @@ import { PERSISTED_QUERY } from '../../services/queryPersistence';
 import { useUser } from '../account/useAccount';
 import { useDestination } from '../addresses/useDestination';
 import { usePagedQuery } from '../core/usePagedQuery';
-import { useSocketEvent } from '../core/useSocketEvent';
+import { useSocketEvent } from '../socket/useSocketEvent';
 
 export const walletKeys = {
   all: ['wallet'],

@@ -7,6 +7,7 @@ import { useErrorMessage } from '../../../hooks/core/useErrorMessage';
 import { useFormat } from '../../../hooks/core/useFormat';
 import { INLINE_ERROR } from '../../../hooks/core/useMutationErrorToast';
 import { useTransitionOrder } from '../../../hooks/orders/useOrders';
+import inputRules from '../../../services/generated/inputRules.json';
 import { hasCashToCollect } from '../../../utils/rider/job';
 import Button from '../../controls/Button';
 import CodeInput from '../../forms/CodeInput';
@@ -18,7 +19,7 @@ import Notice from '../../ui/Notice';
 import Row from '../../ui/Row';
 import Text from '../../ui/Text';
 
-const PIN_LENGTH = 4;
+const PIN_LENGTH = inputRules.OrderStatusUpdate.pin.maxLength;
 
 /** Confirms the handover, with the cash and the PIN if the job has them. The request is safe to repeat. */
 export default function DeliverySheet({ job, onClose }) {

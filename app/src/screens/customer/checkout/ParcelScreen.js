@@ -8,10 +8,10 @@ import RowGroup from '../../../components/data/RowGroup';
 import FieldError from '../../../components/forms/FieldError';
 import FormField from '../../../components/forms/FormField';
 import PhoneField from '../../../components/forms/PhoneField';
+import IntroCard from '../../../components/layout/IntroCard';
 import Screen from '../../../components/layout/Screen';
 import TitledCard from '../../../components/layout/TitledCard';
 import ParcelAddressRow from '../../../components/parcel/ParcelAddressRow';
-import ParcelBanner from '../../../components/parcel/ParcelBanner';
 import SignInPrompt from '../../../components/states/SignInPrompt';
 import Row from '../../../components/ui/Row';
 import { PARCEL_SIZE_ART } from '../../../constants/art';
@@ -84,7 +84,7 @@ function ParcelForm({ navigation }) {
 
   return (
     <Screen title={t('parcel.title')} scroll footer={footer}>
-      <ParcelBanner />
+      <IntroCard art="scooter" title={t('parcel.banner.title')} message={t('parcel.banner.message')} />
       <RowGroup>
         <ParcelAddressRow
           form={form}

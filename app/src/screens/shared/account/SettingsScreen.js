@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import AccountCard from '../../../components/account/AccountCard';
 import NotificationSettings from '../../../components/account/NotificationSettings';
 import PrivacyRow from '../../../components/account/PrivacyRow';
 import ArtSelector from '../../../components/controls/ArtSelector';
@@ -21,9 +22,14 @@ export default function SettingsScreen({ navigation }) {
   const user = useUser();
   const { language, theme, changeSettings } = useSettingsStore();
   const confirmSignOut = useSignOut();
+  // Store operators and applicants have no tab that leads to their profile.
+  const hasProfileLink =
+    user !== null &&
+    (user.role === 'store_operator' || (user.role === 'rider' && user.approvalStatus !== 'approved'));
 
   return (
     <Screen title={t('settings.title')} scroll>
+      {hasProfileLink && <AccountCard user={user} />}
       <Section title={t('settings.language')}>
         <SegmentedControl
           options={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}

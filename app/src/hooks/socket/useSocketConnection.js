@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { useSessionStore } from '../../state/sessionStore';
-import { useIsOnline } from './useIsOnline';
+import { useIsOnline } from '../core/useIsOnline';
 import { useSocketEvent } from './useSocketEvent';
 
 const REFUSAL_RETRY_INTERVAL_MS = 15_000;
