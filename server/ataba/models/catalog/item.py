@@ -12,6 +12,7 @@ from ataba.models.catalog.search_text import SearchText
 from ataba.models.catalog.store import Store
 
 IS_NOT_ARCHIVED = text("archived_at IS NULL")
+IS_SOLD_OUT = text("archived_at IS NULL AND NOT in_stock")
 
 
 class MenuSection(Base):
@@ -33,6 +34,7 @@ class Item(Base):
         CheckConstraint("price >= 0", "price_not_negative"),
         Index(None, "section_id", "sort", "id", postgresql_where=IS_NOT_ARCHIVED),
         Index(None, "store_id", "sku", unique=True, postgresql_where=IS_NOT_ARCHIVED),
+        Index(None, "store_id", "sort", "id", postgresql_where=IS_SOLD_OUT),
         Index(
             "ix_items_search",
             "city_id",
