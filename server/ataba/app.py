@@ -24,7 +24,12 @@ MAX_JSON_BODY_BYTES = 256 * 1024
 def create_api() -> APIFlask:
     """Return the HTTP routes alone, which is all that the OpenAPI document depends on."""
     app = APIFlask(
-        "ataba", title="Ataba API", version="1.0.0", docs_path=None, spec_path=None, static_folder=None
+        "ataba",
+        title="Ataba API",
+        version="1.0.0",
+        docs_path=None,
+        spec_path=None,
+        static_folder=None,  # type: ignore[arg-type]  # Flask accepts None, which APIFlask does not declare.
     )
     configure_openapi(app)
     import_package_modules("ataba.models")

@@ -7,7 +7,7 @@ import pytest
 
 from tests.access.callers import EVERYONE, Caller
 from tests.access.contract import OPERATIONS, normalize_route, validate_response
-from tests.access.rules import RULES
+from tests.access.rules import RULE_MODULES, RULES
 from tests.access.snapshots import read_all_rows
 
 # Resources that a request may name beside others, so that one ownership check could hide a missing one.
@@ -62,19 +62,18 @@ def test_admitted_callers_succeed(create_scenario, rule):
         validate_response(rule.operation, response)
 
 
-@pytest.mark.parametrize("rule", [rule for rule in RULES if rule.callers != EVERYONE], ids=str)
-def test_other_callers_are_refused_without_effect(scenario, rule):
-    request = scenario.build_request(rule)
-    expected_codes = {caller: rule.get_refusal_code(caller) for caller in sorted(EVERYONE - rule.callers)}
-    for caller in expected_codes:
+@pytest.mark.parametrize("module", RULE_MODULES)
+def test_other_callers_are_refused_without_effect(scenario, module):
+    requests = [scenario.build_request(rule) for rule in module.RULES]
+    for caller in Caller:
         scenario.get_token(caller)
     expected_rows = read_all_rows()
 
-    responses = {caller: scenario.send_request(request, caller) for caller in expected_codes}
+    for request in requests:
+        for caller in sorted(EVERYONE - request.callers):
+            code = (scenario.send_request(request, caller).json or {}).get("code")
 
-    assert {
-        caller: (response.json or {}).get("code") for caller, response in responses.items()
-    } == expected_codes
+            assert code == request.get_refusal_code(caller), f"route={request.route}, caller={caller}"
     assert read_all_rows() == expected_rows
 
 

@@ -9,6 +9,9 @@ from zipfile import ZIP_DEFLATED, ZipFile
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
+from openpyxl.packaging.manifest import Manifest, Override
+from openpyxl.xml.constants import SHARED_STRINGS, XLSX
+from openpyxl.xml.functions import tostring
 from PIL import ExifTags, Image
 
 from ataba.domain.catalog.photos import render_photo_sizes
@@ -106,6 +109,31 @@ def test_photo_with_damaged_metadata_is_rendered_or_refused(image_format):
 def test_damaged_workbook_is_planned_or_refused(changes):
     with suppress(RefusalError):
         assert plan_import(change_bytes(WORKBOOK, changes)).results
+
+
+def test_workbook_that_repeats_a_shared_string_past_200_megabytes_is_refused():
+    manifest = Manifest()
+    manifest.Override = [
+        Override("/xl/workbook.xml", XLSX),
+        Override("/xl/sharedStrings.xml", SHARED_STRINGS),
+    ]
+    content = replace_members(
+        {
+            "[Content_Types].xml": tostring(manifest.to_tree()),
+            "xl/sharedStrings.xml": f"<sst {XML_NAMESPACE}><si><t>{'a' * 1024 * 1024}</t></si></sst>",
+            SHEET_PATH: build_sheet_xml("<row>" + '<c t="s"><v>0</v></c>' * 201 + "</row>"),
+        }
+    )
+
+    with pytest.raises(RefusalError, match="at most 200 MB"):
+        plan_import(content)
+
+
+def test_workbook_with_a_row_number_in_the_billions_is_refused():
+    content = replace_members({SHEET_PATH: build_sheet_xml('<row r="9000000000"><c><v>5</v></c></row>')})
+
+    with pytest.raises(RefusalError, match="must end by row"):
+        plan_import(content)
 
 
 def test_workbook_with_an_xml_entity_is_refused():

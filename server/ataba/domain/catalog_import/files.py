@@ -1,7 +1,7 @@
 """Reads the cells of a CSV or XLSX file as text."""
 
 import csv
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from decimal import Decimal
 from io import BytesIO, StringIO
@@ -17,6 +17,8 @@ from ataba.domain.spreadsheets import unescape_csv_text
 
 MAX_FILE_MEGABYTES = 20
 MAX_UNPACKED_MEGABYTES = 200
+# Counted for each row, so that the blank rows implied by a high row number are limited too.
+ROW_OVERHEAD_BYTES = 32
 ZIP_SIGNATURE = b"PK\x03\x04"
 ENCODINGS = ["utf_8", "utf_16", "cp1256"]
 DELIMITERS = ",;\t"
@@ -28,6 +30,18 @@ class Sheet(NamedTuple):
     name: str | None
     rows: Iterator[list[str]]
     is_delimited: bool = False
+
+
+class CellSizeCounter:
+    """Applies the unpacked limit to a workbook's cells, which can repeat one long shared string."""
+
+    def __init__(self) -> None:
+        self.byte_count = 0
+
+    def add_row(self, values: Sequence[object]) -> None:
+        text_length = sum(len(value) for value in values if isinstance(value, str))
+        self.byte_count += ROW_OVERHEAD_BYTES + len(values) + text_length
+        _validate_size(self.byte_count, MAX_UNPACKED_MEGABYTES)
 
 
 def list_sheets(content: bytes) -> list[Sheet]:
@@ -72,17 +86,21 @@ def _list_worksheets(content: bytes) -> list[Sheet]:
     with _refuse_damaged_workbook():
         workbook = load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)
     worksheets = [worksheet for worksheet in workbook.worksheets if worksheet.sheet_state == "visible"]
+    size_counter = CellSizeCounter()
     return [
-        Sheet(worksheet.title if len(worksheets) > 1 else None, _iterate_worksheet_rows(worksheet))
+        Sheet(
+            worksheet.title if len(worksheets) > 1 else None, _iterate_worksheet_rows(worksheet, size_counter)
+        )
         for worksheet in worksheets
     ]
 
 
-def _iterate_worksheet_rows(worksheet: Any) -> Iterator[list[str]]:
+def _iterate_worksheet_rows(worksheet: Any, size_counter: CellSizeCounter) -> Iterator[list[str]]:
     # Some programs declare a smaller range than they write.
     worksheet.reset_dimensions()
     with _refuse_damaged_workbook():
         for values in worksheet.iter_rows(values_only=True):
+            size_counter.add_row(values)
             yield [_format_cell(value) for value in values]
 
 
@@ -97,6 +115,8 @@ def _format_cell(value: object) -> str:
 def _refuse_damaged_workbook() -> Iterator[None]:
     try:
         yield
+    except RefusalError:
+        raise
     # openpyxl has no exception base class: it raises whatever zipfile, zlib, XML or its own parsing does.
     except Exception as error:
         raise RefusalError(ReasonCode.FILE_UNREADABLE, f"file is not a valid workbook: {error!r}") from error

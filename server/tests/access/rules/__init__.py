@@ -2,9 +2,8 @@
 
 from tests.access.rules import accounts, admin, customer, orders, public, rider, store
 
-RULES = [
-    rule for module in (accounts, admin, customer, orders, public, rider, store) for rule in module.RULES
-]
+RULE_MODULES = [accounts, admin, customer, orders, public, rider, store]
+RULES = [rule for module in RULE_MODULES for rule in module.RULES]
 
 
 def get_rule(route):

@@ -28,12 +28,6 @@ RULES = [
     ),
     Rule("PATCH /orders/{job.id}/status", OPERATOR, {"status": "ready"}, refusal_codes=TRANSITION_REFUSALS),
     Rule(
-        "PATCH /orders/{ready_job.id}/status",
-        RIDER,
-        {"status": "picked_up"},
-        refusal_codes=TRANSITION_REFUSALS,
-    ),
-    Rule(
         "POST /my-store/orders/{job.id}/lines/{line.id}/missing",
         OPERATOR,
         {"replacementItemId": "{replacement_item.id}", "markOutOfStock": True},

@@ -1,5 +1,6 @@
 from tests.access.callers import ANY_RIDER, RIDER, UNAPPROVED_RIDERS, Caller
 from tests.access.rules.inputs import CITY, POINT
+from tests.access.rules.orders import TRANSITION_REFUSALS
 from tests.access.rules.rule import Rule
 
 RULES = [
@@ -18,7 +19,13 @@ RULES = [
     Rule("GET /rider/offers", ANY_RIDER),
     Rule("POST /rider/offers/{offer.id}/accept", RIDER),
     Rule("POST /rider/offers/{offer.id}/decline", RIDER),
-    Rule("DELETE /rider/jobs/{job.id}", RIDER),
+    Rule(
+        "PATCH /orders/{ready_job.id}/status",
+        RIDER,
+        {"status": "picked_up"},
+        refusal_codes=TRANSITION_REFUSALS,
+    ),
+    Rule("DELETE /rider/jobs/{ready_job.id}", RIDER),
     Rule("GET /rider/earnings", ANY_RIDER),
     Rule("GET /rider/earnings/entries", ANY_RIDER, query={"firstDate": "{today}", "dayCount": 2}),
 ]
