@@ -1,5 +1,6 @@
 """gunicorn settings of the API. WEB_CONCURRENCY sets the number of workers."""
 
+import gc
 import os
 import shutil
 import tempfile
@@ -18,6 +19,13 @@ preload_app = False
 
 def on_starting(_arbiter: object) -> None:
     os.environ["PROMETHEUS_MULTIPROC_DIR"] = tempfile.mkdtemp(prefix="ataba-metrics-")
+
+
+def post_worker_init(_worker: object) -> None:
+    # By default the garbage collector runs several times a request, and now and then over every module.
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(20_000)
 
 
 def on_exit(_arbiter: object) -> None:

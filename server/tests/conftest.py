@@ -1,8 +1,10 @@
 import json
 from contextlib import contextmanager
 from dataclasses import replace
+from unittest.mock import patch
 from uuid import uuid4
 
+import psycopg
 import pytest
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import event, text
@@ -15,7 +17,7 @@ from ataba.config import Settings
 from ataba.domain.enums import Role
 from ataba.models.accounts.user import User
 from ataba.models.base import Base
-from ataba.models.database import create_database_engine, db_session
+from ataba.models.database import create_database_engine, db_session, get_engine
 from ataba.services.accounts.sessions import create_session
 from dev.databases import REDIS_URL, create_temporary_database
 from tests.access.scenario import Scenario
@@ -203,10 +205,15 @@ def record_statements(app):
         def append_statement(_connection, _cursor, statement, *_arguments):
             statements.append(statement)
 
-        engine = db_session.get_bind()
+        def execute_raw_statement(connection, statement, parameters):
+            statements.append(statement.decode())
+            return connection.cursor().execute(statement, parameters)
+
+        engine = get_engine()
         event.listen(engine, "before_cursor_execute", append_statement)
         try:
-            yield statements
+            with patch.object(psycopg.Connection, "execute", execute_raw_statement):
+                yield statements
         finally:
             event.remove(engine, "before_cursor_execute", append_statement)
 

@@ -3,6 +3,7 @@
 from http import HTTPStatus
 from typing import Any
 
+import psycopg
 import structlog
 from apiflask import APIFlask, HTTPError
 from flask import Response, make_response, request
@@ -41,7 +42,11 @@ STATUSES_BY_CODE: dict[ReasonCode, int] = {
     ReasonCode.PAYMENT_DECLINED: HTTPStatus.PAYMENT_REQUIRED,
 }
 
-DATABASE_OUTAGE_ERRORS = (sqlalchemy_errors.OperationalError, sqlalchemy_errors.TimeoutError)
+DATABASE_OUTAGE_ERRORS = (
+    sqlalchemy_errors.OperationalError,
+    sqlalchemy_errors.TimeoutError,
+    psycopg.OperationalError,
+)
 
 logger = structlog.get_logger()
 

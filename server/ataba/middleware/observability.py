@@ -3,6 +3,7 @@
 import os
 import re
 import time
+from functools import cache
 
 import structlog
 from flask import Flask, Response, g, request
@@ -13,29 +14,28 @@ REQUEST_DURATION = Histogram(
     "ataba_http_request_duration_seconds", "Time to answer an HTTP request", ["method", "route", "status"]
 )
 
+get_duration_metric = cache(REQUEST_DURATION.labels)
 logger = structlog.get_logger()
 
 
 def start_request() -> None:
-    supplied_id = request.headers.get("X-Request-Id", "")
-    g.request_id = supplied_id if REQUEST_ID_PATTERN.fullmatch(supplied_id) else os.urandom(16).hex()
-    g.start_time = time.perf_counter()
-    structlog.contextvars.bind_contextvars(request_id=g.request_id)
+    supplied_id = request.environ.get("HTTP_X_REQUEST_ID", "")
+    request_id = supplied_id if REQUEST_ID_PATTERN.fullmatch(supplied_id) else os.urandom(16).hex()
+    g.request_trace = (request_id, time.perf_counter())
+    structlog.contextvars.bind_contextvars(request_id=request_id)
 
 
 def record_request(response: Response) -> Response:
-    duration_seconds = time.perf_counter() - g.start_time
+    request_id, start_time = g.request_trace
+    duration_seconds = time.perf_counter() - start_time
+    url_rule, status = request.url_rule, response.status_code
     # An unmatched request may carry any method, which must not become a metric label.
-    method, route = (request.method, request.url_rule.rule) if request.url_rule else ("", "unmatched")
-    REQUEST_DURATION.labels(method, route, response.status_code).observe(duration_seconds)
+    method, route = (request.method, url_rule.rule) if url_rule else ("", "unmatched")
+    get_duration_metric(method, route, status).observe(duration_seconds)
     logger.info(
-        "request",
-        method=method,
-        route=route,
-        status=response.status_code,
-        duration_ms=round(duration_seconds * 1000, 1),
+        "request", method=method, route=route, status=status, duration_ms=round(duration_seconds * 1000, 1)
     )
-    response.headers["X-Request-Id"] = g.request_id
+    response.headers.add("X-Request-Id", request_id)
     return response
 
 

@@ -2,7 +2,7 @@
 
 from ipaddress import AddressValueError, IPv6Address, IPv6Network
 
-from flask import Flask
+from flask import Flask, request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
@@ -27,6 +27,12 @@ def get_client_key() -> str:
 limiter = Limiter(get_client_key)
 
 limit_sign_in = limiter.shared_limit(lambda: get_settings().sign_in_rate_limit_per_ip, scope="sign_in")
+
+
+@limiter.request_filter
+def is_read_request() -> bool:
+    """Reads have no limit, and exempting them early saves the limiter's search for one."""
+    return request.method == "GET"
 
 
 def register_rate_limits(app: Flask, settings: Settings) -> None:

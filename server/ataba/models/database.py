@@ -1,6 +1,9 @@
 """The engine and the session of the current request or task."""
 
+from typing import cast
+
 import psycopg
+from pydantic_core import from_json
 from sqlalchemy import URL, Engine, create_engine, event, make_url
 from sqlalchemy.exc import DisconnectionError, OperationalError
 from sqlalchemy.orm import scoped_session, sessionmaker
@@ -33,6 +36,7 @@ def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Parameters hold personal data and would otherwise appear in logged exceptions.
         hide_parameters=True,
+        json_deserializer=from_json,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "options": " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items()),
@@ -40,6 +44,11 @@ def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
     )
     event.listen(engine, "checkout", _reject_closed_connection)
     return engine
+
+
+def get_engine() -> Engine:
+    """Return the engine of `db_session` without creating a session."""
+    return cast(Engine, db_session.session_factory.kw["bind"])
 
 
 def close_session() -> None:

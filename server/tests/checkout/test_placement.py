@@ -167,4 +167,4 @@ def test_card_order_issues_a_constant_number_of_statements(customer, item, recor
         response = customer.place_order(lines=lines, payMethod="card")
 
     assert response.status_code == 201
-    assert len(statements) == 16
+    assert len(statements) == 15

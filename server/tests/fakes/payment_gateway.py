@@ -92,7 +92,7 @@ class FakePaymentGateway:
     ) -> None:
         with engine.begin() as connection:
             connection.execute(CREATE_TABLES)
-        self.engine = engine
+        self.engine = engine.execution_options(isolation_level="AUTOCOMMIT")
         self.build_page_url = build_page_url
 
     def create_setup_session(self, user_id: UUID, pay_method: PayMethod, return_url: str) -> SetupSession:

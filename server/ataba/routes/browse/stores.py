@@ -23,7 +23,7 @@ from ataba.schemas.catalog.stores import (
 from ataba.services.browse.item_search import search_city_items
 from ataba.services.browse.menus import get_item_page_json, get_store_item
 from ataba.services.browse.recommendations import list_recommended_stores
-from ataba.services.browse.stores import get_store_details, list_stores
+from ataba.services.browse.stores import get_store_details, get_store_page_json
 
 blueprint = APIBlueprint("stores", __name__)
 
@@ -38,7 +38,7 @@ def build_json_response(body: bytes) -> Response:
 @blueprint.output(StorePage)
 def get_stores(query: StoreListQuery) -> Response:
     """With `lat` and `lng`, only the stores that deliver to that point are listed."""
-    return build_json_response(to_json(list_stores(query)))
+    return build_json_response(get_store_page_json(query))
 
 
 @blueprint.get("/stores/<uuid:store_id>")

@@ -14,7 +14,7 @@ from ataba.services.accounts.users import (
 )
 from ataba.services.browse.store_responses import (
     SELECT_STORE_VERSIONS,
-    build_store_response,
+    build_store_responses,
     fetch_cached_stores,
 )
 from ataba.services.browse.stores import get_store_response
@@ -30,7 +30,7 @@ SELECT_FAVORITE_STORES = SELECT_STORE_VERSIONS.where(IS_LISTED_FAVORITE).order_b
 
 def list_favorite_stores(user: User, query: OptionalPointQuery) -> StorePage:
     stores = fetch_cached_stores(SELECT_FAVORITE_STORES, {"user_id": user.id})
-    return StorePage(items=[build_store_response(store, query) for store in stores])
+    return StorePage(items=build_store_responses(stores, query))
 
 
 def list_favorite_store_ids(user: User) -> set[UUID]:

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from cachetools import LRUCache
 from pydantic_core import to_json
-from sqlalchemy import BigInteger, and_, bindparam, case, literal, select, true, tuple_
+from sqlalchemy import BigInteger, Text, bindparam, case, func, literal, literal_column, select, true, tuple_
 from sqlalchemy.orm import aliased
 
 from ataba.domain.clock import get_current_time
@@ -18,8 +18,8 @@ from ataba.models.database import db_session
 from ataba.models.deals.flash_sale import FlashSale
 from ataba.schemas.catalog.items import ItemPage, ItemResponse, StoreItemsQuery
 from ataba.services.browse.items import build_item_response
-from ataba.services.core.autocommit import enable_autocommit
 from ataba.services.core.pagination import decode_cursor, encode_cursor
+from ataba.services.core.raw_rows import fetch_raw_rows
 from ataba.services.deals.live_deals import build_live_flash_sale_condition
 from ataba.services.search.items import search_store_items
 from ataba.services.search.stores import IS_LISTED
@@ -29,14 +29,22 @@ MAX_CACHE_BYTES = 24 * 1024 * 1024
 CACHE_ENTRY_OVERHEAD_BYTES = 2048
 MIN_SORT = -(2**63)
 
+IS_LIVE_SALE = (FlashSale.store_id == Store.id) & build_live_flash_sale_condition(bindparam("now"))
+# PostgreSQL's xmin changes with every update of a row, such as the sale of a unit.
+MENU_VERSION = func.concat(
+    Store.catalog_version,
+    select(func.array_agg(func.concat(FlashSale.id, literal_column("flash_sales.xmin"))))
+    .where(IS_LIVE_SALE)
+    .correlate(Store)
+    .scalar_subquery(),
+    type_=Text,
+)
+IS_REQUESTED_STORE = (Store.id == bindparam("store_id")) & IS_LISTED
+SELECT_MENU_VERSION = select(MENU_VERSION).where(IS_REQUESTED_STORE)
 SELECT_MENU_STATE = (
-    select(Store.catalog_version, City.currency, FlashSale)
-    .outerjoin_from(
-        Store,
-        FlashSale,
-        and_(FlashSale.store_id == Store.id, build_live_flash_sale_condition(bindparam("now"))),
-    )
-    .where(Store.id == bindparam("store_id"), IS_LISTED)
+    select(MENU_VERSION, City.currency, FlashSale)
+    .outerjoin_from(Store, FlashSale, IS_LIVE_SALE)
+    .where(IS_REQUESTED_STORE)
 )
 
 _cached_pages: LRUCache[Hashable, bytes] = LRUCache(
@@ -45,7 +53,7 @@ _cached_pages: LRUCache[Hashable, bytes] = LRUCache(
 
 
 class MenuState(NamedTuple):
-    catalog_version: int
+    version: str
     currency: str
     flash_sales_by_item_id: dict[UUID, FlashSale]
 
@@ -58,18 +66,13 @@ def get_item_page_json(store_id: UUID, query: StoreItemsQuery) -> bytes:
     if query.q:
         menu = _fetch_menu_state(store_id)
         return _serialize_page(menu, *search_store_items(store_id, query.q, query, query.section_id))
-    enable_autocommit()
-    menu = _fetch_menu_state(store_id)
-    flash_sale_states = frozenset(
-        (sale.item_id, sale.sale_price, sale.ends_at, sale.stock_cap - sale.sold_count)
-        for sale in menu.flash_sales_by_item_id.values()
-    )
-    key = (store_id, menu.catalog_version, flash_sale_states, query.section_id, query.cursor, query.limit)
-    page_json = _cached_pages.get(key)
+    page_key = (store_id, query.section_id, query.cursor, query.limit)
+    page_json = _cached_pages.get((page_key, _find_menu_version(store_id)))
     if page_json is None:
+        menu = _fetch_menu_state(store_id)
         page_json = _serialize_page(menu, *fetch_menu_page(store_id, query))
         if _cached_pages.getsizeof(page_json) <= MAX_CACHE_BYTES:
-            _cached_pages[key] = page_json
+            _cached_pages[page_key, menu.version] = page_json
     return page_json
 
 
@@ -81,12 +84,17 @@ def get_store_item(store_id: UUID, item_id: UUID) -> ItemResponse:
     return menu.build_response(item)
 
 
+def _find_menu_version(store_id: UUID) -> str | None:
+    rows = fetch_raw_rows(SELECT_MENU_VERSION, {"store_id": store_id, "now": get_current_time()})
+    return rows[0][0] if rows else None
+
+
 def _fetch_menu_state(store_id: UUID) -> MenuState:
     rows = db_session.execute(SELECT_MENU_STATE, {"store_id": store_id, "now": get_current_time()}).all()
     if not rows:
         raise NotFoundError("Store", store_id)
-    catalog_version, currency, _ = rows[0]
-    return MenuState(catalog_version, currency, {sale.item_id: sale for _, _, sale in rows if sale})
+    version, currency, _ = rows[0]
+    return MenuState(version, currency, {sale.item_id: sale for _, _, sale in rows if sale})
 
 
 def _serialize_page(menu: MenuState, items: Sequence[Item], next_cursor: str | None) -> bytes:

@@ -19,6 +19,7 @@ from ataba.models.database import db_session
 from ataba.models.deals.coupon import Coupon
 from ataba.models.deals.flash_sale import FlashSale
 from ataba.schemas.catalog.stores import OptionalPointQuery, StoreDeal, StoreResponse
+from ataba.services.core.raw_rows import fetch_raw_rows
 from ataba.services.deals.live_deals import (
     DISCOUNTS_AVAILABLE_ITEM,
     build_live_coupon_condition,
@@ -49,7 +50,7 @@ STORE_VERSION: ColumnElement[str] = func.concat_ws(
     type_=Text,
 )
 # Add a condition that includes IS_LISTED, and an order, then pass it to fetch_cached_stores.
-SELECT_STORE_VERSIONS = select(Store.id, STORE_VERSION)
+SELECT_STORE_VERSIONS = select(Store.id.cast(Text), STORE_VERSION)
 
 SELECT_STORES_WITH_DEALS = (
     select(Store, STORE_VERSION, HAS_FLASH_SALE, Coupon)
@@ -62,55 +63,63 @@ SELECT_STORES_WITH_DEALS = (
 
 
 class CachedStore(NamedTuple):
-    """`response` describes the store as seen from its own location; see build_store_response."""
+    """`response` and its `json_fields` describe the store from its own location; see serialize_stores."""
 
     version: str
     valid_from: datetime
     valid_until: datetime
+    location: Point
     city_center: Point
     response: StoreResponse
+    json_fields: dict[str, Any]
 
 
-_cached_stores: FIFOCache[UUID, CachedStore] = FIFOCache(MAX_CACHED_STORE_COUNT)
+# Keyed by the id as text, which is several times faster to read and to hash than a UUID.
+_cached_stores: FIFOCache[str, CachedStore] = FIFOCache(MAX_CACHED_STORE_COUNT)
 
 
-def fetch_cached_stores(statement: Select[UUID, str], parameters: dict[str, Any]) -> list[CachedStore]:
+def fetch_cached_stores(statement: Select[str, str], parameters: dict[str, Any]) -> list[CachedStore]:
     """Return the stores that `statement` selects, in its order, and reload those that have changed."""
     now = get_current_time()
-    stores: dict[UUID, CachedStore | None] = {}
-    for store_id, version in db_session.connection().execute(statement, {**parameters, "now": now}).all():
+    stores: dict[str, CachedStore | None] = {}
+    for store_id, version in fetch_raw_rows(statement, {**parameters, "now": now}):
         store = _cached_stores.get(store_id)
         is_current = store and store.version == version and store.valid_from <= now < store.valid_until
         stores[store_id] = store if is_current else None
-    if stale_ids := [store_id for store_id, store in stores.items() if store is None]:
+    if stale_ids := [UUID(store_id) for store_id, store in stores.items() if store is None]:
         loaded_stores = _load_stores(stale_ids, now)
         _cached_stores.update(loaded_stores)
         stores.update(loaded_stores)
     return [store for store in stores.values() if store]
 
 
-def build_store_response(store: CachedStore, query: OptionalPointQuery) -> StoreResponse:
-    """Return `store` with its distance and delivery time to the point of `query`."""
-    response = store.response
-    point = store.city_center if query.lat is None or query.lng is None else Point(query.lat, query.lng)
-    distance_km = calculate_distance_km(Point(response.lat, response.lng), point)
-    travel_minutes = calculate_travel_minutes(distance_km)
-    return response.model_copy(
-        update={
-            "distance_km": round(distance_km, 2),
-            "eta_minutes": response.prep_minutes + travel_minutes,
-            "delivers_to_point": distance_km <= response.delivery_radius_km,
-        }
-    )
+def serialize_stores(stores: Sequence[CachedStore], query: OptionalPointQuery) -> list[dict[str, Any]]:
+    """Return each StoreResponse as JSON fields, with the distance and time to the point of `query`."""
+    point = None if query.lat is None or query.lng is None else Point(query.lat, query.lng)
+    return [_serialize_store(store, point or store.city_center) for store in stores]
 
 
-def _load_stores(store_ids: Sequence[UUID], now: datetime) -> dict[UUID, CachedStore]:
+def build_store_responses(stores: Sequence[CachedStore], query: OptionalPointQuery) -> list[StoreResponse]:
+    return [StoreResponse.model_validate(json_fields) for json_fields in serialize_stores(stores, query)]
+
+
+def _serialize_store(store: CachedStore, point: Point) -> dict[str, Any]:
+    distance_km = calculate_distance_km(store.location, point)
+    return {
+        **store.json_fields,
+        "distanceKm": round(distance_km, 2),
+        "etaMinutes": store.response.prep_minutes + calculate_travel_minutes(distance_km),
+        "deliversToPoint": distance_km <= store.response.delivery_radius_km,
+    }
+
+
+def _load_stores(store_ids: Sequence[UUID], now: datetime) -> dict[str, CachedStore]:
     rows = db_session.execute(SELECT_STORES_WITH_DEALS, {"store_ids": store_ids, "now": now})
     coupons_by_store: defaultdict[tuple[Store, str, bool], list[Coupon]] = defaultdict(list)
     for store, version, has_flash_sale, coupon in rows:
         coupons_by_store[store, version, has_flash_sale].extend([coupon] if coupon else [])
     return {
-        store.id: _build_cached_store(store, version, coupons, has_flash_sale, now)
+        str(store.id): _build_cached_store(store, version, coupons, has_flash_sale, now)
         for (store, version, has_flash_sale), coupons in coupons_by_store.items()
     }
 
@@ -150,7 +159,8 @@ def _build_cached_store(
     )
     change_times = [changes_at, store.busy_until, now + MAX_CACHE_AGE]
     valid_until = min(instant for instant in change_times if instant and instant > now)
-    return CachedStore(version, now, valid_until, store.city.center, response)
+    json_fields = response.model_dump(mode="json")
+    return CachedStore(version, now, valid_until, store.location, store.city.center, response, json_fields)
 
 
 def _build_store_deal(coupon: Coupon, currency: str) -> StoreDeal:

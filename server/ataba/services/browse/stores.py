@@ -4,6 +4,7 @@ from collections.abc import Collection
 from functools import cache, lru_cache
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import ARRAY, Integer, Select, Uuid, any_, bindparam, func, select
 
 from ataba.domain.clock import get_current_date
@@ -15,17 +16,16 @@ from ataba.schemas.catalog.stores import (
     OptionalPointQuery,
     StoreDetailResponse,
     StoreListQuery,
-    StorePage,
     StoreResponse,
     StoreSection,
     StoreSort,
 )
 from ataba.services.browse.store_responses import (
     SELECT_STORE_VERSIONS,
-    build_store_response,
+    build_store_responses,
     fetch_cached_stores,
+    serialize_stores,
 )
-from ataba.services.core.autocommit import enable_autocommit
 from ataba.services.core.transactions import get_row
 from ataba.services.search.paging import OffsetPage
 from ataba.services.search.stores import (
@@ -44,8 +44,8 @@ SELECT_STORES_BY_ID = SELECT_STORE_VERSIONS.where(
 )
 
 
-def list_stores(query: StoreListQuery) -> StorePage:
-    enable_autocommit()
+def get_store_page_json(query: StoreListQuery) -> bytes:
+    """Return a StorePage as JSON."""
     page = OffsetPage.from_query(query)
     # Opening hours are evaluated in Python, so ordering by them needs every matching store.
     row_count = None if query.open_first else page.row_count
@@ -54,9 +54,7 @@ def list_stores(query: StoreListQuery) -> StorePage:
     if query.open_first:
         stores.sort(key=lambda store: not store.response.open)
     page_stores, next_cursor = page.slice_rows(stores)
-    return StorePage(
-        items=[build_store_response(store, query) for store in page_stores], next_cursor=next_cursor
-    )
+    return to_json({"items": serialize_stores(page_stores, query), "nextCursor": next_cursor})
 
 
 def fetch_store_responses(
@@ -64,7 +62,7 @@ def fetch_store_responses(
 ) -> dict[UUID, StoreResponse]:
     """Return those of `store_ids` that customers may see: approved stores in an active city."""
     stores = fetch_cached_stores(SELECT_STORES_BY_ID, {"store_ids": list(store_ids)})
-    return {store.response.id: build_store_response(store, query) for store in stores}
+    return {response.id: response for response in build_store_responses(stores, query)}
 
 
 def get_store_response(store_id: UUID, query: OptionalPointQuery) -> StoreResponse:
@@ -91,7 +89,7 @@ def get_store_details(store_id: UUID, query: OptionalPointQuery) -> StoreDetailR
 
 
 @cache
-def _build_store_list_statement(sort: StoreSort, *, has_text: bool) -> Select[UUID, str]:
+def _build_store_list_statement(sort: StoreSort, *, has_text: bool) -> Select[str, str]:
     statement = SELECT_STORE_VERSIONS.where(MATCHES_FILTERS)
     if has_text:
         statement = statement.where(MATCHES_TEXT).order_by(IS_CLOSE_MATCH.desc())

@@ -21,10 +21,11 @@ from ataba.models.accounts.address import Address
 from ataba.models.catalog.store import Store
 from ataba.models.city import City
 from ataba.models.database import db_session
+from ataba.models.deals.coupon import Coupon
 from ataba.models.deals.rewards import RewardBalance
 from ataba.schemas.checkout.inputs import CartInput
 from ataba.services.checkout.cart_lines import MatchedLine, RefusedLine, build_line_terms, match_cart_lines
-from ataba.services.checkout.coupons import build_coupon_terms, explain_missing_discount, list_usable_coupons
+from ataba.services.checkout.coupons import explain_missing_discount, list_usable_coupons
 from ataba.services.checkout.quotes import Quote, get_available_rewards
 
 CUSTOMER_ID = bindparam("customer_id", type_=Address.user_id.type)
@@ -67,7 +68,7 @@ def evaluate_cart(cart: CartInput, customer_id: UUID | None) -> EvaluatedCart:
     price = price_order(
         lines=[build_line_terms(line) for line in lines.values()],
         delivery_fee=store.delivery_fee,
-        coupons=[build_coupon_terms(coupon) for coupon in coupons],
+        coupons=coupons,
         rewards=SpendableRewards(
             points=balance.points if cart.use_points else 0,
             point_value=city.point_value,
@@ -85,7 +86,7 @@ def evaluate_cart(cart: CartInput, customer_id: UUID | None) -> EvaluatedCart:
         balance=balance,
         distance_km=calculate_distance_km(store.location, address.location) if address else None,
         prep_minutes=store.get_prep_minutes(cart.scheduled_for or now),
-        coupon=next((coupon for coupon in coupons if coupon.id == price.coupon_id), None),
+        coupon=db_session.get_one(Coupon, price.coupon_id) if price.coupon_id else None,
     )
     problems = [
         *_find_timing_problems(store, cart.scheduled_for, now),

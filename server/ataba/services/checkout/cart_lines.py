@@ -4,71 +4,78 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
+from typing import Final, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, select
-from sqlalchemy.orm import load_only
 
-from ataba.domain.catalog.addons import AddonOption
+from ataba.domain.catalog.addons import AddonGroup, AddonOption
 from ataba.domain.checkout.addon_selection import select_addon_options
 from ataba.domain.checkout.pricing import FlashTerms, LineTerms
 from ataba.domain.errors import ReasonCode
 from ataba.domain.money import ZERO
 from ataba.models.catalog.item import Item
-from ataba.models.database import db_session
 from ataba.models.deals.flash_sale import FlashSale
 from ataba.schemas.checkout.inputs import CartLineInput
+from ataba.services.core.raw_rows import fetch_raw_rows
 from ataba.services.deals.live_deals import build_live_flash_sale_condition
 
+# The columns are the fields of CartItem, then those of FlashTerms.
+ITEM_COLUMN_COUNT: Final = 7
 SELECT_ITEMS = (
-    select(Item, FlashSale)
+    select(
+        Item.id,
+        Item.name_en,
+        Item.name_ar,
+        Item.photo_id,
+        Item.price,
+        Item.addon_groups,
+        Item.in_stock & Item.archived_at.is_(None),
+        FlashSale.id,
+        FlashSale.sale_price,
+        FlashSale.reimbursed_price,
+        FlashSale.stock_cap - FlashSale.sold_count,
+    )
     .outerjoin(
         FlashSale, and_(FlashSale.item_id == Item.id, build_live_flash_sale_condition(bindparam("now")))
     )
-    .options(
-        load_only(
-            Item.store_id,
-            Item.name_en,
-            Item.name_ar,
-            Item.photo_id,
-            Item.price,
-            Item.addon_groups,
-            Item.in_stock,
-            Item.archived_at,
-        ),
-        load_only(
-            FlashSale.sale_price, FlashSale.reimbursed_price, FlashSale.stock_cap, FlashSale.sold_count
-        ),
-    )
-    .where(Item.id == any_(bindparam("item_ids", type_=ARRAY(Uuid))))
+    .where(Item.id == any_(bindparam("item_ids", type_=ARRAY(Uuid))), Item.store_id == bindparam("store_id"))
 )
+
+
+class CartItem(NamedTuple):
+    id: UUID
+    name_en: str
+    name_ar: str
+    photo_id: UUID | None
+    price: Decimal
+    addon_groups: list[AddonGroup]
+    is_available: bool
 
 
 @dataclass(frozen=True)
 class MatchedLine:
     line_input: CartLineInput
-    item: Item
+    item: CartItem
     options: list[AddonOption]
-    sale: FlashSale | None
+    sale: FlashTerms | None
 
 
 @dataclass(frozen=True)
 class RefusedLine:
     problem: ReasonCode
-    item: Item | None
+    item: CartItem | None
 
 
 def match_cart_lines(
     line_inputs: Sequence[CartLineInput], store_id: UUID, now: datetime
 ) -> tuple[dict[int, MatchedLine], dict[int, RefusedLine]]:
     """Return the lines that can be ordered and those that cannot, both by line index."""
-    parameters = {"item_ids": [line_input.item_id for line_input in line_inputs], "now": now}
-    rows = db_session.execute(SELECT_ITEMS, parameters)
-    rows_by_item_id = {item.id: (item, sale) for item, sale in rows if item.store_id == store_id}
+    items = _fetch_items([line_input.item_id for line_input in line_inputs], store_id, now)
     lines, refused_lines = {}, {}
     for index, line_input in enumerate(line_inputs):
-        item, sale = rows_by_item_id.get(line_input.item_id, (None, None))
-        if item is None or not item.in_stock or item.archived_at is not None:
+        item, sale = items.get(line_input.item_id, (None, None))
+        if item is None or not item.is_available:
             refused_lines[index] = RefusedLine(ReasonCode.ITEM_UNAVAILABLE, item)
         elif (options := select_addon_options(item.addon_groups, line_input.addons)) is None:
             refused_lines[index] = RefusedLine(ReasonCode.INVALID_ADDONS, item)
@@ -79,9 +86,15 @@ def match_cart_lines(
 
 def build_line_terms(line: MatchedLine) -> LineTerms:
     addons_price = sum((Decimal(option["price"]) for option in line.options), ZERO)
-    flash = _build_flash_terms(line.sale) if line.sale else None
-    return LineTerms(line.item.price, line.line_input.qty, addons_price, flash)
+    return LineTerms(line.item.price, line.line_input.qty, addons_price, line.sale)
 
 
-def _build_flash_terms(sale: FlashSale) -> FlashTerms:
-    return FlashTerms(sale.id, sale.sale_price, sale.reimbursed_price, sale.stock_cap - sale.sold_count)
+def _fetch_items(
+    item_ids: list[UUID], store_id: UUID, now: datetime
+) -> dict[UUID, tuple[CartItem, FlashTerms | None]]:
+    """Return each of the store's `item_ids` with its live flash sale."""
+    items = {}
+    for row in fetch_raw_rows(SELECT_ITEMS, {"item_ids": item_ids, "store_id": store_id, "now": now}):
+        item, sale = CartItem(*row[:ITEM_COLUMN_COUNT]), FlashTerms(*row[ITEM_COLUMN_COUNT:])
+        items[item.id] = item, sale if sale.flash_sale_id else None
+    return items

@@ -1,9 +1,10 @@
 """Ends an order's pending state: it is confirmed, or it fails and nobody but its customer learns of it."""
 
 from datetime import timedelta
+from uuid import UUID
 
 import structlog
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, update
 
 from ataba.adapters.payment_gateway import DeclineReason, GatewayDeclineError
 from ataba.domain.clock import get_current_time
@@ -26,21 +27,34 @@ from ataba.services.payments.operations import schedule_release
 
 PENDING_PAYMENT_TIMEOUT = timedelta(minutes=2)
 
-LOCK_PAYMENT_STATUS = (
-    select(Order.payment_status).where(Order.id == bindparam("order_id")).with_for_update(key_share=True)
+UPDATE_PENDING_ORDER = (
+    update(Order)
+    .where(Order.id == bindparam("order_id"), Order.payment_status == PaymentStatus.PENDING)
+    .values(version=Order.version + 1)
 )
 
 logger = structlog.get_logger()
 
 
-def confirm_order(order: Order) -> None:
-    """Make the locked, pending `order` visible to its store and to dispatch."""
+def confirm_order(order: Order, payment_ref: str | None = None) -> bool:
+    """Make `order` visible to its store and to dispatch. Return False if it is no longer pending.
+
+    `order` is outside the session, so its row and its attributes are both updated here.
+    """
     is_cash = order.pay_method is PayMethod.CASH
-    order.payment_status = PaymentStatus.CASH_DUE if is_cash else PaymentStatus.AUTHORIZED
-    order.confirmed_at = get_current_time()
+    changes = {
+        "payment_status": PaymentStatus.CASH_DUE if is_cash else PaymentStatus.AUTHORIZED,
+        "payment_ref": payment_ref,
+        "confirmed_at": get_current_time(),
+    }
+    if not db_session.connection().execute(UPDATE_PENDING_ORDER, {**changes, "order_id": order.id}).rowcount:
+        return False
+    for name, value in changes.items():
+        setattr(order, name, value)
     announce_order_change(order, actor=Actor.CUSTOMER)
     notify_order_change(order, Actor.CUSTOMER)
     update_dispatch_after_transition(order)
+    return True
 
 
 def authorize_order(order: Order, token: str) -> None:
@@ -49,15 +63,13 @@ def authorize_order(order: Order, token: str) -> None:
     try:
         payment_ref = get_payment_gateway().authorize(order.authorization_key, token, amount, order.currency)
     except GatewayDeclineError as error:
-        raise _fail_checkout(order, error.reason) from error
+        raise _fail_checkout(order.id, error.reason) from error
     except Exception as error:
         # After a timeout or a fault in the adapter, the authorization may exist.
         logger.warning("authorization_unconfirmed", order_id=str(order.id), error_type=type(error).__name__)
-        raise _fail_checkout(order, decline_reason=None) from error
-    if db_session.scalar(LOCK_PAYMENT_STATUS, {"order_id": order.id}) is not PaymentStatus.PENDING:
-        raise _fail_checkout(order, decline_reason=None)
-    order.payment_ref = payment_ref
-    confirm_order(order)
+        raise _fail_checkout(order.id, decline_reason=None) from error
+    if not confirm_order(order, payment_ref):
+        raise _fail_checkout(order.id, decline_reason=None)
     commit_transaction()
 
 
@@ -81,9 +93,9 @@ def build_payment_refusal(order: Order) -> RefusalError:
     return RefusalError(ReasonCode.PAYMENT_DECLINED, f"authorization declined: {reason}", {"reason": reason})
 
 
-def _fail_checkout(order: Order, decline_reason: DeclineReason | None) -> RefusalError:
+def _fail_checkout(order_id: UUID, decline_reason: DeclineReason | None) -> RefusalError:
     """Without a `decline_reason`, schedule a void even if fail_abandoned_orders has already sent one."""
-    lock_row(Order, order.id)
+    order = lock_row(Order, order_id)
     if order.payment_status is PaymentStatus.PENDING:
         _cancel_pending_order(order, decline_reason)
     if decline_reason is None:

@@ -13,6 +13,7 @@ from ataba.domain.money import format_money
 from ataba.models.catalog.store import Store
 from ataba.models.database import db_session
 from ataba.models.deals.coupon import Coupon
+from ataba.services.core.raw_rows import fetch_raw_rows
 from ataba.services.deals.live_deals import (
     IS_UNDER_CUSTOMER_LIMIT,
     build_live_coupon_condition,
@@ -24,9 +25,9 @@ REASON_CODES_BY_STATUS = {
     DealStatus.EXHAUSTED: ReasonCode.COUPON_EXHAUSTED,
 }
 
-
+TERM_COLUMNS = (Coupon.id, Coupon.percent, Coupon.fixed, Coupon.max_discount, Coupon.min_subtotal)
 SELECT_PROMOTIONS = (
-    select(Coupon)
+    select(*TERM_COLUMNS)
     .where(
         Coupon.city_id == bindparam("city_id"),
         Coupon.code.is_(None),
@@ -36,37 +37,33 @@ SELECT_PROMOTIONS = (
     )
     .order_by(Coupon.created_at, Coupon.id)
 )
-SELECT_COUPON_BY_CODE = select(Coupon, IS_UNDER_CUSTOMER_LIMIT).where(
+SELECT_COUPON_BY_CODE = select(Coupon, IS_UNDER_CUSTOMER_LIMIT, *TERM_COLUMNS).where(
     Coupon.city_id == bindparam("city_id"), Coupon.code == bindparam("code")
 )
 
 
 def list_usable_coupons(
     code: str | None, store: Store, customer_id: UUID | None, now: datetime
-) -> list[Coupon]:
+) -> list[CouponTerms]:
     """Return the coupon with `code`, or the store's promotions if there is no code.
 
     Raise RefusalError if `code` is unusable at any subtotal.
     """
     parameters = {"city_id": store.city_id, "store_id": store.id, "customer_id": customer_id, "now": now}
     if not code:
-        return list(db_session.scalars(SELECT_PROMOTIONS, parameters))
+        return [CouponTerms(*terms) for terms in fetch_raw_rows(SELECT_PROMOTIONS, parameters)]
     code = normalize_code(code)
     row = db_session.execute(SELECT_COUPON_BY_CODE, {**parameters, "code": code}).first()
     if row is None:
         raise RefusalError(ReasonCode.COUPON_NOT_FOUND, f"city {store.city_id} has no coupon {code!r}")
-    coupon, is_under_customer_limit = row
+    coupon, is_under_customer_limit = row[:2]
     _validate_availability(coupon, store, now)
     if not is_under_customer_limit:
         raise RefusalError(ReasonCode.COUPON_ALREADY_USED, f"per_user_uses={coupon.per_user_uses} is reached")
-    return [coupon]
+    return [CouponTerms(*row[2:])]
 
 
-def build_coupon_terms(coupon: Coupon) -> CouponTerms:
-    return CouponTerms(coupon.id, coupon.percent, coupon.fixed, coupon.max_discount, coupon.min_subtotal)
-
-
-def explain_missing_discount(coupon: Coupon, subtotal: Decimal, currency: str) -> RefusalError:
+def explain_missing_discount(coupon: CouponTerms, subtotal: Decimal, currency: str) -> RefusalError:
     """Return why the usable `coupon` gave no discount on `subtotal`."""
     if subtotal >= coupon.min_subtotal:
         return RefusalError(ReasonCode.COUPON_NOT_APPLICABLE, f"discount is 0 for subtotal={subtotal}")

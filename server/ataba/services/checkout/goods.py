@@ -7,10 +7,14 @@ from ataba.schemas.checkout.inputs import GoodsOrderInput, GoodsQuoteInput
 from ataba.services.checkout.cart_evaluation import EvaluatedCart, evaluate_cart
 from ataba.services.checkout.placement import place_order
 from ataba.services.checkout.quotes import OrderDraft, Quote, build_order_draft
+from ataba.services.core.transactions import commit_transaction
 
 
 def quote_goods(quote_input: GoodsQuoteInput, customer: User) -> Quote:
-    return _get_orderable_cart(quote_input, customer).quote
+    cart = _get_orderable_cart(quote_input, customer)
+    # Nothing was written, but a rollback would make psycopg drop the connection's prepared statements.
+    commit_transaction()
+    return cart.quote
 
 
 def place_goods_order(order_input: GoodsOrderInput, customer: User, idempotency_key: str) -> Order:
@@ -46,6 +50,7 @@ def _draft_order(order_input: GoodsOrderInput, customer: User) -> OrderDraft:
         dropoff=cart.address,
         dropoff_phone=customer.contact_phone or customer.phone,
         store=store,
+        store_id=store.id,
         store_name_en=store.name_en,
         store_name_ar=store.name_ar,
         pickup_line=store.address_line,

@@ -16,11 +16,14 @@ from ataba.models.accounts.user import User
 from ataba.models.database import db_session
 from ataba.models.orders.order import Order
 from ataba.models.orders.order_event import OrderEvent
+from ataba.models.orders.order_line import OrderLine
 from ataba.schemas.checkout.inputs import PlacementInput
 from ataba.services.checkout.confirmation import authorize_order, build_payment_refusal, confirm_order
 from ataba.services.checkout.quotes import OrderDraft, Quote, build_quote_response
 from ataba.services.checkout.reservations import ReservationConflictError, reserve_order_deals
+from ataba.services.core.bulk_insert import insert_objects
 from ataba.services.core.hashing import compute_keyed_hash
+from ataba.services.core.raw_rows import fetch_raw_rows
 from ataba.services.core.transactions import commit_transaction, roll_back_transaction
 from ataba.services.payments.methods import get_saved_token
 
@@ -44,10 +47,10 @@ def place_order(
     """Return the confirmed order. `draft_order` prices it from the current rows each time it is called."""
     request_hash = compute_keyed_hash(order_input.model_dump_json())
     # This lock serializes one customer's checkouts, for the idempotency key and per-customer coupon limits.
-    is_deletion_pending = db_session.scalar(LOCK_CUSTOMER, {"customer_id": customer.id})
+    [(is_deletion_pending,)] = fetch_raw_rows(LOCK_CUSTOMER, {"customer_id": customer.id})
     parameters = {"customer_id": customer.id, "idempotency_key": idempotency_key}
-    existing_order_id = db_session.scalar(SELECT_ORDER_ID_BY_KEY, parameters)
-    if existing_order_id is not None:
+    if rows := fetch_raw_rows(SELECT_ORDER_ID_BY_KEY, parameters):
+        [(existing_order_id,)] = rows
         return _replay_result(db_session.get_one(Order, existing_order_id), request_hash)
     if is_deletion_pending:
         raise RefusalError(ReasonCode.DELETION_PENDING, f"user {customer.id} has a pending deletion request")
@@ -79,9 +82,8 @@ def place_order(
 
 def _insert_pending_order(order: Order, order_input: PlacementInput, customer: User) -> None:
     prep_time = timedelta(minutes=order.prep_minutes)
-    order.customer = customer
+    order.customer, order.customer_id = customer, customer.id
     order.status = OrderStatus.SCHEDULED if order.scheduled_for else OrderStatus.PLACED
-    order.events = [OrderEvent(status=order.status, actor=Actor.CUSTOMER, actor_id=customer.id)]
     order.placed_at = order.scheduled_for - prep_time if order.scheduled_for else get_current_time()
     order.ready_at = order.placed_at + prep_time
     order.promised_at = order.eta_at = order.ready_at + calculate_travel_time(order.distance_km)
@@ -89,8 +91,14 @@ def _insert_pending_order(order: Order, order_input: PlacementInput, customer: U
     order.payment_status = PaymentStatus.PENDING
     if order_input.require_pin:
         order.delivery_pin = str(secrets.randbelow(10**PIN_DIGIT_COUNT)).zfill(PIN_DIGIT_COUNT)
-    db_session.add(order)
-    db_session.flush()
+    insert_objects(Order, [order])
+    for line in order.lines:
+        line.order_id = order.id
+    insert_objects(OrderLine, order.lines)
+    order.events = [
+        OrderEvent(order_id=order.id, status=order.status, actor=Actor.CUSTOMER, actor_id=customer.id)
+    ]
+    insert_objects(OrderEvent, order.events)
 
 
 def _replay_result(order: Order, request_hash: str) -> Order:

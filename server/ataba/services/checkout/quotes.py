@@ -28,7 +28,7 @@ class Quote:
 
 
 class OrderDraft(NamedTuple):
-    """A quote and the order that it describes, which is not in the session yet."""
+    """A quote and the order that it describes, which is not inserted yet."""
 
     quote: Quote
     order: Order
@@ -45,6 +45,7 @@ def build_order_draft(quote: Quote, dropoff: Address, **kind_specific_fields: ob
         **kind_specific_fields,
         kind=quote.kind,
         city=city,
+        city_id=city.id,
         currency=city.currency,
         point_value=city.point_value,
         points_per_unit=city.points_per_unit,

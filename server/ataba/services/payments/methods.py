@@ -19,6 +19,7 @@ from ataba.services.accounts.users import (
 )
 from ataba.services.core.capabilities import list_pay_methods
 from ataba.services.core.hashing import compute_keyed_hash
+from ataba.services.core.raw_rows import fetch_raw_rows
 from ataba.services.core.transactions import commit_transaction, get_row
 from ataba.services.payments.gateway import get_payment_gateway
 
@@ -42,9 +43,7 @@ def list_saved_methods(customer: User) -> Sequence[PaymentMethod]:
 def get_saved_token(customer: User, pay_method: PayMethod, payment_method_id: UUID | None) -> str:
     """Return the token of `payment_method_id`, or of the newest method of that type if it is None."""
     if pay_method in list_pay_methods():
-        for method_id, token in db_session.execute(
-            SELECT_TOKENS, {"user_id": customer.id, "type": pay_method}
-        ):
+        for method_id, token in fetch_raw_rows(SELECT_TOKENS, {"user_id": customer.id, "type": pay_method}):
             if payment_method_id in (None, method_id):
                 return token
     raise RefusalError(

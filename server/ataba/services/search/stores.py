@@ -1,5 +1,7 @@
 """SQL conditions that select stores. Their bind parameters are the fields of StoreListQuery."""
 
+import json
+
 from sqlalchemy import (
     ColumnElement,
     Double,
@@ -36,7 +38,7 @@ def _build_distance_km() -> ColumnElement[float]:
 
 
 def _build_cuisine_match(query_text: ColumnElement[str]) -> ColumnElement[bool]:
-    keywords_by_cuisine = literal(CUISINE_KEYWORDS, JSONB)
+    keywords_by_cuisine = literal(json.dumps(CUISINE_KEYWORDS)).cast(JSONB)
     cuisines = func.jsonb_each_text(keywords_by_cuisine).table_valued("key", "value")
     matching_cuisines = select(func.array_agg(cuisines.c.key)).where(
         build_text_match(normalize_search_text(cuisines.c.value), query_text)
