@@ -4,7 +4,7 @@ import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { REPORT_INTERVALS_MS } from '../../app/src/constants/riderTracking.js';
-import { createSocketClient } from '../../app/src/services/socketClient.js';
+import { createSocketClient, maintainConnection } from '../../app/src/services/socketClient.js';
 import { emitEvent } from '../../app/src/services/socketRequests.js';
 
 // A multiple of the report interval, so that the reports are spread evenly.
@@ -31,7 +31,8 @@ function connectSocket(user) {
     sendRequest(user, 'GET', '/orders?scope=active');
   });
   socket.on('disconnect', () => writeEvent('disconnected'));
-  return socket.connect();
+  maintainConnection(socket);
+  return socket;
 }
 
 function startCustomer(orderId, customer) {

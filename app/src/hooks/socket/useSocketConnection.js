@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { maintainConnection } from '../../services/socketClient';
 import { useSessionStore } from '../../state/sessionStore';
 import { useIsOnline } from '../core/useIsOnline';
 import { useSocketEvent } from './useSocketEvent';
-
-const REFUSAL_RETRY_INTERVAL_MS = 15_000;
 
 /** Keeps the socket connected while a user is signed in and the device is online. */
 export function useSocketConnection() {
@@ -15,15 +14,7 @@ export function useSocketConnection() {
 
   useEffect(() => {
     if (!token || !isOnline) return undefined;
-    socket.connect();
-    // Socket.IO reconnects by itself, except after the server refused or closed the connection.
-    const timer = setInterval(() => {
-      if (!socket.active) socket.connect();
-    }, REFUSAL_RETRY_INTERVAL_MS);
-    return () => {
-      clearInterval(timer);
-      socket.disconnect();
-    };
+    return maintainConnection(socket);
   }, [socket, token, isOnline]);
 
   // After this event the server sends nothing until the socket authenticates again.
