@@ -608,6 +608,13 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("archived_at IS NULL"),
     )
+    op.create_index(
+        op.f("ix_items_store_id_sort_id"),
+        "items",
+        ["store_id", "sort", "id"],
+        unique=False,
+        postgresql_where=sa.text("archived_at IS NULL AND NOT in_stock"),
+    )
     op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1383,6 +1390,11 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_orders_city_id_created_at"), table_name="orders")
     op.drop_table("orders")
+    op.drop_index(
+        op.f("ix_items_store_id_sort_id"),
+        table_name="items",
+        postgresql_where=sa.text("archived_at IS NULL AND NOT in_stock"),
+    )
     op.drop_index(
         op.f("ix_items_store_id_sku"), table_name="items", postgresql_where=sa.text("archived_at IS NULL")
     )
