@@ -2,6 +2,7 @@ from functools import partial
 
 from flask import request, session
 from flask_socketio import SocketIO, join_room
+from gevent.lock import BoundedSemaphore
 from socketio import PubSubManager
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
@@ -11,13 +12,18 @@ from ataba.middleware.errors import DATABASE_OUTAGE_ERRORS, report_database_outa
 from ataba.middleware.socket_sessions import SocketSessionMonitor
 from ataba.services.accounts.sessions import decode_session_id, find_session_user
 
+# After a restart all clients reconnect, and each refetches once admitted. Admitting one at a time keeps
+# those requests from exhausting the connection pool, which checkouts and rider locations need too.
+authentication_lock = BoundedSemaphore(1)
+
 
 def authenticate_socket(monitor: SocketSessionMonitor, auth: object = None) -> None:
     """Admit a client whose `auth` is `{token}` with a valid session token, and subscribe it to its events."""
     token = auth.get("token") if isinstance(auth, dict) else None
     session_id = decode_session_id(token) if isinstance(token, str) and token.isascii() else None
     try:
-        user = find_session_user(session_id)
+        with authentication_lock:
+            user = find_session_user(session_id)
     except DATABASE_OUTAGE_ERRORS as error:
         raise SocketRefusedError(report_database_outage(error).code) from error
     if session_id is None or user is None:
