@@ -53,6 +53,16 @@ test('an unreadable keystore starts the app as a guest', async () => {
   expect(useSessionStore.getState()).toEqual(GUEST_SESSION);
 });
 
+test('a user without a token leaves no cached data for the guest', async () => {
+  await saveState(STORAGE_KEYS.session, { user: USER });
+  await AsyncStorage.setItem(STORAGE_KEYS.queryCache, '{}');
+  secureStorage.getItem.mockResolvedValue(null);
+
+  await launchApp();
+
+  expect(await AsyncStorage.getItem(STORAGE_KEYS.queryCache)).toBeNull();
+});
+
 test('corrupt saved state starts the app as a guest', async () => {
   await AsyncStorage.setItem(STORAGE_KEYS.session, '{"state":');
 
