@@ -113,7 +113,7 @@ test('grocery', async ({ openApp }) => {
   // A dialog keeps the language that it was opened in.
   await getFirstButton(page, 'Keep my cart').click();
   await page.evaluate(() => window.atabaPreview.settingsStore.setState({ language: 'ar' }));
-  await getFirstButton(page, 'أضف إلى السلة').click();
+  await getFirstButton(page, 'أضف للسلة').click();
   await captureScreen(page, 'browse/replace-cart-arabic');
 });
 

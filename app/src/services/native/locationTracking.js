@@ -76,9 +76,9 @@ async function assertPreciseLocation() {
 
 /** Android hides the foreground service's notification without this permission. Tracking works either way. */
 async function requestNotificationPermission() {
-  if (Platform.OS !== 'android' || Platform.Version < NOTIFICATION_PERMISSION_API_LEVEL) return;
-  // The prompt ends with a return to the foreground, which starts tracking again.
-  if (hasRequestedNotifications) return;
+  const isRequired = Platform.OS === 'android' && Platform.Version >= NOTIFICATION_PERMISSION_API_LEVEL;
+  // Requested once per launch, because the prompt ends with a return to the foreground, which restarts tracking.
+  if (!isRequired || hasRequestedNotifications) return;
   hasRequestedNotifications = true;
   await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
 }
