@@ -2,9 +2,11 @@
 
 from collections.abc import Iterable
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 
 from ataba.domain.clock import get_current_time
@@ -17,6 +19,7 @@ from ataba.services.core.transactions import publish_after_commit, run_after_com
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
+MAX_CACHED_TOKEN_COUNT = 10_000
 
 SELECT_SESSION_USER = (
     select(User)
@@ -34,15 +37,14 @@ def create_session(user: User) -> str:
     user_session = UserSession(id=uuid4(), user_id=user.id, expires_at=get_current_time() + SESSION_LIFETIME)
     db_session.add(user_session)
     claims = {"sid": str(user_session.id), "exp": user_session.expires_at}
-    return jwt.encode(claims, _load_signing_key(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(get_settings().secret_key), TOKEN_ALGORITHM)
 
 
 def decode_session_id(token: str) -> UUID | None:
     try:
-        claims = jwt.decode(token, _load_signing_key(), [TOKEN_ALGORITHM])
+        return _verify_token(token, get_settings().secret_key)
     except jwt.InvalidTokenError:
         return None
-    return UUID(claims["sid"])
 
 
 def find_session_user(session_id: UUID | None) -> User | None:
@@ -65,5 +67,11 @@ def announce_account_change(user_id: UUID) -> None:
     run_after_commit(lambda: get_adapters().event_publisher.unsubscribe_user(user_id))
 
 
-def _load_signing_key() -> jwt.Key:
-    return jwt.Key.load(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+@lru_cache(MAX_CACHED_TOKEN_COUNT)
+def _verify_token(token: str, secret_key: SecretStr) -> UUID:
+    """Return the session id. Caching extends no access: every request reads the session's row and expiry."""
+    return UUID(jwt.decode(token, _load_signing_key(secret_key), [TOKEN_ALGORITHM])["sid"])
+
+
+def _load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)

@@ -7,6 +7,7 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 from cachetools import FIFOCache
+from pydantic_core import to_json
 from sqlalchemy import ColumnElement, Select, Text, bindparam, exists, func, literal_column, select
 from sqlalchemy.orm import contains_eager
 
@@ -30,6 +31,7 @@ from ataba.services.photos.urls import build_photo_url
 MAX_CACHED_STORE_COUNT = 5000
 # An open state looks only a week ahead, so one that foresees no change is still recomputed.
 MAX_CACHE_AGE = timedelta(days=1)
+POINT_FIELDS = {"distance_km", "eta_minutes", "delivers_to_point"}
 
 NOW = bindparam("now", type_=Coupon.starts_at.type)
 IS_LIVE_STORE_COUPON = (Coupon.store_id == Store.id) & build_live_coupon_condition(NOW)
@@ -63,7 +65,7 @@ SELECT_STORES_WITH_DEALS = (
 
 
 class CachedStore(NamedTuple):
-    """`response` and its `json_fields` describe the store from its own location; see serialize_stores."""
+    """`response` describes the store from its own location. `shared_json` is it without POINT_FIELDS."""
 
     version: str
     valid_from: datetime
@@ -71,7 +73,7 @@ class CachedStore(NamedTuple):
     location: Point
     city_center: Point
     response: StoreResponse
-    json_fields: dict[str, Any]
+    shared_json: bytes
 
 
 # Keyed by the id as text, which is several times faster to read and to hash than a UUID.
@@ -93,24 +95,24 @@ def fetch_cached_stores(statement: Select[str, str], parameters: dict[str, Any])
     return [store for store in stores.values() if store]
 
 
-def serialize_stores(stores: Sequence[CachedStore], query: OptionalPointQuery) -> list[dict[str, Any]]:
-    """Return each StoreResponse as JSON fields, with the distance and time to the point of `query`."""
+def serialize_stores(stores: Sequence[CachedStore], query: OptionalPointQuery) -> list[bytes]:
+    """Return each StoreResponse as JSON, with the distance and time to the point of `query`."""
     point = None if query.lat is None or query.lng is None else Point(query.lat, query.lng)
     return [_serialize_store(store, point or store.city_center) for store in stores]
 
 
 def build_store_responses(stores: Sequence[CachedStore], query: OptionalPointQuery) -> list[StoreResponse]:
-    return [StoreResponse.model_validate(json_fields) for json_fields in serialize_stores(stores, query)]
+    return [StoreResponse.model_validate_json(store_json) for store_json in serialize_stores(stores, query)]
 
 
-def _serialize_store(store: CachedStore, point: Point) -> dict[str, Any]:
+def _serialize_store(store: CachedStore, point: Point) -> bytes:
     distance_km = calculate_distance_km(store.location, point)
-    return {
-        **store.json_fields,
+    point_fields = {
         "distanceKm": round(distance_km, 2),
         "etaMinutes": store.response.prep_minutes + calculate_travel_minutes(distance_km),
         "deliversToPoint": distance_km <= store.response.delivery_radius_km,
     }
+    return store.shared_json.removesuffix(b"}") + b"," + to_json(point_fields).removeprefix(b"{")
 
 
 def _load_stores(store_ids: Sequence[UUID], now: datetime) -> dict[str, CachedStore]:
@@ -159,8 +161,8 @@ def _build_cached_store(
     )
     change_times = [changes_at, store.busy_until, now + MAX_CACHE_AGE]
     valid_until = min(instant for instant in change_times if instant and instant > now)
-    json_fields = response.model_dump(mode="json")
-    return CachedStore(version, now, valid_until, store.location, store.city.center, response, json_fields)
+    shared_json = to_json(response, exclude=POINT_FIELDS)
+    return CachedStore(version, now, valid_until, store.location, store.city.center, response, shared_json)
 
 
 def _build_store_deal(coupon: Coupon, currency: str) -> StoreDeal:

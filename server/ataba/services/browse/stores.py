@@ -54,7 +54,8 @@ def get_store_page_json(query: StoreListQuery) -> bytes:
     if query.open_first:
         stores.sort(key=lambda store: not store.response.open)
     page_stores, next_cursor = page.slice_rows(stores)
-    return to_json({"items": serialize_stores(page_stores, query), "nextCursor": next_cursor})
+    items_json = b",".join(serialize_stores(page_stores, query))
+    return b'{"items":[%b],"nextCursor":%b}' % (items_json, to_json(next_cursor))
 
 
 def fetch_store_responses(
