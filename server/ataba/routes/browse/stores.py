@@ -2,7 +2,6 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 from flask import Response
-from pydantic_core import to_json
 
 from ataba.middleware.authentication import find_optional_user
 from ataba.schemas.catalog.items import (
@@ -20,7 +19,7 @@ from ataba.schemas.catalog.stores import (
     StoreListQuery,
     StorePage,
 )
-from ataba.services.browse.item_search import search_city_items
+from ataba.services.browse.item_search import get_search_page_json
 from ataba.services.browse.menus import get_item_page_json, get_store_item
 from ataba.services.browse.recommendations import list_recommended_stores
 from ataba.services.browse.stores import get_store_details, get_store_page_json
@@ -29,7 +28,7 @@ blueprint = APIBlueprint("stores", __name__)
 
 
 def build_json_response(body: bytes) -> Response:
-    """Send JSON from pydantic as it is. APIFlask would convert a model to a dict and serialize that."""
+    """Send serialized JSON as it is. APIFlask would convert a model to a dict and serialize that."""
     return Response(body, mimetype="application/json")
 
 
@@ -66,7 +65,7 @@ def get_item(store_id: UUID, item_id: UUID) -> ItemResponse:
 @blueprint.output(ItemSearchPage)
 def search_items(query: ItemSearchQuery) -> Response:
     """Search the in-stock items of every store that passes the filters."""
-    return build_json_response(to_json(search_city_items(query)))
+    return build_json_response(get_search_page_json(query))
 
 
 @blueprint.get("/recommendations")

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import and_, bindparam, select
 
 from ataba.domain.clock import get_current_time
@@ -10,11 +11,13 @@ from ataba.models.catalog.item import Item
 from ataba.models.catalog.store import Store
 from ataba.models.database import db_session
 from ataba.models.deals.flash_sale import FlashSale
-from ataba.schemas.catalog.items import ItemSearchPage, ItemSearchQuery, ItemSearchResult
+from ataba.schemas.catalog.items import ItemSearchQuery
 from ataba.services.browse.items import build_item_response
-from ataba.services.browse.stores import fetch_store_responses
+from ataba.services.browse.json_fragments import build_page_json, merge_json_objects
+from ataba.services.browse.store_responses import serialize_stores
+from ataba.services.browse.stores import fetch_listed_stores
 from ataba.services.deals.live_deals import build_live_flash_sale_condition
-from ataba.services.search.items import search_items
+from ataba.services.search.items import FoundItem, search_items
 from ataba.services.search.stores import MATCHES_FILTERS
 
 IS_ORDERABLE_IN_CITY = and_(
@@ -28,18 +31,24 @@ SELECT_LIVE_FLASH_SALES = select(FlashSale).where(
 )
 
 
-def search_city_items(query: ItemSearchQuery) -> ItemSearchPage:
+def get_search_page_json(query: ItemSearchQuery) -> bytes:
+    """Return an ItemSearchPage as JSON."""
     items, next_cursor = search_items(IS_ORDERABLE_IN_CITY, query.model_dump(), query.q, query)
-    stores = fetch_store_responses({item.store_id for item in items}, query)
+    cached_stores = fetch_listed_stores({item.store_id for item in items})
+    stores = {store.response.id: store.response for store in cached_stores}
+    store_jsons = dict(zip(stores, serialize_stores(cached_stores, query), strict=True))
     sales = _fetch_flash_sales(items) if any(store.has_flash_sale for store in stores.values()) else {}
     results = [
-        ItemSearchResult(**vars(build_item_response(item, store.currency, sales.get(item.id))), store=store)
+        merge_json_objects(
+            to_json(build_item_response(item, store.currency, sales.get(item.id))),
+            b'{"store":%b}' % store_jsons[store.id],
+        )
         for item in items
         if (store := stores.get(item.store_id))
     ]
-    return ItemSearchPage(items=results, next_cursor=next_cursor)
+    return build_page_json(results, next_cursor)
 
 
-def _fetch_flash_sales(items: Sequence[Item]) -> dict[UUID, FlashSale]:
+def _fetch_flash_sales(items: Sequence[FoundItem]) -> dict[UUID, FlashSale]:
     parameters = {"item_ids": [item.id for item in items], "now": get_current_time()}
     return {sale.item_id: sale for sale in db_session.scalars(SELECT_LIVE_FLASH_SALES, parameters)}

@@ -5,9 +5,12 @@ from ataba.models.catalog.item import Item
 from ataba.models.deals.flash_sale import FlashSale
 from ataba.schemas.catalog.items import ItemFlashSale, ItemResponse
 from ataba.services.photos.urls import build_photo_url
+from ataba.services.search.items import FoundItem
 
 
-def build_item_response(item: Item, currency: str, flash_sale: FlashSale | None = None) -> ItemResponse:
+def build_item_response(
+    item: Item | FoundItem, currency: str, flash_sale: FlashSale | None = None
+) -> ItemResponse:
     """`flash_sale` must be live. It is omitted if the item's price has dropped to the sale price or below."""
     item_flash_sale = None
     if flash_sale is not None and flash_sale.sale_price < item.price:

@@ -21,7 +21,7 @@ from ataba.services.browse.items import build_item_response
 from ataba.services.core.pagination import decode_cursor, encode_cursor
 from ataba.services.core.raw_rows import fetch_raw_rows
 from ataba.services.deals.live_deals import build_live_flash_sale_condition
-from ataba.services.search.items import search_store_items
+from ataba.services.search.items import FoundItem, search_store_items
 from ataba.services.search.stores import IS_LISTED
 
 MAX_CACHE_BYTES = 24 * 1024 * 1024
@@ -57,7 +57,7 @@ class MenuState(NamedTuple):
     currency: str
     flash_sales_by_item_id: dict[UUID, FlashSale]
 
-    def build_response(self, item: Item) -> ItemResponse:
+    def build_response(self, item: Item | FoundItem) -> ItemResponse:
         return build_item_response(item, self.currency, self.flash_sales_by_item_id.get(item.id))
 
 
@@ -97,7 +97,7 @@ def _fetch_menu_state(store_id: UUID) -> MenuState:
     return MenuState(version, currency, {sale.item_id: sale for _, _, sale in rows if sale})
 
 
-def _serialize_page(menu: MenuState, items: Sequence[Item], next_cursor: str | None) -> bytes:
+def _serialize_page(menu: MenuState, items: Sequence[Item | FoundItem], next_cursor: str | None) -> bytes:
     return to_json(ItemPage(items=[menu.build_response(item) for item in items], next_cursor=next_cursor))
 
 

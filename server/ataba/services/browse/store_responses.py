@@ -20,6 +20,7 @@ from ataba.models.database import db_session
 from ataba.models.deals.coupon import Coupon
 from ataba.models.deals.flash_sale import FlashSale
 from ataba.schemas.catalog.stores import OptionalPointQuery, StoreDeal, StoreResponse
+from ataba.services.browse.json_fragments import merge_json_objects
 from ataba.services.core.raw_rows import fetch_raw_rows
 from ataba.services.deals.live_deals import (
     DISCOUNTS_AVAILABLE_ITEM,
@@ -112,7 +113,7 @@ def _serialize_store(store: CachedStore, point: Point) -> bytes:
         "etaMinutes": store.response.prep_minutes + calculate_travel_minutes(distance_km),
         "deliversToPoint": distance_km <= store.response.delivery_radius_km,
     }
-    return store.shared_json.removesuffix(b"}") + b"," + to_json(point_fields).removeprefix(b"{")
+    return merge_json_objects(store.shared_json, to_json(point_fields))
 
 
 def _load_stores(store_ids: Sequence[UUID], now: datetime) -> dict[str, CachedStore]:

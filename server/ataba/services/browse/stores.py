@@ -4,7 +4,6 @@ from collections.abc import Collection
 from functools import cache, lru_cache
 from uuid import UUID
 
-from pydantic_core import to_json
 from sqlalchemy import ARRAY, Integer, Select, Uuid, any_, bindparam, func, select
 
 from ataba.domain.clock import get_current_date
@@ -20,8 +19,10 @@ from ataba.schemas.catalog.stores import (
     StoreSection,
     StoreSort,
 )
+from ataba.services.browse.json_fragments import build_page_json
 from ataba.services.browse.store_responses import (
     SELECT_STORE_VERSIONS,
+    CachedStore,
     build_store_responses,
     fetch_cached_stores,
     serialize_stores,
@@ -54,15 +55,18 @@ def get_store_page_json(query: StoreListQuery) -> bytes:
     if query.open_first:
         stores.sort(key=lambda store: not store.response.open)
     page_stores, next_cursor = page.slice_rows(stores)
-    items_json = b",".join(serialize_stores(page_stores, query))
-    return b'{"items":[%b],"nextCursor":%b}' % (items_json, to_json(next_cursor))
+    return build_page_json(serialize_stores(page_stores, query), next_cursor)
+
+
+def fetch_listed_stores(store_ids: Collection[UUID]) -> list[CachedStore]:
+    """Return those of `store_ids` that customers may see: approved stores in an active city."""
+    return fetch_cached_stores(SELECT_STORES_BY_ID, {"store_ids": list(store_ids)})
 
 
 def fetch_store_responses(
     store_ids: Collection[UUID], query: OptionalPointQuery
 ) -> dict[UUID, StoreResponse]:
-    """Return those of `store_ids` that customers may see: approved stores in an active city."""
-    stores = fetch_cached_stores(SELECT_STORES_BY_ID, {"store_ids": list(store_ids)})
+    stores = fetch_listed_stores(store_ids)
     return {response.id: response for response in build_store_responses(stores, query)}
 
 

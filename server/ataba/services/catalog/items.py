@@ -20,9 +20,10 @@ from ataba.services.catalog.ownership import lock_owned_catalog, mark_catalog_ch
 from ataba.services.catalog.sections import get_section
 from ataba.services.core.transactions import commit_transaction
 from ataba.services.photos.uploads import prepare_photo_change
+from ataba.services.search.items import FoundItem
 
 
-def build_own_item_response(item: Item, currency: str) -> OwnItemResponse:
+def build_own_item_response(item: Item | FoundItem, currency: str) -> OwnItemResponse:
     return OwnItemResponse(**dict(build_item_response(item, currency)), sku=item.sku, photo_id=item.photo_id)
 
 

@@ -1,8 +1,9 @@
 """Item search. Names that contain every typed word are found first; without any, similar names are."""
 
 from collections.abc import Mapping, Sequence
+from decimal import Decimal
 from functools import cache
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import (
@@ -18,10 +19,12 @@ from sqlalchemy import (
     union,
 )
 
+from ataba.domain.catalog.addons import AddonGroup
 from ataba.models.catalog.item import Item
 from ataba.models.catalog.search_text import LANGUAGE_SEPARATOR
 from ataba.models.database import db_session
 from ataba.schemas.base import PageQuery
+from ataba.services.core.raw_rows import fetch_raw_rows
 from ataba.services.search.paging import OffsetPage
 from ataba.services.search.text import MIN_WORD_SIMILARITY, normalize_search_text
 
@@ -51,9 +54,29 @@ IS_IN_STORE = Item.store_id == bindparam("store_id")
 IS_IN_SECTION = and_(IS_IN_STORE, Item.section_id == bindparam("section_id"))
 
 
+class FoundItem(NamedTuple):
+    """The columns of Item that responses need."""
+
+    id: UUID
+    store_id: UUID
+    section_id: UUID
+    sku: str | None
+    name_en: str
+    name_ar: str
+    description_en: str
+    description_ar: str
+    price: Decimal
+    photo_id: UUID | None
+    in_stock: bool
+    addon_groups: list[AddonGroup]
+
+
+ItemSearch = Select[*tuple[Any, ...]]
+
+
 def search_store_items(
     store_id: UUID, query_text: str, page_query: PageQuery, section_id: UUID | None = None
-) -> tuple[Sequence[Item], str | None]:
+) -> tuple[Sequence[FoundItem], str | None]:
     """Return one page of the store's unarchived items, best match first, and the next cursor."""
     scope = IS_IN_STORE if section_id is None else IS_IN_SECTION
     return search_items(scope, {"store_id": store_id, "section_id": section_id}, query_text, page_query)
@@ -61,10 +84,10 @@ def search_store_items(
 
 def search_items(
     scope: ColumnElement[bool], scope_parameters: Mapping[str, Any], query_text: str, page_query: PageQuery
-) -> tuple[Sequence[Item], str | None]:
+) -> tuple[Sequence[FoundItem], str | None]:
     """Search the items that satisfy `scope`, which must be a constant because statements are cached by it."""
     page = OffsetPage.from_query(page_query)
-    normalized_text = db_session.scalars(PREPARE_SEARCH, {"query_text": query_text}).one()
+    normalized_text = db_session.connection().execute(PREPARE_SEARCH, {"query_text": query_text}).scalar_one()
     words = normalized_text.split()[:MAX_WORD_COUNT]
     if not words:
         return [], None
@@ -76,15 +99,13 @@ def search_items(
         "first_word": first_word,
         "row_count": page.row_count,
     }
+    exact_search = _build_exact_search(scope, len(words))
     fuzzy_search = _build_fuzzy_search(scope, has_several_words=len(words) > 1)
-    items = (
-        db_session.scalars(_build_exact_search(scope, len(words)), parameters).all()
-        or db_session.scalars(fuzzy_search, parameters).all()
-    )
-    if not items and len(first_word) >= MIN_RELAXED_WORD_LENGTH:
+    rows = fetch_raw_rows(exact_search, parameters) or fetch_raw_rows(fuzzy_search, parameters)
+    if not rows and len(first_word) >= MIN_RELAXED_WORD_LENGTH:
         db_session.execute(RELAX_THRESHOLD)
-        items = db_session.scalars(fuzzy_search, parameters).all()
-    return page.slice_rows(items)
+        rows = fetch_raw_rows(fuzzy_search, parameters)
+    return page.slice_rows([FoundItem(*row) for row in rows])
 
 
 def _build_like_pattern(word: str) -> str:
@@ -103,14 +124,14 @@ def _select_matches(*conditions: ColumnElement[bool]) -> Select[UUID, str]:
 
 
 @cache
-def _build_exact_search(scope: ColumnElement[bool], word_count: int) -> Select[Item]:
+def _build_exact_search(scope: ColumnElement[bool], word_count: int) -> ItemSearch:
     patterns = [Item.search_text.like(bindparam(f"pattern_{index}")) for index in range(word_count)]
     matches = _select_matches(scope, *patterns).subquery()
     return _rank_matches(matches, preselection_order=func.length(matches.c.search_text))
 
 
 @cache
-def _build_fuzzy_search(scope: ColumnElement[bool], *, has_several_words: bool) -> Select[Item]:
+def _build_fuzzy_search(scope: ColumnElement[bool], *, has_several_words: bool) -> ItemSearch:
     """Match the whole text, and also its first word alone, which usually names the dish or the brand."""
     texts = [FIRST_WORD, QUERY_TEXT] if has_several_words else [QUERY_TEXT]
     statements = [
@@ -121,10 +142,10 @@ def _build_fuzzy_search(scope: ColumnElement[bool], *, has_several_words: bool) 
     return _rank_matches(matches, preselection_order=-func.word_similarity(QUERY_TEXT, matches.c.search_text))
 
 
-def _rank_matches(matches: Subquery, preselection_order: ColumnElement[Any]) -> Select[Item]:
+def _rank_matches(matches: Subquery, preselection_order: ColumnElement[Any]) -> ItemSearch:
     candidates = select(matches).order_by(preselection_order, matches.c.id).limit(MAX_RESULT_COUNT).subquery()
     return (
-        select(Item)
+        select(*(getattr(Item, name) for name in FoundItem._fields))
         .join(candidates, candidates.c.id == Item.id)
         .order_by(_build_relevance(candidates.c.search_text).desc(), Item.id)
         .limit(bindparam("row_count"))
