@@ -10,10 +10,10 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from ataba.adapters.registry import Adapters
 from ataba.config import Settings
 from ataba.middleware.errors import register_error_handlers
-from ataba.middleware.observability import register_observability
+from ataba.middleware.observability import ObservabilityMiddleware
 from ataba.middleware.rate_limits import register_rate_limits
 from ataba.middleware.request_parsing import ApiRequest
-from ataba.middleware.security_headers import add_security_headers
+from ataba.middleware.security_headers import SecurityHeadersMiddleware
 from ataba.models.database import close_session, create_database_engine, db_session
 from ataba.module_loading import import_package_modules
 from ataba.openapi import configure_openapi
@@ -48,8 +48,7 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     app.teardown_appcontext(lambda _error: close_session())
 
     Mail(app)
-    register_observability(app)
-    app.after_request(add_security_headers)
+    app.wsgi_app = ObservabilityMiddleware(SecurityHeadersMiddleware(app.wsgi_app))  # type: ignore[method-assign]  # Flask's documented way to add WSGI middleware.
     register_error_handlers(app)
     register_rate_limits(app, settings)
     if settings.cors_origins:

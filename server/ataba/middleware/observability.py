@@ -3,10 +3,13 @@
 import os
 import re
 import time
+from collections.abc import Iterable
 from functools import cache
+from typing import Any
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 import structlog
-from flask import Flask, Response, g, request
+from flask import Request
 from prometheus_client import REGISTRY, CollectorRegistry, Histogram, generate_latest, multiprocess
 
 REQUEST_ID_PATTERN = re.compile(r"[\w-]{8,64}", re.ASCII)
@@ -18,25 +21,30 @@ get_duration_metric = cache(REQUEST_DURATION.labels)
 logger = structlog.get_logger()
 
 
-def start_request() -> None:
-    supplied_id = request.environ.get("HTTP_X_REQUEST_ID", "")
-    request_id = supplied_id if REQUEST_ID_PATTERN.fullmatch(supplied_id) else os.urandom(16).hex()
-    g.request_trace = (request_id, time.perf_counter())
-    structlog.contextvars.bind_contextvars(request_id=request_id)
+class ObservabilityMiddleware:
+    def __init__(self, wsgi_app: WSGIApplication) -> None:
+        self.wsgi_app = wsgi_app
+
+    def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        start_time = time.perf_counter()
+        supplied_id = environ.get("HTTP_X_REQUEST_ID", "")
+        request_id = supplied_id if REQUEST_ID_PATTERN.fullmatch(supplied_id) else os.urandom(16).hex()
+        structlog.contextvars.bind_contextvars(request_id=request_id)
+
+        def start_recorded_response(status: str, headers: list[tuple[str, str]], exc_info: Any = None) -> Any:
+            record_request(environ["werkzeug.request"], int(status[:3]), time.perf_counter() - start_time)
+            return start_response(status, [*headers, ("X-Request-Id", request_id)], exc_info)
+
+        return self.wsgi_app(environ, start_recorded_response)
 
 
-def record_request(response: Response) -> Response:
-    request_id, start_time = g.request_trace
-    duration_seconds = time.perf_counter() - start_time
-    url_rule, status = request.url_rule, response.status_code
+def record_request(request: Request, status: int, duration_seconds: float) -> None:
     # An unmatched request may carry any method, which must not become a metric label.
-    method, route = (request.method, url_rule.rule) if url_rule else ("", "unmatched")
+    method, route = (request.method, request.url_rule.rule) if request.url_rule else ("", "unmatched")
     get_duration_metric(method, route, status).observe(duration_seconds)
     logger.info(
         "request", method=method, route=route, status=status, duration_ms=round(duration_seconds * 1000, 1)
     )
-    response.headers.add("X-Request-Id", request_id)
-    return response
 
 
 def render_metrics() -> bytes:
@@ -46,8 +54,3 @@ def render_metrics() -> bytes:
     registry = CollectorRegistry()
     multiprocess.MultiProcessCollector(registry)  # type: ignore[no-untyped-call]  # The library has no annotation here.
     return generate_latest(registry)
-
-
-def register_observability(app: Flask) -> None:
-    app.before_request(start_request)
-    app.after_request(record_request)

@@ -29,7 +29,7 @@ blueprint = APIBlueprint("stores", __name__)
 
 def build_json_response(body: bytes) -> Response:
     """Send serialized JSON as it is. APIFlask would convert a model to a dict and serialize that."""
-    return Response(body, mimetype="application/json")
+    return Response(body, content_type="application/json")
 
 
 @blueprint.get("/stores")

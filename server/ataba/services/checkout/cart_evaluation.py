@@ -36,7 +36,17 @@ SELECT_STORE_ADDRESS_AND_BALANCE = (
     .outerjoin(
         RewardBalance, and_(RewardBalance.user_id == CUSTOMER_ID, RewardBalance.currency == City.currency)
     )
-    .options(contains_eager(Store.city))
+    .options(
+        contains_eager(Store.city).load_only(
+            City.currency,
+            City.time_zone,
+            City.active,
+            City.commission_percent,
+            City.points_per_unit,
+            City.point_value,
+            City.cashback_percent,
+        )
+    )
     .where(Store.id == bindparam("store_id"))
 )
 
