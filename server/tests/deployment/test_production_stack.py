@@ -6,10 +6,11 @@ from queue import Queue
 import pytest
 import requests
 import socketio
+import websocket
 
 from ataba.models.accounts.user import User
 from dev.api_client import ApiClient
-from tests.factories.core import AddressFactory, ItemFactory, RiderFactory
+from tests.factories.core import AddressFactory, ItemFactory, RiderFactory, UserFactory
 
 EVENT_TIMEOUT_SECONDS = 90
 
@@ -92,6 +93,33 @@ def test_websocket_event_passes_through_the_proxy(production_stack, sign_in, dat
         assert events.get(timeout=EVENT_TIMEOUT_SECONDS)["orderId"] == order["id"]
     finally:
         socket.disconnect()
+
+
+@pytest.fixture
+def raw_socket(production_stack, sign_in):
+    """A customer's WebSocket after the Socket.IO handshake. Tests write its packets by hand."""
+    origin = production_stack.internal_url.replace("http", "ws", 1)
+    socket = websocket.create_connection(f"{origin}/socket.io/?EIO=4&transport=websocket", timeout=30)
+    socket.recv()
+    socket.send("40" + json.dumps({"token": sign_in(UserFactory().email).token}))
+    assert socket.recv().startswith("40")
+    yield socket
+    socket.shutdown()
+
+
+def test_socket_message_over_256_kilobytes_closes_the_connection(raw_socket):
+    raw_socket.send("421" + json.dumps(["chat.send", "a" * 256 * 1024]))
+
+    # Engine.IO's close packet is "1", and a WebSocket close frame reads as empty text.
+    assert raw_socket.recv() in ("1", "")
+
+
+def test_socket_answers_after_a_deeply_nested_message(raw_socket):
+    raw_socket.send('421["chat.send",' + "[" * 50_000 + "]" * 50_001)
+
+    raw_socket.send('422["chat.send",{}]')
+
+    assert raw_socket.recv().startswith('432[{"error":{"code":"validation_failed"')
 
 
 def test_logs_hold_no_personal_data(production_stack, sign_in):
