@@ -39,6 +39,14 @@ def test_open_first_moves_closed_stores_to_the_last_page(list_name_pages):
     assert list_name_pages("/stores", openFirst=True, limit=2) == [["Near", "Far"], ["Closed"]]
 
 
+def test_open_first_finds_an_open_store_beyond_many_closed_ones(list_names):
+    for _ in range(5):
+        create_store_at(1, name_en="Closed", is_accepting_orders=False)
+    create_store_at(2, name_en="Open")
+
+    assert list_names("/stores", openFirst=True, limit=1) == ["Open"]
+
+
 def test_pages_return_each_store_once(list_name_pages):
     for distance_km in (1, 2, 3):
         create_store_at(distance_km, name_en=f"{distance_km} km")

@@ -39,6 +39,7 @@ from ataba.services.search.stores import (
 )
 
 MAX_CACHED_SECTION_LIST_COUNT = 500
+CANDIDATES_PER_OPEN_STORE = 2
 
 SELECT_STORES_BY_ID = SELECT_STORE_VERSIONS.where(
     IS_LISTED, Store.id == any_(bindparam("store_ids", type_=ARRAY(Uuid)))
@@ -48,13 +49,8 @@ SELECT_STORES_BY_ID = SELECT_STORE_VERSIONS.where(
 def get_store_page_json(query: StoreListQuery) -> bytes:
     """Return a StorePage as JSON."""
     page = OffsetPage.from_query(query)
-    # Opening hours are evaluated in Python, so ordering by them needs every matching store.
-    row_count = None if query.open_first else page.row_count
-    statement = _build_store_list_statement(query.sort, has_text=bool(query.q))
-    stores = fetch_cached_stores(statement, {**query.model_dump(), "row_count": row_count})
-    if query.open_first:
-        stores.sort(key=lambda store: not store.response.open)
-    page_stores, next_cursor = page.slice_rows(stores)
+    fetch_stores = _fetch_open_stores_first if query.open_first else _fetch_matching_stores
+    page_stores, next_cursor = page.slice_rows(fetch_stores(query, page.row_count))
     return build_page_json(serialize_stores(page_stores, query), next_cursor)
 
 
@@ -91,6 +87,20 @@ def get_store_details(store_id: UUID, query: OptionalPointQuery) -> StoreDetailR
         sections=sections,
         item_count=sum(section.item_count for section in sections),
     )
+
+
+def _fetch_matching_stores(query: StoreListQuery, row_count: int | None) -> list[CachedStore]:
+    statement = _build_store_list_statement(query.sort, has_text=bool(query.q))
+    return fetch_cached_stores(statement, {**query.model_dump(), "row_count": row_count})
+
+
+def _fetch_open_stores_first(query: StoreListQuery, row_count: int) -> list[CachedStore]:
+    """Opening hours are evaluated in Python, so every store is read if too few leading ones are open."""
+    candidate_count = row_count * CANDIDATES_PER_OPEN_STORE
+    stores = _fetch_matching_stores(query, candidate_count)
+    if len(stores) == candidate_count and sum(store.response.open for store in stores) < row_count:
+        stores = _fetch_matching_stores(query, row_count=None)
+    return sorted(stores, key=lambda store: not store.response.open)
 
 
 @cache
