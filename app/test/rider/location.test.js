@@ -87,7 +87,7 @@ test('a failure to start tracking is shown', async () => {
 
   await renderRiderApp();
 
-  expect(await screen.findByText(/Turn on your phone’s location services/)).toBeVisible();
+  expect(await screen.findByText(/turn on location services/)).toBeVisible();
 });
 
 test('a report goes over the socket', async () => {
