@@ -16,7 +16,7 @@ const { API_PORT, APP_ORIGIN } = require('../support/urls');
 
 const LONG_STORE_NAMES = {
   nameEn: 'Abu Abdulrahman and Sons Traditional Kuwaiti Kitchen',
-  nameAr: 'مطابخ ومطاعم أبو عبد الرحمن وأولاده للمأكولات الكويتية الشعبية',
+  nameAr: 'مطابخ أبو عبد الرحمن وأولاده للمأكولات الكويتية الشعبية',
 };
 const LONG_ITEM_NAMES = {
   nameEn: 'Whole slow-roasted lamb on saffron rice with nuts and raisins',

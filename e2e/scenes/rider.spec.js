@@ -47,7 +47,8 @@ test('rider availability', async ({ openApp }) => {
 });
 
 test('rider goods job', async ({ openApp }) => {
-  const rider = await createRider();
+  const rider = await signInAsSeedUser('rider');
+  await rider.api.put('/rider/availability', { isAvailable: true });
   const page = await openApp({ account: rider, point: rider.point });
   await expect(page.getByText('Looking for jobs near you')).toBeVisible();
   await captureScreen(page, 'rider/offers-empty');

@@ -2,7 +2,7 @@ const { expect } = require('@playwright/test');
 
 const { getFirstButton, openTab } = require('./controls');
 
-const getSearchField = (page) => page.getByRole('textbox', { name: 'Stores, dishes, products' });
+const getSearchField = (page) => page.getByRole('textbox', { name: 'Stores and items' });
 
 /** Opens the store named `nameEn` through the Search tab. */
 async function openStore(page, nameEn) {

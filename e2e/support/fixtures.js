@@ -1,6 +1,7 @@
 const { test: baseTest, expect } = require('@playwright/test');
 
 const { STORAGE_KEYS } = require('../../app/src/constants/storageKeys');
+const { sendDevtoolsCommand } = require('./devtools');
 const { cleanUpScenario } = require('./scenario');
 const { API_PORT, APP_ORIGIN } = require('./urls');
 
@@ -49,8 +50,7 @@ const test = baseTest.extend({
         contexts.push(context);
         const page = await context.newPage();
         page.on('pageerror', (error) => pageErrors.push(error.stack));
-        const devtools = await context.newCDPSession(page);
-        await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+        await sendDevtoolsCommand(page, 'Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
         // Without this API NetInfo follows the online and offline events, which context.setOffline() fires.
         await page.addInitScript(() => delete Navigator.prototype.connection);
         await page.goto(`${APP_ORIGIN}/?apiPort=${apiPort}`, { timeout: 0 });

@@ -4,6 +4,7 @@ const { AxeBuilder } = require('@axe-core/playwright');
 const { expect } = require('@playwright/test');
 const sharp = require('sharp');
 
+const { sendDevtoolsCommand } = require('./devtools');
 const { API_PORT } = require('./urls');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'screenshots');
@@ -19,13 +20,10 @@ const APPEARANCES = [
 // Layout callbacks and the renders that they cause finish within this many frames.
 const SETTLING_FRAME_COUNT = 4;
 
-const devtoolsByPage = new WeakMap();
-
 const isDataRequest = (url) => url.port === String(API_PORT) && !/^\/(health|photos)/.test(url.pathname);
 const setAppearance = (page, appearance) =>
   page.evaluate((state) => window.atabaPreview.settingsStore.setState(state), appearance);
 const resetQueries = (page) => page.evaluate(() => void window.atabaPreview.queryClient.resetQueries());
-
 const waitForQueries = (page) =>
   page.waitForFunction(() => window.atabaPreview.queryClient.isFetching() === 0);
 
@@ -40,8 +38,7 @@ async function takeScreenshot(page) {
   }, SETTLING_FRAME_COUNT);
 
   // page.screenshot() has no option for fast PNG encoding.
-  if (!devtoolsByPage.has(page)) devtoolsByPage.set(page, await page.context().newCDPSession(page));
-  const { data } = await devtoolsByPage.get(page).send('Page.captureScreenshot', { optimizeForSpeed: true });
+  const { data } = await sendDevtoolsCommand(page, 'Page.captureScreenshot', { optimizeForSpeed: true });
   return Buffer.from(data, 'base64');
 }
 

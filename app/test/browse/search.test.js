@@ -10,7 +10,7 @@ import { buildStore, FALAFEL } from './fixtures';
 const getLastStoreParams = () => server.getLastRequest('GET /stores').params;
 
 async function searchFor(text) {
-  await userEvent.type(screen.getByLabelText('Stores, dishes, products'), text, { submitEditing: true });
+  await userEvent.type(screen.getByLabelText('Stores and items'), text, { submitEditing: true });
   await advanceTime(300);
 }
 

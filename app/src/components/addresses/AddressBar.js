@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MIN_TARGET_SIZE, radius, spacing } from '../../constants/theme';
-import { createStylesHook } from '../../context/ThemeContext';
+import { createStylesHook, useTheme } from '../../context/ThemeContext';
 import { useAddressLabels } from '../../hooks/addresses/useAddressLabels';
 import { useFormat } from '../../hooks/core/useFormat';
 import { useDestinationStore } from '../../state/destinationStore';
@@ -19,6 +19,7 @@ import DestinationSheet from './DestinationSheet';
 export default function AddressBar() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isRtl } = useTheme();
   const { getTranslation } = useFormat();
   const { city, point, address } = useDestinationStore();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -26,6 +27,8 @@ export default function AddressBar() {
   const name = address ? describeLabel(address.label).text : getTranslation(city);
   const street = address?.line.split(/[,،]/)[0];
   const detail = street ?? t(point ? 'addresses.nearYou' : 'addresses.cityCenter');
+  // Android takes a paragraph's direction from its first letter that is not isolated.
+  const destination = joinDetails(isRtl ? name : isolateText(name), isolateText(detail));
 
   return (
     <>
@@ -43,7 +46,7 @@ export default function AddressBar() {
           </Text>
           <Row gap="xs">
             <Text variant="subtitle" numberOfLines={1} style={styles.destination}>
-              {joinDetails(name, isolateText(detail))}
+              {destination}
             </Text>
             <Icon name="chevron-down" size={16} />
           </Row>

@@ -101,7 +101,13 @@ function CartLine({
                 </Text>
               )}
             </Row>
-            <QuantityStepper compact name={name} value={line.qty} onChange={changeQuantity} />
+            <QuantityStepper
+              compact
+              name={name}
+              value={line.qty}
+              style={styles.stepper}
+              onChange={changeQuantity}
+            />
           </Row>
         )}
       </Column>
@@ -117,5 +123,6 @@ const styles = StyleSheet.create({
   faded: { opacity: 0.45 },
   actions: { alignSelf: 'stretch' },
   prices: { flexShrink: 1, rowGap: 0 },
+  stepper: { marginStart: 'auto' },
   regularTotal: { textDecorationLine: 'line-through' },
 });

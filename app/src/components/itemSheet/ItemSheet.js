@@ -22,10 +22,11 @@ import Text from '../ui/Text';
 import AddonGroupCard from './AddonGroupCard';
 
 const MAX_NOTE_LENGTH = inputRules.CartLineInput.note.maxLength;
-const PHOTO_HEIGHT_RATIOS = { withAddons: 0.27, withoutAddons: 0.34 };
+const PHOTO_HEIGHT_RATIOS = { compact: 0.25, large: 0.34 };
 // Keeps a group that is scrolled into view below the sheet's close button.
 const SCROLL_MARGIN = 160;
 const MIN_WIDTH_FOR_FULL_LABEL = 360;
+const MAX_TOTAL_LENGTH_FOR_FULL_LABEL = 9;
 
 export default function ItemSheet({ store, item, onClose }) {
   const { t } = useTranslation();
@@ -42,9 +43,11 @@ export default function ItemSheet({ store, item, onClose }) {
   const { addonGroups, currency, flashSale } = item;
   const options = addonGroups.flatMap((group) => listSelectedOptions(group, optionIds));
   const line = buildCartLine({ item, options, note, qty });
-  const photoHeight =
-    windowHeight * PHOTO_HEIGHT_RATIOS[addonGroups.length > 0 ? 'withAddons' : 'withoutAddons'];
-  const isNarrow = windowWidth / fontScale < MIN_WIDTH_FOR_FULL_LABEL;
+  const hasLargePhoto = Boolean(item.photoUrl) && addonGroups.length === 0;
+  const photoHeight = windowHeight * PHOTO_HEIGHT_RATIOS[hasLargePhoto ? 'large' : 'compact'];
+  const total = formatPrice(calculateSubtotal([line]), currency);
+  const hasShortLabel =
+    windowWidth / fontScale < MIN_WIDTH_FOR_FULL_LABEL || total.length > MAX_TOTAL_LENGTH_FOR_FULL_LABEL;
   const description = getTranslation(item, 'description');
 
   async function submitLine() {
@@ -74,8 +77,8 @@ export default function ItemSheet({ store, item, onClose }) {
       <QuantityStepper name={getTranslation(item)} value={qty} min={1} onChange={setQty} />
       <Button
         grow
-        label={t(isNarrow ? 'common.add' : 'storePage.item.addToCart')}
-        value={formatPrice(calculateSubtotal([line]), currency)}
+        label={t(hasShortLabel ? 'common.add' : 'storePage.item.addToCart')}
+        value={total}
         onPress={submitLine}
       />
     </Row>

@@ -31,7 +31,7 @@ export default function Header({ title, subtitle, hasBackButton, actions }) {
           </Text>
         )}
         {Boolean(subtitle) && (
-          <Text color="hint" numberOfLines={1}>
+          <Text color="hint" numberOfLines={2}>
             {subtitle}
           </Text>
         )}

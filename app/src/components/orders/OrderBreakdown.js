@@ -23,7 +23,10 @@ export default function OrderBreakdown({ order }) {
       {order.kind === 'goods' && (
         <AmountRow label={t('orders.breakdown.subtotal')} value={formatAmount(order.subtotal)} />
       )}
-      <AmountRow label={t('orders.breakdown.deliveryFee')} value={formatAmount(order.deliveryFee)} />
+      <AmountRow
+        label={t('orders.breakdown.deliveryFee')}
+        value={isZeroAmount(order.deliveryFee) ? t('browse.free') : formatAmount(order.deliveryFee)}
+      />
       {renderDeduction(
         order.couponCode
           ? t('orders.breakdown.coupon', { code: order.couponCode })

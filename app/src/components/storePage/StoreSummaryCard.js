@@ -18,19 +18,21 @@ import Text from '../ui/Text';
 import StoreStatusTag from './StoreStatusTag';
 
 const MAX_CUISINE_COUNT = 2;
+const MAX_HEADLINE_LENGTH = 24;
 
 export default function StoreSummaryCard({ store, onOpenInformation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPrice, getTranslation } = useFormat();
   const { formatCuisines, formatDeliveryFee, formatEta, formatReviewCount } = useStoreLabels();
+  const name = getTranslation(store);
   const minimumText = t('storePage.minimum', { amount: formatPrice(store.minOrder, store.currency) });
 
   return (
     <Card gap="sm" style={styles.card}>
       <Touchable accessibilityHint={t('storePage.information')} onPress={onOpenInformation}>
         <Row gap="xs" justify="space-between" wrap style={styles.titleRow}>
-          <Text variant="headline">{getTranslation(store)}</Text>
+          <Text variant={name.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}>{name}</Text>
           <StoreStatusTag store={store} />
         </Row>
         <Row>
@@ -44,7 +46,7 @@ export default function StoreSummaryCard({ store, onOpenInformation }) {
         </Row>
       </Touchable>
       <Divider />
-      <Row gap="xs">
+      <Row gap="xs" align="flex-start">
         <Touchable
           hitSlop={spacing.xs}
           style={styles.statistic}
@@ -56,7 +58,11 @@ export default function StoreSummaryCard({ store, onOpenInformation }) {
           </Text>
         </Touchable>
         <Divider vertical style={styles.divider} />
-        <Statistic style={styles.statistic} value={formatEta(store)} label={t('storePage.deliveryTime')} />
+        <Statistic
+          style={[styles.statistic, styles.eta]}
+          value={formatEta(store)}
+          label={t('storePage.deliveryTime')}
+        />
         <Divider vertical style={styles.divider} />
         <Statistic
           style={styles.statistic}
@@ -72,6 +78,7 @@ const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
   titleRow: { marginBottom: 2 },
   statistic: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
+  eta: { flexShrink: 0 },
   divider: { marginVertical: 6 },
   link: { textDecorationLine: 'underline' },
 });

@@ -5,7 +5,7 @@ import Text from './Text';
 export default function SectionTitle({ title, style, children }) {
   return (
     <Row style={style}>
-      <Text role="heading" variant="title" grow>
+      <Text role="heading" variant="title" numberOfLines={2} grow>
         {title}
       </Text>
       {children}

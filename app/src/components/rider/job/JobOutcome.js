@@ -33,12 +33,12 @@ export default function JobOutcome({ orderId, action }) {
     <QueryView query={{ ...orderQuery, data: finishedOrder }}>
       {(order) => (
         <>
+          {order.status === 'delivered' && <TodayStats />}
           <OutcomeMessage
             outcome={order.status}
             pay={formatPrice(order.riderPay, order.currency)}
             action={action}
           />
-          {order.status === 'delivered' && <TodayStats />}
           <ProblemOutcomes orderId={order.id} timeZone={order.timeZone} />
         </>
       )}
