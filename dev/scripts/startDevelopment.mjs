@@ -1,15 +1,15 @@
 // Starts the server, the simulator, Expo for a phone and the browser preview. Ctrl-C stops all of them.
 import { concurrently } from 'concurrently';
+import { readFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { setTimeout } from 'node:timers/promises';
-
-import testLogins from '../test-logins.json' with { type: 'json' };
 
 const API_PORT = 5001;
 const EXPO_PORT = 8081;
 const PREVIEW_PORT = 8082;
 const POLL_INTERVAL_MS = 500;
 
+const testLogins = JSON.parse(readFileSync('dev/test-logins.json', 'utf8'));
 const lanInterface = Object.values(networkInterfaces())
   .flat()
   .find(({ family, internal }) => family === 'IPv4' && !internal);
@@ -36,7 +36,10 @@ ${Object.entries(testLogins)
 
 const { result } = concurrently(
   [
-    { name: 'server', command: `npm run --silent dev:server -- --simulate --host 0.0.0.0 --port ${API_PORT}` },
+    {
+      name: 'server',
+      command: `npm run --silent dev:server -- --simulate --host 0.0.0.0 --port ${API_PORT}`,
+    },
     {
       name: 'phone',
       command: `npm start --silent --workspace app -- --port ${EXPO_PORT}`,

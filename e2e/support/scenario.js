@@ -2,7 +2,13 @@
 const testLogins = require('../../dev/test-logins.json');
 const { guestApi, signIn, signUp } = require('./api');
 
-const HOME_ADDRESS = { label: 'Home', line: '14 Brazil St, Zamalek', notes: 'Floor 3, Apt 7', lat: 30.0705, lng: 31.2165 };
+const HOME_ADDRESS = {
+  label: 'Home',
+  line: '14 Brazil St, Zamalek',
+  notes: 'Floor 3, Apt 7',
+  lat: 30.0705,
+  lng: 31.2165,
+};
 const RIDER_POINT = { lat: 30.0531, lng: 31.2269 };
 const STORE_STAGES = ['accepted', 'preparing', 'ready'];
 const OFFER_TIMEOUT_MS = 90_000;
@@ -37,14 +43,27 @@ async function signInAsStore(storeKey = 'bayt-al-sham') {
 async function createCustomer({ name = 'Mona Adel', cityName, address = HOME_ADDRESS } = {}) {
   const account = await signUp({ name, contactPhone: '+201001234567' });
   createdCustomers.push(account);
-  return { ...account, city: await getCity(cityName), address: await account.api.post('/addresses', address) };
+  return {
+    ...account,
+    city: await getCity(cityName),
+    address: await account.api.post('/addresses', address),
+  };
 }
 
 /** Returns a new rider's account with `point`. The rider is approved and available unless told otherwise. */
-async function createRider({ name = 'Karim Fathy', isApproved = true, isAvailable = isApproved, point = RIDER_POINT } = {}) {
+async function createRider({
+  name = 'Karim Fathy',
+  isApproved = true,
+  isAvailable = isApproved,
+  point = RIDER_POINT,
+} = {}) {
   const city = await getCity();
   const account = await signUp({ name, role: 'rider', contactPhone: '+201112345678' });
-  await account.api.put('/rider/application', { cityId: city.id, vehicleType: 'motorcycle', plateNumber: '4821' });
+  await account.api.put('/rider/application', {
+    cityId: city.id,
+    vehicleType: 'motorcycle',
+    plateNumber: '4821',
+  });
   if (isApproved) {
     const admin = await signInAsAdmin();
     await admin.api.patch(`/admin/riders/${account.user.id}/status`, { status: 'approved' });
@@ -89,7 +108,12 @@ async function buildOrderLine(store, nameEn, fields) {
 
 /** Places a cash order at `store`, by default for two of its first item. `fields` add to the request. */
 async function placeOrder(customer, store, fields = {}) {
-  const cart = { storeId: store.id, addressId: customer.address.id, lines: [await buildOrderLine(store, null, { qty: 2 })], ...fields };
+  const cart = {
+    storeId: store.id,
+    addressId: customer.address.id,
+    lines: [await buildOrderLine(store, null, { qty: 2 })],
+    ...fields,
+  };
   const { total } = await customer.api.post('/orders/quote', cart);
   return customer.api.post('/orders', { payMethod: 'cash', expectedTotal: total, ...cart });
 }
@@ -113,10 +137,17 @@ async function acceptOffer(rider, order) {
 async function advanceOrder(order, targetStatus, { store, rider }) {
   const stages = [...(order.kind === 'goods' ? STORE_STAGES : []), 'picked_up', 'delivered'];
   let currentOrder = store ? await store.api.get(`/orders/${order.id}`) : order;
-  for (const status of stages.slice(stages.indexOf(currentOrder.status) + 1, stages.indexOf(targetStatus) + 1)) {
+  for (const status of stages.slice(
+    stages.indexOf(currentOrder.status) + 1,
+    stages.indexOf(targetStatus) + 1,
+  )) {
     if (status === 'picked_up' && !currentOrder.riderId) await acceptOffer(rider, order);
     const { api } = STORE_STAGES.includes(status) ? store : rider;
-    currentOrder = await api.patch(`/orders/${order.id}/status`, { status, cashCollected: status === 'delivered', pin: order.deliveryPin });
+    currentOrder = await api.patch(`/orders/${order.id}/status`, {
+      status,
+      cashCollected: status === 'delivered',
+      pin: order.deliveryPin,
+    });
   }
   return currentOrder;
 }
@@ -136,4 +167,17 @@ async function cleanUpScenario() {
   }
 }
 
-module.exports = { acceptOffer, advanceOrder, buildOrderLine, cleanUpScenario, createCustomer, createRider, createStore, getCity, placeOrder, signInAsAdmin, signInAsSeedUser, signInAsStore };
+module.exports = {
+  acceptOffer,
+  advanceOrder,
+  buildOrderLine,
+  cleanUpScenario,
+  createCustomer,
+  createRider,
+  createStore,
+  getCity,
+  placeOrder,
+  signInAsAdmin,
+  signInAsSeedUser,
+  signInAsStore,
+};
