@@ -1,8 +1,8 @@
 // Starts the server, the simulator, Expo for a phone and the browser preview. Ctrl-C stops all of them.
-import { concurrently } from 'concurrently';
 import { readFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { setTimeout } from 'node:timers/promises';
+import { concurrently } from 'concurrently';
 
 const API_PORT = 5001;
 const EXPO_PORT = 8081;
