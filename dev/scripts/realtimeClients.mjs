@@ -27,10 +27,10 @@ function connectSocket(user) {
   const socket = createSocketClient({ apiUrl: user.apiUrl, getToken: () => user.token });
   socket.on('connect', () => {
     writeEvent('connected');
+    socket.once('disconnect', () => writeEvent('disconnected'));
     // The app refetches on every connection, which is most of the load after a restart.
     sendRequest(user, 'GET', '/orders?scope=active');
   });
-  socket.on('disconnect', () => writeEvent('disconnected'));
   maintainConnection(socket);
   return socket;
 }

@@ -76,7 +76,8 @@ def handle_http_error(error: HTTPError) -> Response:
 
 def report_database_outage(error: Exception) -> RefusalError:
     """Log `error` and return the refusal that tells the client to try again."""
-    logger.error("database_unavailable", exc_info=error)
+    # No stack: formatting one costs more CPU than most requests, which would keep an overload going.
+    logger.error("database_unavailable", error_type=type(error.__cause__ or error).__name__)
     return RefusalError(ReasonCode.SERVICE_UNAVAILABLE, "database is unavailable or overloaded")
 
 

@@ -9,7 +9,8 @@ from sqlalchemy.exc import DisconnectionError, OperationalError
 from sqlalchemy.orm import scoped_session, sessionmaker
 
 CONNECT_TIMEOUT_SECONDS = 5
-POOL_TIMEOUT_SECONDS = 10
+# Shorter than the app waits for a socket acknowledgement, after which it sends the event again over HTTP.
+POOL_TIMEOUT_SECONDS = 6
 SESSION_SETTINGS = {
     "timezone": "UTC",
     "lock_timeout": "10s",

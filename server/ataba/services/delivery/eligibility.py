@@ -56,12 +56,12 @@ def find_active_job(rider_id: UUID) -> Order | None:
     return db_session.scalar(SELECT_ACTIVE_JOB, {"rider_id": rider_id})
 
 
-def has_recent_location(rider: Rider) -> bool:
-    return rider.located_at is not None and get_current_time() - rider.located_at <= MAX_LOCATION_AGE
+def is_recent_location(located_at: datetime | None) -> bool:
+    return located_at is not None and get_current_time() - located_at <= MAX_LOCATION_AGE
 
 
 def get_recent_location(rider: Rider) -> Point:
-    if rider.location is None or not has_recent_location(rider):
+    if rider.location is None or not is_recent_location(rider.located_at):
         raise RefusalError(
             ReasonCode.LOCATION_REQUIRED, f"rider {rider.user_id} sent no location within {MAX_LOCATION_AGE}"
         )
