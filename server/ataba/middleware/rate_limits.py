@@ -30,9 +30,9 @@ limit_sign_in = limiter.shared_limit(lambda: get_settings().sign_in_rate_limit_p
 
 
 @limiter.request_filter
-def is_read_request() -> bool:
-    """Reads have no limit, and exempting them early saves the limiter's search for one."""
-    return request.method == "GET"
+def is_exempt_request() -> bool:
+    """Only sign-in is limited. Exempting other paths saves the limiter's search for a limit."""
+    return not request.path.startswith("/auth/")
 
 
 def register_rate_limits(app: Flask, settings: Settings) -> None:

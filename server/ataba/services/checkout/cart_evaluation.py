@@ -6,7 +6,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import and_, bindparam, select
-from sqlalchemy.orm import contains_eager
+from sqlalchemy.orm import contains_eager, defer
 
 from ataba.domain.catalog.hours import is_open_at
 from ataba.domain.checkout.pricing import LinePrice, SpendableRewards, price_order
@@ -29,6 +29,16 @@ from ataba.services.checkout.coupons import explain_missing_discount, list_usabl
 from ataba.services.checkout.quotes import Quote, get_available_rewards
 
 CUSTOMER_ID = bindparam("customer_id", type_=Address.user_id.type)
+UNUSED_STORE_COLUMNS = (
+    Store.search_text,
+    Store.cuisines,
+    Store.status_reason,
+    Store.submitted_at,
+    Store.consecutive_unanswered_count,
+    Store.rating_sum,
+    Store.rating_count,
+    Store.catalog_version,
+)
 SELECT_STORE_ADDRESS_AND_BALANCE = (
     select(Store, Address, RewardBalance)
     .join(Store.city)
@@ -45,7 +55,8 @@ SELECT_STORE_ADDRESS_AND_BALANCE = (
             City.points_per_unit,
             City.point_value,
             City.cashback_percent,
-        )
+        ),
+        *map(defer, UNUSED_STORE_COLUMNS),
     )
     .where(Store.id == bindparam("store_id"))
 )
