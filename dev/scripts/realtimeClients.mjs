@@ -28,9 +28,11 @@ function connectSocket(user) {
   socket.on('connect', () => {
     writeEvent('connected');
     socket.once('disconnect', () => writeEvent('disconnected'));
-    // The app refetches on every connection, which is most of the load after a restart.
-    sendRequest(user, 'GET', '/orders?scope=active');
   });
+  // The app refetches on every reconnection, which is most of the load after a restart.
+  socket.once('disconnect', () =>
+    socket.on('connect', () => sendRequest(user, 'GET', '/orders?scope=active')),
+  );
   maintainConnection(socket);
   return socket;
 }

@@ -10,6 +10,8 @@ from ataba.domain.enums import OrderStatus, Role
 from ataba.domain.money import format_money
 from ataba.domain.orders.transitions import PREPARATION_STATUSES, Actor
 from ataba.models.accounts.user import User
+from ataba.models.catalog.store import Store
+from ataba.models.city import City
 from ataba.models.database import db_session
 from ataba.models.delivery.rider import Rider
 from ataba.models.orders.order import Order
@@ -30,11 +32,12 @@ from ataba.services.orders.response_fields import (
 )
 from ataba.services.photos.urls import build_photo_url
 
+CONTACT_COLUMNS = (User.name, User.phone, User.contact_phone, User.email)
 ORDER_LOAD_OPTIONS = (
-    joinedload(Order.city),
-    joinedload(Order.customer),
-    joinedload(Order.store),
-    joinedload(Order.rider).joinedload(Rider.user),
+    joinedload(Order.city).load_only(City.time_zone),
+    joinedload(Order.customer).load_only(*CONTACT_COLUMNS),
+    joinedload(Order.store).load_only(Store.type, Store.photo_id, Store.phone),
+    joinedload(Order.rider).joinedload(Rider.user).load_only(*CONTACT_COLUMNS),
     selectinload(Order.lines),
     selectinload(Order.events),
 )
