@@ -19,4 +19,6 @@ module.exports = {
   projects: ['ios', 'android'].map(buildProject),
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
+  // A worker with a large heap needs more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
 };

@@ -54,7 +54,7 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     if settings.cors_origins:
         CORS(app, origins=settings.cors_origins, expose_headers=["Content-Disposition"], max_age=3600)
     for module in import_package_modules("ataba.cli"):
-        app.cli.add_command(module.command)
+        app.cli.add_command(module.run_command)
     register_socket_server(app, adapters)
 
     proxy_count = settings.trusted_proxy_count

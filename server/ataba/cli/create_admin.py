@@ -9,7 +9,7 @@ from ataba.services.admin.admins import create_admin
 @click.argument("identity")
 @click.option("--name", required=True, help="The name shown in the audit log.")
 @with_appcontext
-def command(identity: str, name: str) -> None:
+def run_command(identity: str, name: str) -> None:
     """Create an admin. IDENTITY is an e-mail address or a phone number with its country code."""
     if not name.strip():
         raise click.BadParameter("must not be blank", param_hint="--name")

@@ -20,7 +20,7 @@ from ataba.services.core.transactions import get_row
 @click.argument("file", type=click.File("rb"))
 @click.option("--dry-run", is_flag=True, help="List new and changed rows too, and write nothing.")
 @with_appcontext
-def command(store_id: UUID, file: BinaryIO, dry_run: bool) -> None:
+def run_command(store_id: UUID, file: BinaryIO, dry_run: bool) -> None:
     """Import the CSV or XLSX FILE into the catalog of STORE_ID, and list the rows that are refused."""
     try:
         store = get_row(Store, store_id)

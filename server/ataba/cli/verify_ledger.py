@@ -7,7 +7,7 @@ from ataba.services.verification.mismatches import find_mismatches
 
 @click.command("verify-ledger")
 @with_appcontext
-def command() -> None:
+def run_command() -> None:
     """Check that balances, counters, totals and payment states agree. Exits with 1 on a mismatch."""
     mismatch_count = 0
     for mismatch in find_mismatches():
