@@ -51,7 +51,7 @@ export default function SearchPickerSheet({ title, search, query, getRowProps, o
             message={search.q && t('common.noMatches')}
           />
         }
-        contentContainerStyle={styles.list}
+        gap="sm"
         renderItem={renderEntry}
       />
     </Sheet>
@@ -60,6 +60,5 @@ export default function SearchPickerSheet({ title, search, query, getRowProps, o
 
 const styles = StyleSheet.create({
   searchField: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
-  list: { gap: spacing.sm },
   photo: { width: 44, height: 44, borderRadius: radius.control },
 });

@@ -18,7 +18,7 @@ export default function StoreList({ getSubtitle, onOpenStore, ...listProps }) {
       }
       initialNumToRender={4}
       keyboardDismissMode="on-drag"
-      ListHeaderComponentStyle={styles.header}
+      headerStyle={styles.header}
       renderItem={({ item: store }) => (
         <StoreCard store={store} subtitle={getSubtitle?.(store)} onOpen={onOpenStore} />
       )}

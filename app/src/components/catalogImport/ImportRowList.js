@@ -1,6 +1,3 @@
-import { StyleSheet } from 'react-native';
-
-import { spacing } from '../../constants/theme';
 import { useImportRows } from '../../hooks/store/useCatalogImport';
 import QueryList from '../states/QueryList';
 import ImportRowCard from './ImportRowCard';
@@ -12,12 +9,8 @@ export default function ImportRowList({ catalogImport, outcome, ...listProps }) 
       query={useImportRows(id, outcome)}
       keyExtractor={(row) => String(row.rowNumber)}
       renderItem={({ item }) => <ImportRowCard row={item} columns={columns} currency={currency} />}
-      contentContainerStyle={styles.list}
+      gap="sm"
       {...listProps}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { gap: spacing.sm },
-});

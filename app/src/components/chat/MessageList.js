@@ -29,7 +29,7 @@ export default function MessageList({ messages, query, timeZone }) {
     const previousMessage = messages[index + 1];
     const isFirstOfDay = !previousMessage || formatDay(previousMessage.sentAt, timeZone) !== day;
     return (
-      <Column gap="sm">
+      <Column gap="sm" style={styles.message}>
         {isFirstOfDay && (
           <Text variant="caption" color="hint" align="center">
             {day}
@@ -64,4 +64,7 @@ export default function MessageList({ messages, query, timeZone }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.sm, padding: spacing.lg } });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  message: { paddingVertical: spacing.xs },
+});

@@ -46,17 +46,14 @@ export default function GroupedQueryList({
         )
       }
       renderItem={renderItem}
-      contentContainerStyle={styles.content}
-      ListFooterComponentStyle={styles.footer}
+      gap={null}
       {...listProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 0 },
   header: { marginBottom: spacing.md },
   title: { marginBottom: spacing.sm },
   laterTitle: { marginTop: spacing.lg },
-  footer: { marginTop: spacing.md },
 });

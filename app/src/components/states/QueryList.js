@@ -7,12 +7,17 @@ import { usePullToRefresh } from '../../hooks/core/usePullToRefresh';
 import Button from '../controls/Button';
 import QueryView from './QueryView';
 
-/** A virtualized list of `query.data` with every query state, pull to refresh and paging. Takes FlatList props. */
+/**
+ * A virtualized list of `query.data` with every query state, pull to refresh and paging. `gap` is a key of
+ * `spacing`, or null for none. Takes FlatList props.
+ */
 export default function QueryList({
   query,
   header,
   skeleton,
   emptyState,
+  gap = 'md',
+  headerStyle,
   contentContainerStyle,
   ...listProps
 }) {
@@ -36,6 +41,9 @@ export default function QueryList({
     <FlatList
       data={query.data}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={[{ marginBottom: spacing[gap] }, headerStyle]}
+      // A container gap belongs to no cell, and FlatList mounts every row past a window edge that falls in one.
+      ItemSeparatorComponent={gap && <View style={{ height: spacing[gap] }} />}
       ListEmptyComponent={
         <View style={styles.placeholder}>
           <QueryView query={query} skeleton={skeleton}>
@@ -44,6 +52,7 @@ export default function QueryList({
         </View>
       }
       ListFooterComponent={renderFooter()}
+      ListFooterComponentStyle={styles.footer}
       refreshControl={<RefreshControl {...refreshProps} />}
       contentContainerStyle={[styles.content, contentContainerStyle]}
       keyboardShouldPersistTaps="handled"
@@ -58,6 +67,7 @@ export default function QueryList({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  content: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.sm },
   placeholder: { flexGrow: 1 },
+  footer: { marginTop: spacing.md },
 });

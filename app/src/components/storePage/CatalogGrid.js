@@ -20,6 +20,9 @@ import SectionBar from './SectionBar';
 import StoreNotices, { hasStoreNotices } from './StoreNotices';
 
 const MIN_TILE_SIZE = 100;
+// A batch fills about one viewport. The first batch and the window are all that stays mounted.
+const BATCH_ROW_COUNT = 4;
+const WINDOW_VIEWPORT_COUNT = 5;
 const SEARCH_PAGE_SIZE = 30;
 // With more sections than this, a searchable list replaces the row of chips.
 const MAX_SECTION_CHIP_COUNT = 40;
@@ -91,7 +94,9 @@ export default function CatalogGrid({ store, onOpenItem, onOpenInformation }) {
         skeleton={skeleton}
         emptyState={<EmptyMenu searchText={q} />}
         numColumns={columnCount}
-        initialNumToRender={5}
+        initialNumToRender={BATCH_ROW_COUNT}
+        maxToRenderPerBatch={BATCH_ROW_COUNT}
+        windowSize={WINDOW_VIEWPORT_COUNT}
         columnWrapperStyle={styles.row}
         keyboardDismissMode="on-drag"
         renderItem={({ item }) => <ItemTile store={store} item={item} size={tileSize} onOpen={onOpenItem} />}

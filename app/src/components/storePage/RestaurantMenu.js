@@ -90,6 +90,7 @@ export default function RestaurantMenu({ store, onOpenItem, onOpenInformation })
         header={header}
         skeleton={<MenuSkeleton />}
         emptyState={<EmptyMenu />}
+        gap={null}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         getItemLayout={(_, index) => ({
           index,
@@ -114,7 +115,7 @@ export default function RestaurantMenu({ store, onOpenItem, onOpenInformation })
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 0, padding: 0, paddingTop: 0 },
+  content: { padding: 0, paddingTop: 0 },
   summary: { marginTop: -spacing.xl, marginBottom: spacing.xs, paddingHorizontal: spacing.lg },
   floatingBanner: { marginHorizontal: spacing.lg, borderRadius: radius.control, overflow: 'hidden' },
   sectionBar: { height: SECTION_BAR_HEIGHT, justifyContent: 'center' },

@@ -46,6 +46,7 @@ export default function MenuSearchScreen({ navigation, route }) {
               query={itemsQuery}
               skeleton={<MenuSkeleton />}
               emptyState={<EmptyMenu searchText={q} />}
+              gap={null}
               contentContainerStyle={styles.list}
               keyboardDismissMode="on-drag"
               renderItem={({ item }) => <MenuItemRow store={store} item={item} onOpen={setOpenItem} />}
@@ -61,5 +62,5 @@ export default function MenuSearchScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   header: { paddingStart: spacing.xs, paddingEnd: spacing.lg, paddingVertical: spacing.sm },
   searchField: { flex: 1 },
-  list: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
+  list: { paddingHorizontal: 0, paddingTop: 0 },
 });

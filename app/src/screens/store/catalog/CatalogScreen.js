@@ -85,7 +85,7 @@ export default function CatalogScreen({ navigation }) {
             onImport={() => navigation.navigate('CatalogImport')}
           />
         }
-        contentContainerStyle={styles.list}
+        gap="sm"
         keyboardDismissMode="on-drag"
         renderItem={({ item }) => <CatalogItemRow item={item} storeType={store?.type} onEdit={editItem} />}
       />
@@ -98,5 +98,4 @@ export default function CatalogScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  list: { gap: spacing.sm },
 });

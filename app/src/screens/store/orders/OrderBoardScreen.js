@@ -34,7 +34,12 @@ function TabletBoard({ query }) {
             </Text>
             <CountBadge count={countOrders(query, columns[0])} />
           </Row>
-          <BoardColumn query={query} columns={columns} contentContainerStyle={styles.columnContent} />
+          <BoardColumn
+            query={query}
+            columns={columns}
+            gap="sm"
+            contentContainerStyle={styles.columnContent}
+          />
         </Column>
       ))}
     </Row>
@@ -91,5 +96,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   columns: { padding: spacing.lg, paddingTop: spacing.sm },
   column: { borderRadius: radius.sheet, borderWidth: 1, borderColor: colors.border, overflow: 'hidden' },
   columnTitle: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, backgroundColor: colors.muted },
-  columnContent: { padding: spacing.sm, gap: spacing.sm },
+  columnContent: { padding: spacing.sm },
 }));
