@@ -10,19 +10,20 @@ const { API_PORT } = require('./urls');
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'screenshots');
 const GAP = 16;
 const NARROW_VIEWPORT = { width: 320, height: 640 };
-// Consecutive entries differ in one setting, which halves the number of text layouts.
+// Consecutive entries differ in one setting, which halves the number of text layouts. The audited entries, which
+// cover both languages and both themes, also get the narrow capture and the accessibility check.
 const APPEARANCES = [
-  { language: 'en', theme: 'light' },
+  { language: 'en', theme: 'light', isAudited: true },
   { language: 'en', theme: 'dark' },
-  { language: 'ar', theme: 'dark' },
+  { language: 'ar', theme: 'dark', isAudited: true },
   { language: 'ar', theme: 'light' },
 ];
 // Layout callbacks and the renders that they cause finish within this many frames.
 const SETTLING_FRAME_COUNT = 4;
 
 const isDataRequest = (url) => url.port === String(API_PORT) && !/^\/(health|photos)/.test(url.pathname);
-const setAppearance = (page, appearance) =>
-  page.evaluate((state) => window.atabaPreview.settingsStore.setState(state), appearance);
+const setAppearance = (page, { language, theme }) =>
+  page.evaluate((state) => window.atabaPreview.settingsStore.setState(state), { language, theme });
 const resetQueries = (page) => page.evaluate(() => void window.atabaPreview.queryClient.resetQueries());
 const waitForQueries = (page) =>
   page.waitForFunction(() => window.atabaPreview.queryClient.isFetching() === 0);
@@ -42,11 +43,21 @@ async function takeScreenshot(page) {
   return Buffer.from(data, 'base64');
 }
 
-async function captureAppearances(page) {
+async function takeNarrowScreenshot(page) {
+  const viewport = page.viewportSize();
+  await page.setViewportSize(NARROW_VIEWPORT);
+  const screenshot = await takeScreenshot(page);
+  await page.setViewportSize(viewport);
+  return screenshot;
+}
+
+/** Returns a screenshot of each appearance, and awaits `onAppearance(appearance)` while it is shown. */
+async function captureAppearances(page, onAppearance) {
   const screenshots = [];
   for (const appearance of APPEARANCES) {
     await setAppearance(page, appearance);
     screenshots.push(await takeScreenshot(page));
+    await onAppearance?.(appearance);
   }
   await setAppearance(page, APPEARANCES[0]);
   return screenshots;
@@ -90,14 +101,14 @@ async function checkAccessibility(page, name) {
 
 /** Saves the current screen in both languages and themes, and 320 dp wide, as one contact sheet. */
 async function captureScreen(page, name) {
-  const viewport = page.viewportSize();
   await waitForQueries(page);
-  const screenshots = await captureAppearances(page);
-  await page.setViewportSize(NARROW_VIEWPORT);
-  screenshots.push(await takeScreenshot(page));
-  await page.setViewportSize(viewport);
-  await writeContactSheet(name, [screenshots], viewport);
-  await checkAccessibility(page, name);
+  const narrowScreenshots = [];
+  const screenshots = await captureAppearances(page, async ({ language, theme, isAudited }) => {
+    if (!isAudited) return;
+    await checkAccessibility(page, `${name} (${language}, ${theme})`);
+    narrowScreenshots.push(await takeNarrowScreenshot(page));
+  });
+  await writeContactSheet(name, [[...screenshots, ...narrowScreenshots]], page.viewportSize());
 }
 
 /** Saves the current screen offline, loading and failed, one row each, then lets it load again. */
