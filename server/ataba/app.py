@@ -12,9 +12,10 @@ from ataba.config import Settings
 from ataba.middleware.errors import register_error_handlers
 from ataba.middleware.observability import ObservabilityMiddleware
 from ataba.middleware.rate_limits import register_rate_limits
+from ataba.middleware.read_only import route_safe_request
 from ataba.middleware.request_parsing import ApiRequest
 from ataba.middleware.security_headers import SecurityHeadersMiddleware
-from ataba.models.database import close_session, create_database_engine, db_session
+from ataba.models.database import close_session, create_database_engine, create_read_only_engine, db_session
 from ataba.module_loading import import_package_modules
 from ataba.openapi import configure_openapi
 
@@ -44,9 +45,7 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
     app.extensions.update(settings=settings, adapters=adapters)
 
-    db_session.configure(bind=create_database_engine(settings.database_url, settings.database_pool_size))
-    app.teardown_appcontext(lambda _error: close_session())
-
+    register_database(app, settings)
     Mail(app)
     app.wsgi_app = ObservabilityMiddleware(SecurityHeadersMiddleware(app.wsgi_app))  # type: ignore[method-assign]  # Flask's documented way to add WSGI middleware.
     register_error_handlers(app)
@@ -60,6 +59,15 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     proxy_count = settings.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]  # Flask's documented way to add WSGI middleware.
     return app
+
+
+def register_database(app: APIFlask, settings: Settings) -> None:
+    """Reads have a pool of their own, so a burst of them leaves connections for orders and locations."""
+    database_url, pool_size = settings.database_url, settings.database_pool_size
+    db_session.configure(bind=create_database_engine(database_url, pool_size))
+    app.extensions["read_only_engine"] = create_read_only_engine(database_url, pool_size)
+    app.before_request(route_safe_request)
+    app.teardown_appcontext(lambda _error: close_session())
 
 
 def register_socket_server(app: APIFlask, adapters: Adapters) -> None:

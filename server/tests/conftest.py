@@ -71,6 +71,7 @@ def session_app(settings):
     yield app
     factory_engine.dispose()
     db_session.get_bind().dispose()
+    app.extensions["read_only_engine"].dispose()
 
 
 @pytest.fixture(scope="session")
@@ -195,11 +196,17 @@ def run_enqueued_tasks(adapters, run_task):
 
 
 @pytest.fixture
-def record_statements(app):
+def engines(app):
+    """The application's read-write and read-only engines."""
+    return [get_engine(), app.extensions["read_only_engine"]]
+
+
+@pytest.fixture
+def record_statements(engines):
     """Return a context manager that yields the list of SQL statements which the application executes."""
 
     @contextmanager
-    def listen_to_engine():
+    def listen_to_engines():
         statements = []
 
         def append_statement(_connection, _cursor, statement, *_arguments):
@@ -209,12 +216,13 @@ def record_statements(app):
             statements.append(statement.decode())
             return connection.cursor().execute(statement, parameters)
 
-        engine = get_engine()
-        event.listen(engine, "before_cursor_execute", append_statement)
+        for engine in engines:
+            event.listen(engine, "before_cursor_execute", append_statement)
         try:
             with patch.object(psycopg.Connection, "execute", execute_raw_statement):
                 yield statements
         finally:
-            event.remove(engine, "before_cursor_execute", append_statement)
+            for engine in engines:
+                event.remove(engine, "before_cursor_execute", append_statement)
 
-    return listen_to_engine
+    return listen_to_engines

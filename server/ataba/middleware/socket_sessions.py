@@ -6,6 +6,7 @@ import structlog
 from flask import Flask
 from socketio import Server
 
+from ataba.middleware.read_only import start_read_only_access
 from ataba.services.accounts.sessions import filter_valid_session_ids
 
 CHECK_INTERVAL_SECONDS = 5
@@ -45,6 +46,7 @@ class SocketSessionMonitor:
             self.server.sleep(CHECK_INTERVAL_SECONDS)
             try:
                 with app.app_context():
+                    start_read_only_access()
                     self.disconnect_revoked_sockets()
             except Exception:
                 logger.exception("socket_session_check_failed")

@@ -9,6 +9,7 @@ from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from ataba.adapters.events import get_user_room
 from ataba.domain.errors import ReasonCode
 from ataba.middleware.errors import DATABASE_OUTAGE_ERRORS, report_database_outage
+from ataba.middleware.read_only import start_read_only_access
 from ataba.middleware.socket_sessions import SocketSessionMonitor
 from ataba.services.accounts.sessions import decode_session_id, find_session_user
 
@@ -21,6 +22,7 @@ def authenticate_socket(monitor: SocketSessionMonitor, auth: object = None) -> N
     """Admit a client whose `auth` is `{token}` with a valid session token, and subscribe it to its events."""
     token = auth.get("token") if isinstance(auth, dict) else None
     session_id = decode_session_id(token) if isinstance(token, str) and token.isascii() else None
+    start_read_only_access()
     try:
         with authentication_lock:
             user = find_session_user(session_id)

@@ -25,9 +25,14 @@ def engine(settings):
 
 
 @pytest.fixture
-def start_outage(app, monkeypatch):
+def start_outage(engines, monkeypatch):
     refuse_connection = Mock(side_effect=OperationalError(None, None, ConnectionRefusedError()))
-    return lambda: monkeypatch.setattr(db_session.get_bind().pool, "connect", refuse_connection)
+
+    def refuse_connections():
+        for application_engine in engines:
+            monkeypatch.setattr(application_engine.pool, "connect", refuse_connection)
+
+    return refuse_connections
 
 
 def test_pool_replaces_a_connection_that_closed_while_idle(engine):

@@ -4,6 +4,7 @@ from apiflask import APIBlueprint
 
 from ataba.domain.enums import Role
 from ataba.middleware.authentication import bearer_auth, find_optional_user, get_current_user
+from ataba.middleware.read_only import run_read_only
 from ataba.schemas.checkout.inputs import CartInput, CouponApplication
 from ataba.schemas.checkout.quotes import CartPreviewResponse, QuoteResponse, SlotPage
 from ataba.services.checkout.cart_preview import build_cart_preview, build_slot_page, quote_with_coupon
@@ -13,6 +14,7 @@ blueprint = APIBlueprint("cart", __name__)
 
 
 @blueprint.post("/cart/preview")
+@run_read_only
 @blueprint.input(CartInput, arg_name="cart_input")
 @blueprint.output(CartPreviewResponse)
 def preview_cart(cart_input: CartInput) -> CartPreviewResponse:
@@ -21,6 +23,7 @@ def preview_cart(cart_input: CartInput) -> CartPreviewResponse:
 
 
 @blueprint.post("/coupons/apply")
+@run_read_only
 @blueprint.auth_required(bearer_auth, roles=[Role.CUSTOMER])
 @blueprint.input(CouponApplication, arg_name="application")
 @blueprint.output(QuoteResponse)

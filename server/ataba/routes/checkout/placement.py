@@ -2,6 +2,7 @@ from apiflask import APIBlueprint
 
 from ataba.domain.enums import Role
 from ataba.middleware.authentication import bearer_auth, get_current_user
+from ataba.middleware.read_only import run_read_only
 from ataba.schemas.checkout.inputs import (
     GoodsOrderInput,
     GoodsQuoteInput,
@@ -20,6 +21,7 @@ blueprint = APIBlueprint("checkout", __name__)
 
 
 @blueprint.post("/orders/quote")
+@run_read_only
 @blueprint.auth_required(bearer_auth, roles=[Role.CUSTOMER])
 @blueprint.input(GoodsQuoteInput, arg_name="quote_input")
 @blueprint.output(QuoteResponse)
@@ -38,6 +40,7 @@ def create_goods_order(headers: PlacementHeaders, order_input: GoodsOrderInput) 
 
 
 @blueprint.post("/parcels/quote")
+@run_read_only
 @blueprint.auth_required(bearer_auth, roles=[Role.CUSTOMER])
 @blueprint.input(ParcelQuoteInput, arg_name="quote_input")
 @blueprint.output(QuoteResponse)

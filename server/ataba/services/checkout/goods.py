@@ -7,14 +7,10 @@ from ataba.schemas.checkout.inputs import GoodsOrderInput, GoodsQuoteInput
 from ataba.services.checkout.cart_evaluation import EvaluatedCart, evaluate_cart
 from ataba.services.checkout.placement import place_order
 from ataba.services.checkout.quotes import OrderDraft, Quote, build_order_draft
-from ataba.services.core.transactions import commit_transaction
 
 
 def quote_goods(quote_input: GoodsQuoteInput, customer: User) -> Quote:
-    cart = _get_orderable_cart(quote_input, customer)
-    # Nothing was written, but a rollback would make psycopg drop the connection's prepared statements.
-    commit_transaction()
-    return cart.quote
+    return _get_orderable_cart(quote_input, customer).quote
 
 
 def place_goods_order(order_input: GoodsOrderInput, customer: User, idempotency_key: str) -> Order:

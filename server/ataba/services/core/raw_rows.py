@@ -8,7 +8,7 @@ from typing import Any, TypeVarTuple, cast
 import psycopg
 from sqlalchemy import Select
 
-from ataba.models.database import db_session, get_engine
+from ataba.models.database import db_session, get_engine, is_read_only
 
 ColumnTypes = TypeVarTuple("ColumnTypes")
 
@@ -16,23 +16,18 @@ ColumnTypes = TypeVarTuple("ColumnTypes")
 def fetch_raw_rows(
     statement: Select[*ColumnTypes], parameters: Mapping[str, Any]
 ) -> list[tuple[*ColumnTypes]]:
-    """Run `statement` in the session's transaction, without a flush, or in none if there is no session yet.
+    """Run `statement` on the session's connection, without a flush.
 
     `statement` must be a constant, because its SQL is cached. SQLAlchemy's types convert no parameter and no
     column, so an enum column gives a string.
     """
     sql, constants = _compile_statement(statement)
     values = {**constants, **parameters}
-    if db_session.registry.has():
+    if db_session.registry.has() or not is_read_only():
         return get_driver_connection().execute(sql, values).fetchall()
+    # A read-only request that needs no entity saves the cost of a session.
     with closing(get_engine().raw_connection()) as pooled_connection:
-        connection = cast(psycopg.Connection, pooled_connection.driver_connection)
-        # This saves BEGIN and ROLLBACK, and keeps the prepared statements that psycopg drops on a rollback.
-        connection.autocommit = True
-        try:
-            return connection.execute(sql, values).fetchall()
-        finally:
-            connection.autocommit = False
+        return cast(psycopg.Connection, pooled_connection.driver_connection).execute(sql, values).fetchall()
 
 
 def get_driver_connection() -> psycopg.Connection:
