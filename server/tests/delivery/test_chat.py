@@ -3,7 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from ataba.domain.enums import OrderStatus
+from ataba.domain.clock import get_current_time
+from ataba.domain.enums import ApprovalStatus, OrderStatus
 from ataba.services.delivery import chat
 from tests.factories.core import UserFactory
 from tests.factories.delivery import JobFactory, OfferFactory, ReadyOrderFactory
@@ -106,6 +107,18 @@ def test_chat_is_read_only_24_hours_after_the_order_ends(clock, send_message, ge
 
     assert send_message(job.customer_id, job)["error"]["code"] == "chat_read_only"
     assert get_thread(job.customer_id, job)["isReadOnly"]
+
+
+def test_chat_with_a_deleted_customer_is_read_only(send_message):
+    job = JobFactory(status=OrderStatus.DELIVERED, customer__deleted_at=get_current_time())
+
+    assert send_message(job.rider_id, job)["error"]["code"] == "chat_read_only"
+
+
+def test_chat_with_a_suspended_rider_is_read_only(send_message):
+    job = JobFactory(status=OrderStatus.DELIVERED, rider__status=ApprovalStatus.SUSPENDED)
+
+    assert send_message(job.customer_id, job)["error"]["code"] == "chat_read_only"
 
 
 def test_replaced_rider_loses_the_chat(create_client, send_message, get_thread):

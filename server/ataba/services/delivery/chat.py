@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, func, or_, select, update
 
 from ataba.domain.clock import get_current_time
+from ataba.domain.enums import ApprovalStatus
 from ataba.domain.errors import ReasonCode, RefusalError, validate_below_limit
 from ataba.domain.orders.names import get_first_name
 from ataba.models.accounts.user import User
@@ -91,7 +92,13 @@ def _get_peer_id(order: Order, user: User) -> UUID:
 
 
 def _is_read_only(order: Order) -> bool:
-    return order.finished_at is not None and get_current_time() >= order.finished_at + READ_ONLY_DELAY
+    if order.finished_at is None:
+        return False
+    return (
+        get_current_time() >= order.finished_at + READ_ONLY_DELAY
+        or order.customer.deleted_at is not None
+        or (order.rider is not None and order.rider.status is not ApprovalStatus.APPROVED)
+    )
 
 
 def _build_unread_condition(order: Order, user: User) -> ColumnElement[bool]:
