@@ -6,6 +6,7 @@ from ataba.domain.enums import OrderStatus, PaymentStatus
 from ataba.models.deals.settlement import PayableBalance
 from ataba.models.orders.order_event import OrderEvent
 from tests.factories.core import RiderFactory
+from tests.factories.delivery import OfferFactory
 from tests.factories.orders import OrderFactory, OrderLineFactory
 
 
@@ -54,6 +55,16 @@ def test_candidate_over_the_cash_limit_is_marked_if_there_is_cash_to_collect(adm
     (candidate,) = admin_client.get(f"/admin/orders/{order.id}/rider-candidates").json["items"]
 
     assert candidate["isOverCashLimit"] is is_marked
+
+
+def test_offer_to_a_chosen_rider_replaces_that_riders_other_offers(admin_client, create_client):
+    order, rider = OrderFactory(status=OrderStatus.READY), RiderFactory()
+    OfferFactory.create_batch(3, rider=rider)
+
+    admin_client.post(f"/admin/orders/{order.id}/offers", json={"riderId": rider.user_id})
+
+    offers = create_client(rider.user_id).get("/rider/offers").json["items"]
+    assert [offer["orderId"] for offer in offers] == [str(order.id)]
 
 
 def test_chosen_rider_gets_an_offer(admin_client, get_order_details):

@@ -10,7 +10,7 @@ from ataba.models.delivery.offer import Offer, OfferStatus
 from ataba.models.delivery.rider import Rider
 from ataba.models.orders.order import Order
 from ataba.services.delivery.cycle_requests import request_dispatch_cycle
-from ataba.services.delivery.offers import close_offers
+from ataba.services.delivery.offers import close_offers, withdraw_rider_offers
 from ataba.services.notifications.pushes import notify_unassignment
 from ataba.services.orders.events import announce_order_change
 from ataba.services.orders.lifecycle import apply_transition
@@ -20,8 +20,7 @@ def assign_rider(order: Order, rider: Rider, offer: Offer) -> None:
     order.rider, order.rider_id, order.rider_pay = rider, rider.user_id, offer.pay
     rider.consecutive_expired_offer_count = 0
     close_offers(OfferStatus.ACCEPTED, Offer.id == offer.id)
-    if close_offers(OfferStatus.WITHDRAWN, Offer.rider_id == rider.user_id):
-        request_dispatch_cycle(order.city_id)
+    withdraw_rider_offers(rider)
     if order.kind is OrderKind.PARCEL:
         apply_transition(order, OrderStatus.ACCEPTED, actor=Actor.SYSTEM, actor_id=rider.user_id)
     else:

@@ -72,8 +72,14 @@ def close_offers(status: OfferStatus, *conditions: ColumnElement[bool]) -> int:
     return len(rider_ids)
 
 
+def withdraw_rider_offers(rider: Rider) -> None:
+    """Pass the open offers of the locked `rider` to other riders."""
+    if close_offers(OfferStatus.WITHDRAWN, Offer.rider_id == rider.user_id):
+        request_dispatch_cycle(rider.city_id)
+
+
 def offer_order_to_rider(order: Order, rider: Rider) -> None:
-    """Offer the locked `order` to `rider`, in place of any open offer."""
+    """Offer the locked `order` to `rider`, in place of the open offers of both."""
     if not needs_rider(order):
         raise RefusalError(
             ReasonCode.INVALID_TRANSITION,
@@ -83,14 +89,14 @@ def offer_order_to_rider(order: Order, rider: Rider) -> None:
     lock_row(Rider, rider.user_id)
     validate_rider_for_order(rider, order)
     close_offers(OfferStatus.WITHDRAWN, Offer.order_id == order.id)
+    withdraw_rider_offers(rider)
     pickup_km = calculate_distance_km(get_recent_location(rider), order.pickup_location)
     open_offers(order.city, [OfferDraft(order.id, rider.user_id, pickup_km, order.distance_km)])
 
 
 def set_rider_unavailable(rider: Rider) -> None:
-    """Stop offers to the locked `rider` and pass the open ones to other riders. An active job is kept."""
+    """Stop offers to the locked `rider`. An active job is kept."""
     rider.is_available = False
     rider.consecutive_expired_offer_count = 0
-    if close_offers(OfferStatus.WITHDRAWN, Offer.rider_id == rider.user_id):
-        request_dispatch_cycle(rider.city_id)
+    withdraw_rider_offers(rider)
     announce_rider_change([rider.user_id])
