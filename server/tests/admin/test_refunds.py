@@ -153,3 +153,9 @@ def test_retry_requires_a_failed_operation(admin_client):
     response = admin_client.post(f"/admin/orders/{OrderFactory().id}/payment-retries")
 
     assert response.json["code"] == "already_resolved"
+
+
+def test_cash_order_of_a_deleted_customer_is_not_refunded(deliver_order, send_refund):
+    order = deliver_order(customer__deleted_at=get_current_time())
+
+    assert send_refund(order, "20", "store").json["details"] == {"maxAmount": "0.00"}

@@ -6,9 +6,9 @@ from uuid import UUID
 from sqlalchemy import update
 
 from ataba.domain.clock import get_current_time
-from ataba.domain.enums import PaymentStatus, PayMethod
+from ataba.domain.enums import OrderStatus, PaymentStatus, PayMethod
 from ataba.domain.errors import ReasonCode, RefusalError
-from ataba.domain.money import format_money
+from ataba.domain.money import ZERO, format_money
 from ataba.models.database import db_session
 from ataba.models.orders.order import Order
 from ataba.models.payments.payment_operation import PaymentOperation, PaymentOperationKind
@@ -39,17 +39,25 @@ def schedule_release(order: Order) -> None:
         order.payment_status = PaymentStatus.REFUNDED
 
 
+def calculate_refundable_amount(order: Order) -> Decimal:
+    is_paid = order.status is OrderStatus.DELIVERED and order.payment_status in PAID_STATUSES
+    # Cash is returned as cashback, which a deleted customer could never spend.
+    if not is_paid or (order.pay_method is PayMethod.CASH and order.customer.deleted_at is not None):
+        return ZERO
+    return order.total - order.refunded_amount
+
+
 def schedule_refund(order: Order, amount: Decimal, refund_id: UUID) -> None:
     """Return `amount` of a delivered order and add it to `refunded_amount`. Cash is returned as cashback."""
-    refundable_amount = order.total - order.refunded_amount
+    if order.payment_status is PaymentStatus.AUTHORIZED:
+        raise RefusalError(ReasonCode.PAYMENT_NOT_CAPTURED, f"payment_status is {order.payment_status}")
+    refundable_amount = calculate_refundable_amount(order)
     if amount > refundable_amount:
         raise RefusalError(
             ReasonCode.REFUND_TOO_LARGE,
             f"amount must be at most {refundable_amount}, got {amount}",
             {"maxAmount": format_money(refundable_amount, order.currency)},
         )
-    if order.payment_status not in PAID_STATUSES:
-        raise RefusalError(ReasonCode.PAYMENT_NOT_CAPTURED, f"payment_status is {order.payment_status}")
     order.refunded_amount += amount
     if order.refunded_amount == order.total:
         order.payment_status = PaymentStatus.REFUNDED

@@ -16,10 +16,10 @@ from ataba.services.admin.audit_log import list_order_audit_entries
 from ataba.services.admin.contacts import build_contact
 from ataba.services.admin.orders.cancellation_pay import list_cancellation_pays
 from ataba.services.admin.orders.flags import find_flags
-from ataba.services.admin.orders.payments import calculate_refundable_amount
 from ataba.services.delivery.eligibility import needs_rider
 from ataba.services.orders.access import get_order_for_viewer
 from ataba.services.orders.responses import build_order_response
+from ataba.services.payments.operations import calculate_refundable_amount
 from ataba.services.problems import list_problems
 
 

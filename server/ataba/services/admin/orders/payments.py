@@ -7,7 +7,7 @@ from sqlalchemy import exists, select
 
 from ataba.domain.enums import OrderStatus
 from ataba.domain.errors import FieldError, ReasonCode, RefusalError
-from ataba.domain.money import ZERO, validate_precision
+from ataba.domain.money import validate_precision
 from ataba.models.accounts.user import User
 from ataba.models.database import db_session
 from ataba.models.operations.audit_entry import AuditAction
@@ -19,14 +19,9 @@ from ataba.services.admin.audit import record_order_action
 from ataba.services.core.transactions import commit_transaction
 from ataba.services.orders.access import get_order_for_viewer
 from ataba.services.orders.events import announce_order_change
-from ataba.services.payments.operations import PAID_STATUSES, retry_failed_operations, schedule_refund
+from ataba.services.payments.operations import retry_failed_operations, schedule_refund
 from ataba.services.rewards.earning import reverse_order_rewards
 from ataba.services.settlement.entries import record_refund_charge
-
-
-def calculate_refundable_amount(order: Order) -> Decimal:
-    is_paid = order.status is OrderStatus.DELIVERED and order.payment_status in PAID_STATUSES
-    return order.total - order.refunded_amount if is_paid else ZERO
 
 
 def refund_order(admin: User, order_id: UUID, refund_input: RefundInput) -> None:
