@@ -3,7 +3,7 @@ from decimal import Decimal
 from sqlalchemy import CheckConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from ataba.domain.geo import Point
+from ataba.domain.geo import Point, calculate_distance_km
 from ataba.domain.money import ZERO
 from ataba.models.base import Base, CreationTime, PrimaryKey, Rate
 
@@ -47,3 +47,6 @@ class City(Base):
     @property
     def center(self) -> Point:
         return Point(self.lat, self.lng)
+
+    def contains_point(self, point: Point) -> bool:
+        return calculate_distance_km(self.center, point) <= self.radius_km

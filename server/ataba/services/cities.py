@@ -16,8 +16,7 @@ def list_active_cities() -> Sequence[City]:
 
 def match_city(point: Point) -> City:
     """Return the nearest active city whose service radius contains `point`."""
-    distances_km = {city: calculate_distance_km(city.center, point) for city in list_active_cities()}
-    serving_cities = [city for city, distance_km in distances_km.items() if distance_km <= city.radius_km]
+    serving_cities = [city for city in list_active_cities() if city.contains_point(point)]
     if not serving_cities:
         raise RefusalError(ReasonCode.CITY_NOT_SERVED, "lat and lng are outside every active city's radius")
-    return min(serving_cities, key=lambda city: distances_km[city])
+    return min(serving_cities, key=lambda city: calculate_distance_km(city.center, point))

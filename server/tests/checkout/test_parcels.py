@@ -73,6 +73,13 @@ def test_parcel_between_cities_is_refused(customer, place_parcel):
     assert place_parcel(dropoffAddressId=kuwait_address.id)["code"] == "different_city"
 
 
+def test_parcel_to_an_address_outside_the_shrunk_city_is_refused(customer, place_parcel, database):
+    customer.address.city.radius_km = 1
+    database.commit()
+
+    assert place_parcel()["code"] == "city_not_served"
+
+
 def test_parcel_to_its_pickup_address_is_refused(customer, place_parcel):
     assert list(place_parcel(dropoffAddressId=customer.address.id)["details"]["fields"]) == [
         "dropoffAddressId"

@@ -4,7 +4,14 @@ import pytest
 
 from ataba.models.orders.order import Order
 from tests.factories.checkout import build_line
-from tests.factories.core import AddressFactory, CityFactory, ItemFactory, RiderFactory, build_addon_group
+from tests.factories.core import (
+    AddressFactory,
+    CityFactory,
+    ItemFactory,
+    RiderFactory,
+    build_addon_group,
+    calculate_latitude,
+)
 
 
 def test_cash_order_is_placed_at_the_quoted_total(customer):
@@ -116,6 +123,14 @@ def test_subtotal_must_reach_the_minimum_order(create_customer, price, expected_
     item = ItemFactory(price=Decimal(price), store__city=city, store__min_order=Decimal(3))
 
     assert create_customer(item).place_order().json.get("code") == expected_code
+
+
+def test_address_outside_the_shrunk_city_is_refused(customer, database):
+    address = AddressFactory(user=customer.user, lat=calculate_latitude(2))
+    address.city.radius_km = 1
+    database.commit()
+
+    assert customer.place_order(addressId=address.id).json["code"] == "outside_delivery_area"
 
 
 def test_address_beyond_the_delivery_radius_is_refused(customer):

@@ -51,6 +51,9 @@ SELECT_STORE_ADDRESS_AND_BALANCE = (
             City.currency,
             City.time_zone,
             City.active,
+            City.lat,
+            City.lng,
+            City.radius_km,
             City.commission_percent,
             City.points_per_unit,
             City.point_value,
@@ -149,7 +152,8 @@ def _find_area_problems(store: Store, address: Address | None) -> Iterator[Refus
     if address is None:
         return
     distance_km = calculate_distance_km(store.location, address.location)
-    if address.city_id != store.city_id or distance_km > store.delivery_radius_km:
+    is_in_city = address.city_id == store.city_id and store.city.contains_point(address.location)
+    if not is_in_city or distance_km > store.delivery_radius_km:
         yield RefusalError(
             ReasonCode.OUTSIDE_DELIVERY_AREA,
             f"address must be in the store's city and within {store.delivery_radius_km} km, "

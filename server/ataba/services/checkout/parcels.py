@@ -50,8 +50,11 @@ def _get_addresses(quote_input: ParcelQuoteInput, customer: User) -> tuple[Addre
         raise RefusalError(
             ReasonCode.DIFFERENT_CITY, f"pickup is in city {pickup.city_id} and drop-off in {dropoff.city_id}"
         )
-    if not pickup.city.active:
-        raise RefusalError(ReasonCode.CITY_NOT_SERVED, f"city {pickup.city_id} is not active")
+    city = pickup.city
+    if not (city.active and city.contains_point(pickup.location) and city.contains_point(dropoff.location)):
+        raise RefusalError(
+            ReasonCode.CITY_NOT_SERVED, f"city {city.id} must be active and contain both addresses"
+        )
     return pickup, dropoff
 
 
