@@ -119,3 +119,17 @@ def test_photo_expires_after_its_store_removes_it(client, store_client, upload_p
     run_task("catalog.delete_unused_photos")
 
     assert client.get(photo["url"], buffered=True).status_code == 404
+
+
+def test_photo_expires_after_its_item_is_deleted(
+    client, store, store_client, upload_photo, run_task, time_machine
+):
+    photo = upload_photo(build_image_file())
+    item = ItemFactory(store=store, photo_id=photo["id"])
+    time_machine.move_to(get_current_time() + timedelta(days=2))
+    run_task("catalog.delete_unused_photos")
+
+    store_client.delete(f"/my-store/items/{item.id}")
+    run_task("catalog.delete_unused_photos")
+
+    assert client.get(photo["url"], buffered=True).status_code == 404

@@ -54,6 +54,8 @@ def set_item_stock(user: User, item_id: UUID, in_stock: bool) -> OwnItemResponse
 def archive_item(user: User, item_id: UUID) -> None:
     store = lock_owned_catalog(user)
     item = _get_item(store, item_id)
+    prepare_photo_change(user, item.photo_id, None)
+    item.photo_id = None
     item.archived_at = get_current_time()
     mark_catalog_changed(store.id)
     commit_transaction()
