@@ -43,8 +43,24 @@ def erase_user_data(user: User) -> None:
         _erase_store(store)
     if rider := lock_rider_profile(user):
         _erase_rider(rider)
-    _erase_credentials(user)
+    close_account(user)
     _erase_profile(user)
+
+
+def close_account(user: User) -> None:
+    """End the sessions of `user` and remove the phone and e-mail, so that nobody can sign in as `user`."""
+    # Deleting the challenge waits for a sign-in in progress, so its new session is deleted below too.
+    for identity in filter(None, [user.phone, user.email]):
+        db_session.execute(delete(SignInChallenge).filter_by(recipient=identity))
+        db_session.execute(
+            insert(DeletedIdentity)
+            .values(identity_hash=compute_keyed_hash(identity))
+            .on_conflict_do_nothing()
+        )
+    db_session.execute(delete(UserSession).filter_by(user_id=user.id))
+    user.phone = user.email = user.contact_phone = None
+    user.deleted_at = get_current_time()
+    announce_account_change(user.id)
 
 
 def _erase_activity(user: User) -> None:
@@ -81,23 +97,8 @@ def _erase_rider(rider: Rider) -> None:
     rider.lat = rider.lng = rider.heading = rider.located_at = None
 
 
-def _erase_credentials(user: User) -> None:
-    # Deleting the challenge waits for a sign-in in progress, so its new session is deleted below too.
-    for identity in filter(None, [user.phone, user.email]):
-        db_session.execute(delete(SignInChallenge).filter_by(recipient=identity))
-        db_session.execute(
-            insert(DeletedIdentity)
-            .values(identity_hash=compute_keyed_hash(identity))
-            .on_conflict_do_nothing()
-        )
-    db_session.execute(delete(UserSession).filter_by(user_id=user.id))
-    announce_account_change(user.id)
-
-
 def _erase_profile(user: User) -> None:
     user.name = ""
-    user.phone = user.email = user.contact_phone = None
     user.preferred_cuisines = []
     # Friends know the previous code, so it could identify the user.
     user.referral_code = generate_referral_code()
-    user.deleted_at = get_current_time()
