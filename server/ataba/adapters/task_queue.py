@@ -5,6 +5,15 @@ from celery import Celery
 from ataba.adapters.redis_outages import REDIS_TIMEOUT_OPTIONS, CircuitBreaker
 from ataba.config import Settings
 
+# These wait for a provider or take seconds. A worker of their own keeps them from delaying dispatch.
+SLOW_TASK_PATTERNS = [
+    "payments.run_due_operations",
+    "notifications.*",
+    "accounts.retry_unsent_codes",
+    "catalog.process_import",
+    "browse.refresh_city_statistics",
+]
+
 
 class TaskQueue(Protocol):
     def enqueue_task(self, task_name: str, *arguments: object) -> None:
@@ -15,6 +24,10 @@ def create_celery_client(settings: Settings, **options: Any) -> Celery:
     celery = Celery("ataba", broker=settings.redis_url, set_as_current=False, **options)
     celery.conf.update(
         task_ignore_result=True,
+        # A worker started without --queues consumes both.
+        task_queues={"default": {"routing_key": "default"}, "slow": {"routing_key": "slow"}},
+        task_default_queue="default",
+        task_routes={pattern: {"queue": "slow"} for pattern in SLOW_TASK_PATTERNS},
         worker_hijack_root_logger=False,
         worker_redirect_stdouts=False,
         broker_connection_max_retries=None,

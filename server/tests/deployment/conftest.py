@@ -32,7 +32,7 @@ class Inbox(Message):
 
 def read_unit_command(unit_name, state_directory):
     unit_text = (DEPLOY_DIRECTORY / "systemd" / f"ataba-{unit_name}.service").read_text()
-    command = re.search(r"^ExecStart=(.*)", unit_text, re.MULTILINE)[1]
+    command = re.search(r"^ExecStart=(.*)", unit_text, re.MULTILINE)[1].replace("%H", "localhost")
     return shlex.split(
         command.replace("/opt/ataba/server/.venv", sys.prefix).replace("/var/lib/ataba", str(state_directory))
     )
@@ -86,7 +86,9 @@ def production_stack(settings, tmp_path_factory):
         "WEB_CONCURRENCY": "2",
         "API_BIND": f"127.0.0.1:{api_port}",
     }
-    commands = [read_unit_command(unit_name, directory) for unit_name in ["api", "worker", "beat"]]
+    commands = [
+        read_unit_command(unit_name, directory) for unit_name in ["api", "worker", "slow-worker", "beat"]
+    ]
     log_path = directory / "server.log"
     with ExitStack() as stack:
         smtp_server.start()
