@@ -1,5 +1,6 @@
 """Bodies, paths and headers that no schema describes."""
 
+import gc
 from base64 import urlsafe_b64encode
 from dataclasses import replace
 
@@ -123,7 +124,7 @@ def test_malformed_conditional_request_for_a_photo_gets_a_declared_response(scen
     validate_response(rule.operation, response)
 
 
-# Werkzeug leaves the temporary file of a truncated upload to the garbage collector.
+# Werkzeug leaves a truncated upload's temporary file open. Collecting it keeps the warning from later tests.
 @pytest.mark.filterwarnings("ignore::ResourceWarning")
 @pytest.mark.parametrize("path", ["/photos", "/my-store/imports"])
 @pytest.mark.parametrize(
@@ -142,5 +143,6 @@ def test_malformed_conditional_request_for_a_photo_gets_a_declared_response(scen
 )
 def test_malformed_upload_gets_a_declared_response(scenario, path, content_type, body):
     response = scenario.create_client(Caller.OPERATOR).post(path, data=body, content_type=content_type)
+    gc.collect()
 
     validate_response(get_rule(f"POST {path}").operation, response)

@@ -142,12 +142,13 @@ def test_store_never_sees_an_order_whose_payment_timed_out(
 
 @pytest.mark.usefixtures("crash_during_checkout")
 @pytest.mark.parametrize(
-    ("elapsed_seconds", "expected_statuses"), [(100, ("pending", "authorized")), (120, ("failed", "voided"))]
+    ("elapsed_seconds", "expected_statuses"), [(119, ("pending", "authorized")), (121, ("failed", "voided"))]
 )
 def test_order_left_pending_by_a_crash_fails_after_two_minutes(
     payment_gateway, database, run_task, run_enqueued_tasks, time_machine, elapsed_seconds, expected_statuses
 ):
-    time_machine.move_to(get_current_time() + timedelta(seconds=elapsed_seconds))
+    created_at = database.query(Order.created_at).scalar()
+    time_machine.move_to(created_at + timedelta(seconds=elapsed_seconds), tick=False)
 
     run_task("payments.fail_abandoned_orders")
     run_enqueued_tasks()
