@@ -5,7 +5,7 @@ import { useDestination } from '../../hooks/addresses/useDestination';
 import { useConfig } from '../../hooks/core/useConfig';
 import { useFormat } from '../../hooks/core/useFormat';
 import { joinDetails } from '../../utils/text';
-import ArtTile from '../controls/ArtTile';
+import ChoiceTile from '../controls/ChoiceTile';
 import ListRow from '../data/ListRow';
 import RowGroup from '../data/RowGroup';
 import Row from '../ui/Row';
@@ -22,13 +22,20 @@ export default function CustomerLinks({ user }) {
     <>
       {user && (
         <Row align="stretch">
-          <ArtTile art="moneyBag" label={t('account.wallet')} onPress={() => navigation.navigate('Wallet')} />
-          <ArtTile
+          <ChoiceTile
+            role="button"
+            art="moneyBag"
+            label={t('account.wallet')}
+            onPress={() => navigation.navigate('Wallet')}
+          />
+          <ChoiceTile
+            role="button"
             art="heart"
             label={t('account.favorites')}
             onPress={() => navigation.navigate('Favorites')}
           />
-          <ArtTile
+          <ChoiceTile
+            role="button"
             art="house"
             label={t('addresses.title')}
             onPress={() => navigation.navigate('Addresses')}

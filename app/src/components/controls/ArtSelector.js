@@ -1,19 +1,23 @@
 import Row from '../ui/Row';
-import ArtTile from './ArtTile';
+import ChoiceTile from './ChoiceTile';
 
-/** A single choice among illustrated `options`, each `{ value, label, art }`. */
-export default function ArtSelector({ options, value, onChange }) {
+/**
+ * A single choice among illustrated `options`, each `{ value, label, description, art }`, in rows of three or two.
+ * If it `isOptional`, pressing the selected option passes null to `onChange`.
+ */
+export default function ArtSelector({ label, options, value, isOptional = false, onChange }) {
+  const flexBasis = options.length % 3 === 0 ? '30%' : '45%';
+
   return (
-    <Row align="stretch">
-      {options.map((option) => (
-        <ArtTile
-          key={option.value}
-          role="radio"
-          aria-checked={option.value === value}
-          art={option.art}
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
+    <Row role={isOptional ? 'group' : 'radiogroup'} aria-label={label} align="stretch" wrap>
+      {options.map(({ value: optionValue, ...tileProps }) => (
+        <ChoiceTile
+          key={optionValue}
+          role={isOptional ? 'checkbox' : 'radio'}
+          selected={optionValue === value}
+          style={{ flexBasis }}
+          onPress={() => onChange(isOptional && optionValue === value ? null : optionValue)}
+          {...tileProps}
         />
       ))}
     </Row>

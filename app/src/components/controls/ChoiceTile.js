@@ -9,8 +9,9 @@ import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import Touchable from './Touchable';
 
-/** One of a few radio options side by side, with an `icon` or `art` above its label. */
+/** One of a few options side by side, with an `icon` or `art` above its label. `role` may be 'checkbox' or 'button'. */
 export default function ChoiceTile({
+  role = 'radio',
   icon,
   art,
   label,
@@ -23,7 +24,8 @@ export default function ChoiceTile({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const color = selected ? 'primary' : 'secondary';
+  const unselectedColor = art ? 'text' : 'secondary';
+  const color = selected ? 'primary' : unselectedColor;
 
   function handlePress() {
     selectionAsync();
@@ -32,17 +34,24 @@ export default function ChoiceTile({
 
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-label={joinDetails(label, description)}
       aria-checked={selected}
-      style={[styles.tile, selected && styles.selected, style]}
+      style={[styles.tile, art && styles.illustrated, selected && styles.selected, style]}
       onPress={handlePress}
       {...pressableProps}
     >
-      {art && <Art name={art} size={48} />}
+      {art && <Art name={art} size={44} />}
       {loading && <ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} />}
       {icon && !loading && <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />}
-      <Text variant="label" color={color} align="center">
+      {/* With one line per word, a long word shrinks at large font scales instead of breaking. */}
+      <Text
+        adjustsFontSizeToFit
+        numberOfLines={label.split(' ').length}
+        variant="label"
+        color={color}
+        align="center"
+      >
         {label}
       </Text>
       {Boolean(description) && (
@@ -65,7 +74,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.control,
+    backgroundColor: colors.surface,
   },
+  illustrated: { gap: spacing.xs, borderRadius: radius.card },
   selected: {
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import AccountCard from '../../../components/account/AccountCard';
-import ArtTile from '../../../components/controls/ArtTile';
+import ChoiceTile from '../../../components/controls/ChoiceTile';
 import ListRow from '../../../components/data/ListRow';
 import RowGroup from '../../../components/data/RowGroup';
 import Screen from '../../../components/layout/Screen';
@@ -24,13 +24,20 @@ export default function MoreScreen({ navigation }) {
     <Screen scroll title={t('common.tabs.more')}>
       <AccountCard user={user} />
       <Row align="stretch">
-        <ArtTile art="receipt" label={t('common.tabs.orders')} onPress={createOpenHandler('OrderSearch')} />
-        <ArtTile
+        <ChoiceTile
+          role="button"
+          art="receipt"
+          label={t('common.tabs.orders')}
+          onPress={createOpenHandler('OrderSearch')}
+        />
+        <ChoiceTile
+          role="button"
           art="store"
           label={t('partners.stores.title')}
           onPress={createOpenHandler('Partners', { kind: 'stores' })}
         />
-        <ArtTile
+        <ChoiceTile
+          role="button"
           art="scooter"
           label={t('partners.riders.title')}
           onPress={createOpenHandler('Partners', { kind: 'riders' })}

@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import ArtSelector from '../../../components/controls/ArtSelector';
 import Button from '../../../components/controls/Button';
-import ChoiceTile from '../../../components/controls/ChoiceTile';
 import RowGroup from '../../../components/data/RowGroup';
 import FieldError from '../../../components/forms/FieldError';
 import FormField from '../../../components/forms/FormField';
@@ -13,7 +13,6 @@ import Screen from '../../../components/layout/Screen';
 import TitledCard from '../../../components/layout/TitledCard';
 import ParcelAddressRow from '../../../components/parcel/ParcelAddressRow';
 import SignInPrompt from '../../../components/states/SignInPrompt';
-import Row from '../../../components/ui/Row';
 import { PARCEL_SIZE_ART } from '../../../constants/art';
 import { useUser } from '../../../hooks/account/useAccount';
 import { useDestination } from '../../../hooks/addresses/useDestination';
@@ -103,18 +102,17 @@ function ParcelForm({ navigation }) {
         />
       </RowGroup>
       <TitledCard title={t('parcel.contents')}>
-        <Row role="radiogroup" aria-label={t('parcel.size')} align="stretch">
-          {Object.entries(PARCEL_SIZE_ART).map(([value, art]) => (
-            <ChoiceTile
-              key={value}
-              art={art}
-              label={t(`common.parcelSizes.${value}`)}
-              description={t(`parcel.sizes.${value}`)}
-              selected={value === size}
-              onPress={() => form.setValue('size', value)}
-            />
-          ))}
-        </Row>
+        <ArtSelector
+          label={t('parcel.size')}
+          options={Object.entries(PARCEL_SIZE_ART).map(([value, art]) => ({
+            value,
+            art,
+            label: t(`common.parcelSizes.${value}`),
+            description: t(`parcel.sizes.${value}`),
+          }))}
+          value={size}
+          onChange={(value) => form.setValue('size', value)}
+        />
         <FormField
           form={form}
           name="description"
