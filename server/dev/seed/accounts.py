@@ -3,6 +3,7 @@
 import json
 from typing import NamedTuple
 
+from ataba.domain.enums import VehicleType
 from dev.databases import SERVER_DIRECTORY
 
 TEST_LOGINS: dict[str, str] = json.loads((SERVER_DIRECTORY.parent / "dev" / "test-logins.json").read_text())
@@ -13,19 +14,21 @@ class SeedPerson(NamedTuple):
     name: str
     email: str
     city_key: str = "cairo"
+    vehicle_type: VehicleType = VehicleType.MOTORCYCLE
+    plate_number: str | None = None
 
 
 TEST_CUSTOMER = SeedPerson("Mona Adel", TEST_LOGINS["customer"])
-TEST_RIDER = SeedPerson("Karim Fathy", TEST_LOGINS["rider"])
+TEST_RIDER = SeedPerson("Karim Fathy", TEST_LOGINS["rider"], plate_number="KMS 4821")
 TEST_ADMIN = SeedPerson("Dina Samir", TEST_LOGINS["admin"])
-PENDING_RIDER = SeedPerson("Hossam Ezzat", "hossam@riders.example.org")
+PENDING_RIDER = SeedPerson("Hossam Ezzat", "hossam@riders.example.org", plate_number="GTR 5307")
 
 SIMULATED_RIDERS = [
-    SeedPerson("Mahmoud Saad", "mahmoud@riders.example.org"),
-    SeedPerson("Youssef Nabil", "youssef@riders.example.org"),
-    SeedPerson("Mina Gerges", "mina@riders.example.org"),
-    SeedPerson("Tarek Helmy", "tarek@riders.example.org"),
-    SeedPerson("Bader Salem", "bader@riders.example.org", "kuwait"),
+    SeedPerson("Mahmoud Saad", "mahmoud@riders.example.org", plate_number="BNL 7164"),
+    SeedPerson("Youssef Nabil", "youssef@riders.example.org", plate_number="SDW 2958"),
+    SeedPerson("Mina Gerges", "mina@riders.example.org", vehicle_type=VehicleType.BICYCLE),
+    SeedPerson("Tarek Helmy", "tarek@riders.example.org", plate_number="FHY 6432"),
+    SeedPerson("Bader Salem", "bader@riders.example.org", "kuwait", VehicleType.CAR, "17-40936"),
 ]
 SIMULATED_CUSTOMERS = [
     SeedPerson("Omar Khaled", "omar@customers.example.org"),

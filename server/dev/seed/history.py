@@ -5,7 +5,7 @@ from decimal import Decimal
 from functools import cache
 from itertools import cycle
 from math import ceil
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
@@ -25,6 +25,7 @@ from ataba.services.delivery.offers import offer_order_to_rider
 from dev.app import app
 from dev.seed.accounts import TEST_STORE_KEY
 from dev.seed.data_files import Record, read_data_file
+from dev.seed.deals import create_flash_sale
 
 # Every seeded store is open at this local time.
 ORDER_TIME = time(13, 5)
@@ -36,42 +37,68 @@ RECENT_STORE_KEYS = [TEST_STORE_KEY, "bayt-al-sham", "green-basket", "forno-nile
 RECENT_ORDER_AGES_MINUTES = [560, 470, 440, 350, 330, 310, 250, 190, 170, 150, 130, 90, 70, 50]
 
 
+class PastOrder(NamedTuple):
+    """Without `lines`, the order is for two of the store's first items."""
+
+    store: Store
+    placed_at: datetime
+    lines: list[Record] | None = None
+
+
 def create_history(
     stores: dict[str, Store], addresses: list[Address], riders: list[Rider], admin: User
 ) -> None:
     reviews = cycle(read_data_file("reviews.toml")["reviews"])
 
-    def create_orders(schedule: list[tuple[Store, datetime]]) -> None:
-        for index, (store, placed_at) in enumerate(schedule):
+    def create_orders(schedule: list[PastOrder]) -> None:
+        for index, (store, placed_at, lines) in enumerate(schedule):
             city_addresses = [address for address in addresses if address.city_id == store.city_id]
             city_riders = [rider for rider in riders if rider.city_id == store.city_id][:3]
             address = city_addresses[index % len(city_addresses)]
             with time_machine.travel(placed_at.timestamp()) as clock:
-                order_id = _place_order(store, address, first_item_index=index % 2)
+                order_lines = lines or _build_lines(store, address.user_id, first_item_index=index % 2)
+                order_id = _place_order(store, address, order_lines)
                 _deliver_order(order_id, store, city_riders[index % len(city_riders)], clock)
                 _review_order(order_id, address.user_id, next(reviews))
 
     create_orders(_schedule_past_orders(stores))
+    create_orders(_start_past_flash_sales(stores))
     with time_machine.travel(get_current_time() - timedelta(hours=10)):
         _deposit_cash(admin)
     create_orders(_schedule_recent_orders(stores))
     db_session.execute(update(Rider).values(is_available=False))
 
 
-def _schedule_past_orders(stores: dict[str, Store]) -> list[tuple[Store, datetime]]:
-    schedule: list[tuple[Store, datetime]] = []
+def _schedule_past_orders(stores: dict[str, Store]) -> list[PastOrder]:
+    schedule: list[PastOrder] = []
     for store_key, store in stores.items():
         for _ in range(ORDER_COUNTS.get(store_key, DEFAULT_ORDER_COUNT)):
             index = len(schedule)
-            order_date = get_current_time().date() - timedelta(days=1 + index % HISTORY_DAY_COUNT)
-            placed_at = datetime.combine(order_date, ORDER_TIME, ZoneInfo(store.city.time_zone))
-            schedule.append((store, placed_at + timedelta(minutes=index)))
+            placed_at = _get_order_time(store, days_ago=1 + index % HISTORY_DAY_COUNT)
+            schedule.append(PastOrder(store, placed_at + timedelta(minutes=index)))
     return schedule
 
 
-def _schedule_recent_orders(stores: dict[str, Store]) -> list[tuple[Store, datetime]]:
+def _start_past_flash_sales(stores: dict[str, Store]) -> list[PastOrder]:
+    """Create yesterday's flash sales, and return the orders that buy part of their stock."""
+    schedule: list[PastOrder] = []
+    for record in read_data_file("deals.toml")["flash_sales"]:
+        store = stores[record["store"]]
+        sale = create_flash_sale(record, store, starts_at=_get_order_time(store, days_ago=1))
+        for quantity in record["ordered_quantities"]:
+            schedule.append(PastOrder(store, sale.starts_at, [{"itemId": sale.item.id, "qty": quantity}]))
+    commit_transaction()
+    return schedule
+
+
+def _get_order_time(store: Store, days_ago: int) -> datetime:
+    order_date = get_current_time().date() - timedelta(days=days_ago)
+    return datetime.combine(order_date, ORDER_TIME, ZoneInfo(store.city.time_zone))
+
+
+def _schedule_recent_orders(stores: dict[str, Store]) -> list[PastOrder]:
     return [
-        (stores[store_key], get_current_time() - timedelta(minutes=age_minutes))
+        PastOrder(stores[store_key], get_current_time() - timedelta(minutes=age_minutes))
         for store_key, age_minutes in zip(cycle(RECENT_STORE_KEYS), RECENT_ORDER_AGES_MINUTES)
     ]
 
@@ -99,9 +126,9 @@ def _call_api(user_id: UUID, method: str, path: str, body: object = None) -> Any
     return response.json if response.data else None
 
 
-def _place_order(store: Store, address: Address, first_item_index: int) -> str:
-    items = _call_api(address.user_id, "GET", f"/stores/{store.id}/items")["items"]
-    lines = [
+def _build_lines(store: Store, customer_id: UUID, first_item_index: int) -> list[Record]:
+    items = _call_api(customer_id, "GET", f"/stores/{store.id}/items")["items"]
+    return [
         {
             "itemId": item["id"],
             "qty": max(1, ceil(store.min_order / 2 / Decimal(item["price"]))),
@@ -109,6 +136,9 @@ def _place_order(store: Store, address: Address, first_item_index: int) -> str:
         }
         for item in items[first_item_index : first_item_index + 2]
     ]
+
+
+def _place_order(store: Store, address: Address, lines: list[Record]) -> str:
     cart = {"storeId": store.id, "addressId": address.id, "lines": lines}
     total = _call_api(address.user_id, "POST", "/orders/quote", cart)["total"]
     order = _call_api(

@@ -1,4 +1,4 @@
-from ataba.domain.enums import ApprovalStatus, Role, VehicleType
+from ataba.domain.enums import ApprovalStatus, Role
 from ataba.models.accounts.address import Address
 from ataba.models.accounts.user import User
 from ataba.models.city import City
@@ -38,8 +38,8 @@ def create_rider(
     rider = Rider(
         user=create_user(person, Role.RIDER),
         city=cities[person.city_key],
-        vehicle_type=VehicleType.MOTORCYCLE,
-        plate_number="4821",
+        vehicle_type=person.vehicle_type,
+        plate_number=person.plate_number,
         status=status,
     )
     db_session.add(rider)
