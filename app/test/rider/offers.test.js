@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
 import { pressButton } from '../support/interactions';
@@ -13,6 +14,17 @@ test('an offer shows its pay, pickup and distance', async () => {
   expect(screen.getByText('EGP 38')).toBeVisible();
   expect(screen.getByText('Bayt Al Sham')).toBeVisible();
   expect(screen.getByText('3.1 km in total · about 9 min')).toBeVisible();
+});
+
+test.each([
+  [844, ['You’re online', 'New offer']],
+  [640, ['New offer', 'You’re online']],
+])('a window %i dp high orders the sections as %j', async (height, expectedHeadings) => {
+  Dimensions.set({ window: { width: 360, height, scale: 2, fontScale: 1 } });
+
+  await renderRiderApp(ONE_OFFER);
+
+  expect(screen.getAllByRole('heading').flatMap((heading) => heading.children)).toEqual(expectedHeadings);
 });
 
 test('an offer counts down', async () => {

@@ -18,8 +18,8 @@ import { useActiveJob } from '../../hooks/rider/useJob';
 import { useOffers } from '../../hooks/rider/useOffers';
 import { useRiderStatus, useUpdateAvailability } from '../../hooks/rider/useRider';
 
-// On a shorter screen, the day's figures would push an offer's buttons out of view.
-const MIN_HEIGHT_FOR_FIGURES = 740;
+// Below this height at font scale 1, the summary would push an offer's buttons out of view.
+const MIN_REGULAR_HEIGHT = 800;
 
 export default function OffersScreen({ navigation }) {
   const { t } = useTranslation();
@@ -30,14 +30,27 @@ export default function OffersScreen({ navigation }) {
   const hasPermission = useLocationPermission().data === 'granted';
   const updateAvailability = useUpdateAvailability();
   const [isExplainingLocation, setIsExplainingLocation] = useState(false);
-  const { height: windowHeight } = useWindowDimensions();
-  const hasRoomForFigures = !offersQuery.data?.length || windowHeight >= MIN_HEIGHT_FOR_FIGURES;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const showsOffersFirst = offersQuery.data?.length > 0 && windowHeight < MIN_REGULAR_HEIGHT * fontScale;
   const openJob = () => navigation.navigate('ActiveJob');
 
   function changeAvailability(isAvailable) {
     if (isAvailable && !hasPermission) setIsExplainingLocation(true);
     else updateAvailability.mutate(isAvailable);
   }
+
+  const renderSummary = ({ isAvailable }) => (
+    <>
+      <AvailabilityCard
+        isAvailable={isAvailable}
+        hasJob={job !== undefined}
+        hasPermission={hasPermission}
+        isSaving={updateAvailability.isPending}
+        onChange={changeAvailability}
+      />
+      <TodayStats />
+    </>
+  );
 
   function renderWork({ isAvailable }) {
     if (job) {
@@ -75,14 +88,7 @@ export default function OffersScreen({ navigation }) {
       <QueryView query={statusQuery} skeleton={<RiderSkeleton headerHeight={84} />}>
         {(status) => (
           <>
-            <AvailabilityCard
-              isAvailable={status.isAvailable}
-              hasJob={job !== undefined}
-              hasPermission={hasPermission}
-              isSaving={updateAvailability.isPending}
-              onChange={changeAvailability}
-            />
-            {hasRoomForFigures && <TodayStats />}
+            {!showsOffersFirst && renderSummary(status)}
             {status.isAvailable && <LocationNotice />}
             {status.isOverCashLimit && (
               <Notice
@@ -91,6 +97,7 @@ export default function OffersScreen({ navigation }) {
               />
             )}
             {renderWork(status)}
+            {showsOffersFirst && renderSummary(status)}
           </>
         )}
       </QueryView>
