@@ -4,7 +4,7 @@ import sys
 from pathlib import Path
 from typing import Literal
 
-from pydantic import Field, SecretStr, ValidationError
+from pydantic import EmailStr, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -24,6 +24,9 @@ class Settings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_sender: str
+
+    support_email: EmailStr | None = None
+    support_phone: str | None = Field(default=None, pattern=r"^\+[0-9]{7,15}$")
 
     metrics_token: SecretStr | None = None
     cors_origins: list[str] = []

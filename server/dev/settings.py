@@ -28,6 +28,8 @@ def build_dev_settings() -> Settings:
         photo_directory=STATE_DIRECTORY / database_name / "photos",
         smtp_host="127.0.0.1",
         mail_sender="Ataba <no-reply@example.org>",
+        support_email="support@example.org",
+        support_phone="+12025550123",
         cors_origins=[r"http://(localhost|127\.0\.0\.1):\d+$"],
         sign_in_rate_limit_per_ip="10000/minute",
     )

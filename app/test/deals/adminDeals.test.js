@@ -8,6 +8,7 @@ import { renderStack, server } from '../support/render';
 import { ADMIN, ADMIN_CITY, buildCoupon, buildFlashSale, ITEM, STORE } from './fixtures';
 
 const CITY_PATH = '/admin/cities/{city_id}';
+const REVOCATION_ROUTE = `POST ${CITY_PATH}/store-coupons/{coupon_id}/revoke`;
 const RULE = {
   currency: 'EGP',
   pointsPerUnit: '1',
@@ -25,6 +26,8 @@ beforeEach(() => {
     ]),
     [`GET ${CITY_PATH}/coupons`]: buildPage([]),
     [`POST ${CITY_PATH}/coupons`]: buildCoupon(),
+    [`GET ${CITY_PATH}/store-coupons`]: buildPage([buildCoupon({ store: STORE })]),
+    [REVOCATION_ROUTE]: buildCoupon({ status: 'revoked' }),
     [`GET ${CITY_PATH}/flash-sales`]: buildPage([buildFlashSale()]),
     [`POST ${CITY_PATH}/flash-sales`]: buildFlashSale(),
     [`PUT ${CITY_PATH}/flash-sales/{sale_id}`]: buildFlashSale(),
@@ -61,6 +64,17 @@ test('a platform coupon can be limited to one store', async () => {
   await pressButton('Publish');
 
   expect(server.getLastRequest(`POST ${CITY_PATH}/coupons`).body.storeId).toBe(STORE.id);
+});
+
+test('a store coupon is revoked after confirmation', async () => {
+  await pressRadio('By stores');
+  await pressButton(/Welcome gift/);
+  await pressButton('Stop this deal');
+
+  await pressButton('Stop now');
+
+  expect(await screen.findByText('Deal stopped')).toBeOnTheScreen();
+  expect(server.listRequestBodies(REVOCATION_ROUTE)).toHaveLength(1);
 });
 
 test('a flash sale is created for the picked item', async () => {

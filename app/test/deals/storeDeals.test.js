@@ -146,3 +146,10 @@ test('ended deals are listed on request', async () => {
 
   expect(server.getLastRequest('GET /my-store/coupons').params.scope).toBe('ended');
 });
+
+test('a revoked deal is labelled and does not open the editor', async () => {
+  await renderStoreDeals([buildCoupon({ status: 'revoked' })]);
+
+  expect(await screen.findByText('Stopped by Ataba')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Welcome gift/ })).toBeNull();
+});

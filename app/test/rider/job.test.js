@@ -1,9 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { buildProblem } from '../admin/fixtures';
 import { buildParcelOrder, DELIVERED_FIELDS } from '../orders/fixtures';
 import { buildPage, buildRefusal, NETWORK_ERROR } from '../support/inMemoryServer';
-import { pressButton } from '../support/interactions';
+import { pressButton, pressRadio } from '../support/interactions';
 import { server, socketServer } from '../support/render';
 import { buildJob, openTab, renderRiderApp } from './fixtures';
 
@@ -122,6 +123,19 @@ test('a locked PIN directs the rider to support', async () => {
   await pressButton('Delivered');
 
   expect(screen.getByText(/Report a problem so that support can help/)).toBeOnTheScreen();
+});
+
+test('a locked PIN can be reported from the delivery sheet', async () => {
+  const route = 'POST /orders/{order_id}/problems';
+  await renderJob(buildJob({ ...WITH_PIN, remainingPinAttempts: 0 }));
+  server.setRoutes({ [route]: buildProblem() });
+  await pressButton('Delivered');
+  await pressButton('Report a problem');
+  await pressRadio('No valid delivery code');
+
+  await pressButton('Send report');
+
+  expect(server.listRequestBodies(route)).toMatchObject([{ category: 'pin_unavailable' }]);
 });
 
 test('a rider leaves a job after confirming', async () => {

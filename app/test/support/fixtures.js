@@ -29,6 +29,8 @@ export function buildConfig(fields) {
     signInChannels: ['phone', 'email'],
     payMethods: ['cash', 'card', 'wallet'],
     serverTime: new Date().toISOString(),
+    supportEmail: null,
+    supportPhone: null,
     ...fields,
   };
 }

@@ -23,6 +23,7 @@ class DealStatus(StrEnum):
     LIVE = auto()
     EXHAUSTED = auto()
     ENDED = auto()
+    REVOKED = auto()
 
 
 def normalize_code(code: str) -> str:

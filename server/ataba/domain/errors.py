@@ -79,6 +79,7 @@ class ReasonCode(StrEnum):
     FLASH_SALE_OVERLAP = auto()
     FLASH_PRICE_TOO_HIGH = auto()
     DEAL_IN_USE = auto()
+    DEAL_REVOKED = auto()
     REFERRAL_CODE_NOT_FOUND = auto()
     REFERRAL_NOT_ALLOWED = auto()
     REFERRAL_CLOSED = auto()

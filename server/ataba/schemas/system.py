@@ -13,3 +13,5 @@ class ConfigResponse(ResponseModel):
     sign_in_channels: list[SignInChannel]
     pay_methods: list[PayMethod]
     server_time: datetime
+    support_email: str | None
+    support_phone: str | None

@@ -39,7 +39,7 @@ export default function ManagedCouponCard({ coupon, timeZone, showsStore = false
             {joinDetails(showsStore && storeText, usageText)}
           </Text>
         </Column>
-        <Icon name="chevron-forward" size={18} color="hint" />
+        {onPress && <Icon name="chevron-forward" size={18} color="hint" />}
       </Row>
       {coupon.maxUses === null ? (
         <DashedDivider />

@@ -10,9 +10,9 @@ import QueryList from '../states/QueryList';
 import RowsSkeleton from '../states/RowsSkeleton';
 
 const SCOPES = ['current', 'ended'];
-const ILLUSTRATIONS = { coupons: 'ticket', flashSales: 'lightning' };
+const ILLUSTRATIONS = { coupons: 'ticket', storeCoupons: 'store', flashSales: 'lightning' };
 
-/** The body of a tab: the current or ended deals at `path`. `dealType` is 'coupons' or 'flashSales'. */
+/** The body of a tab: the current or ended deals at `path`. `dealType` is a key of ILLUSTRATIONS. */
 export default function ManagedDealList({ dealType, path, renderDeal, onCreate }) {
   const { t } = useTranslation();
   const [scope, setScope] = useState('current');
@@ -45,9 +45,11 @@ export default function ManagedDealList({ dealType, path, renderDeal, onCreate }
         }
         renderItem={({ item }) => renderDeal(item)}
       />
-      <Footer bottomInset={0}>
-        <Button icon="add" label={t(`dealEditor.${dealType}.create`)} onPress={createDeal} />
-      </Footer>
+      {onCreate && (
+        <Footer bottomInset={0}>
+          <Button icon="add" label={t(`dealEditor.${dealType}.create`)} onPress={createDeal} />
+        </Footer>
+      )}
     </>
   );
 }

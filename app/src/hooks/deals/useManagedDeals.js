@@ -9,10 +9,11 @@ import { usePagedQuery } from '../core/usePagedQuery';
 /** @typedef {import('../../services/generated/api').ManagedCouponResponse} ManagedCoupon */
 /** @typedef {import('../../services/generated/api').ManagedFlashSaleResponse} ManagedFlashSale */
 
-/** The collections that the hooks below take as `path`. They all have the same operations. */
+/** The collections that the hooks below take as `path`. */
 export const dealPaths = {
   storeCoupons: '/my-store/coupons',
   platformCoupons: (cityId) => `/admin/cities/${cityId}/coupons`,
+  cityStoreCoupons: (cityId) => `/admin/cities/${cityId}/store-coupons`,
   flashSales: (cityId) => `/admin/cities/${cityId}/flash-sales`,
 };
 
@@ -53,4 +54,9 @@ export function useSaveDeal(path, dealId) {
 export function useEndDeal(path, dealId) {
   const api = useApi();
   return useDealMutation(() => api.post(`${path}/${dealId}/end`));
+}
+
+export function useRevokeCoupon(cityId, couponId) {
+  const api = useApi();
+  return useDealMutation(() => api.post(`${dealPaths.cityStoreCoupons(cityId)}/${couponId}/revoke`));
 }

@@ -46,6 +46,8 @@ class Coupon(Base):
     max_uses: Mapped[int | None]
     per_user_uses: Mapped[int | None]
     used_count: Mapped[int] = mapped_column(default=0)
+    # An admin ended this store-funded coupon, so the store cannot run it again.
+    revoked_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
     # Customers see city-wide coupons before those of single stores.
     display_rank: Mapped[int] = column_property(case((store_id.is_(None), 0), else_=1), deferred=True)

@@ -39,6 +39,7 @@ class AuditAction(StrEnum):
     COUPON_CREATED = auto()
     COUPON_UPDATED = auto()
     COUPON_ENDED = auto()
+    COUPON_REVOKED = auto()
     FLASH_SALE_CREATED = auto()
     FLASH_SALE_UPDATED = auto()
     FLASH_SALE_ENDED = auto()

@@ -3,8 +3,11 @@
 from decimal import Decimal
 from uuid import UUID
 
+from ataba.domain.enums import Language
+from ataba.domain.text import select_translation
 from ataba.models.accounts.user import User
 from ataba.models.database import db_session
+from ataba.models.deals.coupon import Coupon
 from ataba.models.operations.audit_entry import AuditAction, AuditEntry
 from ataba.models.orders.order import Order
 
@@ -57,3 +60,15 @@ def record_order_action(
         amount=amount,
         currency=order.currency,
     )
+
+
+def record_coupon_action(admin: User, action: AuditAction, coupon: Coupon) -> None:
+    """Add an entry whose subject is the coupon's code or title, after the name of its store if it has one."""
+
+    def build_subject(language: Language) -> str:
+        name = coupon.code or select_translation(language, coupon.title_en, coupon.title_ar)
+        if coupon.store is None:
+            return name
+        return f"{select_translation(language, coupon.store.name_en, coupon.store.name_ar)} · {name}"
+
+    record_admin_action(admin, action, build_subject(Language.EN), build_subject(Language.AR))

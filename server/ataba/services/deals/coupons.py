@@ -6,12 +6,11 @@ from uuid import UUID
 from psycopg.errors import UniqueViolation
 from sqlalchemy import Select, select
 from sqlalchemy.exc import IntegrityError
-from sqlalchemy.orm import joinedload
 
 from ataba.domain.clock import get_current_time
 from ataba.domain.deals import truncate_period, validate_period
 from ataba.domain.enums import CostBearer
-from ataba.domain.errors import FieldError, NotFoundError, ReasonCode, RefusalError
+from ataba.domain.errors import FieldError, ReasonCode, RefusalError
 from ataba.domain.money import ZERO, validate_precision
 from ataba.models.accounts.user import User
 from ataba.models.catalog.store import Store
@@ -19,12 +18,12 @@ from ataba.models.city import City
 from ataba.models.database import db_session
 from ataba.models.deals.coupon import Coupon
 from ataba.models.operations.audit_entry import AuditAction
-from ataba.schemas.deals.common import DealScope, ManagedDealQuery
+from ataba.schemas.deals.common import ManagedDealQuery
 from ataba.schemas.deals.coupons import CouponInput, ManagedCouponPage, ManagedCouponResponse
-from ataba.services.admin.audit import record_admin_action
+from ataba.services.admin.audit import record_coupon_action
 from ataba.services.catalog.ownership import get_owned_store
-from ataba.services.core.pagination import fetch_page
 from ataba.services.core.transactions import commit_transaction, get_row
+from ataba.services.deals.coupon_queries import fetch_coupon_page, lock_coupon
 from ataba.services.deals.responses import build_managed_coupon_response
 
 FIELDS_LOCKED_AFTER_USE = ("store_id", "code", "percent", "fixed", "max_discount")
@@ -53,17 +52,7 @@ def get_platform_issuer(admin: User, city_id: UUID) -> CouponIssuer:
 
 
 def list_coupons(issuer: CouponIssuer, query: ManagedDealQuery) -> ManagedCouponPage:
-    is_current = Coupon.ends_at > get_current_time()
-    statement = (
-        _select_coupons(issuer)
-        .where(is_current if query.scope is DealScope.CURRENT else ~is_current)
-        .options(joinedload(Coupon.store))
-    )
-    coupons, next_cursor = fetch_page(statement, [Coupon.created_at, Coupon.id], query, descending=True)
-    return ManagedCouponPage(
-        items=[build_managed_coupon_response(coupon, issuer.city.currency) for coupon in coupons],
-        next_cursor=next_cursor,
-    )
+    return fetch_coupon_page(_select_coupons(issuer), query, issuer.city.currency)
 
 
 def create_coupon(issuer: CouponIssuer, coupon_input: CouponInput) -> ManagedCouponResponse:
@@ -73,13 +62,13 @@ def create_coupon(issuer: CouponIssuer, coupon_input: CouponInput) -> ManagedCou
 
 
 def update_coupon(issuer: CouponIssuer, coupon_id: UUID, coupon_input: CouponInput) -> ManagedCouponResponse:
-    coupon = _lock_coupon(issuer, coupon_id)
+    coupon = lock_coupon(_select_coupons(issuer), coupon_id)
     _save_input(issuer, coupon, coupon_input)
     return _commit_change(issuer, coupon, AuditAction.COUPON_UPDATED)
 
 
 def end_coupon(issuer: CouponIssuer, coupon_id: UUID) -> ManagedCouponResponse:
-    coupon = _lock_coupon(issuer, coupon_id)
+    coupon = lock_coupon(_select_coupons(issuer), coupon_id)
     coupon.starts_at, coupon.ends_at = truncate_period(coupon.starts_at, coupon.ends_at, get_current_time())
     return _commit_change(issuer, coupon, AuditAction.COUPON_ENDED)
 
@@ -87,14 +76,6 @@ def end_coupon(issuer: CouponIssuer, coupon_id: UUID) -> ManagedCouponResponse:
 def _select_coupons(issuer: CouponIssuer) -> Select[Coupon]:
     is_owned = Coupon.store_id == issuer.store.id if issuer.store else Coupon.city_id == issuer.city.id
     return select(Coupon).where(is_owned, Coupon.funded_by == issuer.funded_by)
-
-
-def _lock_coupon(issuer: CouponIssuer, coupon_id: UUID) -> Coupon:
-    statement = _select_coupons(issuer).where(Coupon.id == coupon_id).with_for_update(key_share=True)
-    coupon = db_session.scalar(statement)
-    if coupon is None:
-        raise NotFoundError("Coupon", coupon_id)
-    return coupon
 
 
 def _save_input(issuer: CouponIssuer, coupon: Coupon, coupon_input: CouponInput) -> None:
@@ -148,9 +129,7 @@ def _resolve_store_id(issuer: CouponIssuer, store_id: UUID | None) -> UUID | Non
 
 def _commit_change(issuer: CouponIssuer, coupon: Coupon, action: AuditAction) -> ManagedCouponResponse:
     if issuer.store is None:
-        record_admin_action(
-            issuer.user, action, coupon.code or coupon.title_en, coupon.code or coupon.title_ar
-        )
+        record_coupon_action(issuer.user, action, coupon)
     response = build_managed_coupon_response(coupon, issuer.city.currency)
     commit_transaction()
     return response

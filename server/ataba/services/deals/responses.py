@@ -1,7 +1,7 @@
 """Customers get the `Live*` form of a deal. The people who manage it get the `Managed*` form."""
 
 from ataba.domain.clock import get_current_time
-from ataba.domain.deals import get_deal_status
+from ataba.domain.deals import DealStatus, get_deal_status
 from ataba.domain.money import format_money
 from ataba.models.catalog.store import Store
 from ataba.models.deals.coupon import Coupon
@@ -31,11 +31,12 @@ def build_live_coupon_response(coupon: Coupon, currency: str) -> LiveCouponRespo
 
 
 def build_managed_coupon_response(coupon: Coupon, currency: str) -> ManagedCouponResponse:
+    status = get_deal_status(
+        coupon.starts_at, coupon.ends_at, coupon.used_count, coupon.max_uses, get_current_time()
+    )
     return ManagedCouponResponse(
         **dict(build_live_coupon_response(coupon, currency)),
-        status=get_deal_status(
-            coupon.starts_at, coupon.ends_at, coupon.used_count, coupon.max_uses, get_current_time()
-        ),
+        status=DealStatus.REVOKED if coupon.revoked_at else status,
         starts_at=coupon.starts_at,
         max_uses=coupon.max_uses,
         used_count=coupon.used_count,

@@ -38,6 +38,8 @@ RULES = [
     Rule("POST /admin/cities/{city.id}/coupons", ADMIN, COUPON),
     Rule("PUT /admin/cities/{city.id}/coupons/{platform_coupon.id}", ADMIN, COUPON),
     Rule("POST /admin/cities/{city.id}/coupons/{platform_coupon.id}/end", ADMIN),
+    Rule("GET /admin/cities/{store_coupon.city_id}/store-coupons", ADMIN),
+    Rule("POST /admin/cities/{city.id}/store-coupons/{store_coupon.id}/revoke", ADMIN),
     Rule("GET /admin/cities/{flash_sale.city_id}/flash-sales", ADMIN),
     Rule("POST /admin/cities/{city.id}/flash-sales", ADMIN, FLASH_SALE | {"itemId": "{item.id}"}),
     Rule("PUT /admin/cities/{city.id}/flash-sales/{flash_sale.id}", ADMIN, FLASH_SALE),

@@ -9,10 +9,12 @@ import { INLINE_ERROR } from '../../../hooks/core/useMutationErrorToast';
 import { useTransitionOrder } from '../../../hooks/orders/useOrders';
 import inputRules from '../../../services/generated/inputRules.json';
 import { hasCashToCollect } from '../../../utils/rider/job';
+import SupportContacts from '../../account/SupportContacts';
 import Button from '../../controls/Button';
 import CodeInput from '../../forms/CodeInput';
 import FieldError from '../../forms/FieldError';
 import Sheet from '../../overlays/Sheet';
+import ReportProblemSheet from '../../problems/ReportProblemSheet';
 import Art from '../../ui/Art';
 import Column from '../../ui/Column';
 import Notice from '../../ui/Notice';
@@ -29,6 +31,7 @@ export default function DeliverySheet({ job, onClose }) {
   const getErrorMessage = useErrorMessage();
   const { mutate: transitionOrder, isPending, error } = useTransitionOrder(INLINE_ERROR);
   const [pin, setPin] = useState('');
+  const [isReporting, setIsReporting] = useState(false);
   const isCashDue = hasCashToCollect(job);
   const isPinLocked = job.isPinRequired && job.remainingPinAttempts === 0;
   const isPinError = ['pin_incorrect', 'pin_locked'].includes(error?.code);
@@ -52,13 +55,17 @@ export default function DeliverySheet({ job, onClose }) {
     <Sheet
       title={t('rider.delivery.title')}
       footer={
-        <Button
-          icon="checkmark-circle"
-          label={t(isCashDue ? 'rider.delivery.cashCollected' : 'rider.delivery.confirm')}
-          loading={isPending}
-          disabled={isPinLocked || (job.isPinRequired && pin.length < PIN_LENGTH)}
-          onPress={confirmDelivery}
-        />
+        isPinLocked ? (
+          <Button icon="flag" label={t('problems.title')} onPress={() => setIsReporting(true)} />
+        ) : (
+          <Button
+            icon="checkmark-circle"
+            label={t(isCashDue ? 'rider.delivery.cashCollected' : 'rider.delivery.confirm')}
+            loading={isPending}
+            disabled={job.isPinRequired && pin.length < PIN_LENGTH}
+            onPress={confirmDelivery}
+          />
+        )
       }
       onClose={onClose}
     >
@@ -73,7 +80,12 @@ export default function DeliverySheet({ job, onClose }) {
           </Text>
         </Column>
       </Row>
-      {isPinLocked && <Notice tone="error" icon="lock-closed" message={t('errors.pin_locked')} />}
+      {isPinLocked && (
+        <>
+          <Notice tone="error" icon="lock-closed" message={t('errors.pin_locked')} />
+          <SupportContacts />
+        </>
+      )}
       {job.isPinRequired && !isPinLocked && (
         <Column gap="sm">
           <Text color="secondary">{t('rider.delivery.pinHint')}</Text>
@@ -99,6 +111,7 @@ export default function DeliverySheet({ job, onClose }) {
           message={error.isTransient ? t('rider.delivery.retry') : getErrorMessage(error)}
         />
       )}
+      {isReporting && <ReportProblemSheet order={job} onClose={onClose} />}
     </Sheet>
   );
 }

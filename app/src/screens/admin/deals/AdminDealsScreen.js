@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import AdminCityView from '../../../components/admin/AdminCityView';
 import CitySwitcher from '../../../components/admin/CitySwitcher';
 import ChipSelector from '../../../components/controls/ChipSelector';
+import StoreCouponSheet from '../../../components/dealEditor/coupon/StoreCouponSheet';
 import DealStatus from '../../../components/dealEditor/DealStatus';
 import ManagedCouponCard from '../../../components/dealEditor/ManagedCouponCard';
 import ManagedDealList from '../../../components/dealEditor/ManagedDealList';
@@ -27,6 +28,28 @@ function CouponsSection({ city, navigation }) {
       )}
       onCreate={() => navigation.navigate('CouponEditor', { city })}
     />
+  );
+}
+
+function StoreCouponsSection({ city }) {
+  const [openCoupon, setOpenCoupon] = useState(null);
+
+  return (
+    <>
+      <ManagedDealList
+        dealType="storeCoupons"
+        path={dealPaths.cityStoreCoupons(city.id)}
+        renderDeal={(coupon) => (
+          <ManagedCouponCard
+            showsStore
+            coupon={coupon}
+            timeZone={city.timeZone}
+            onPress={() => setOpenCoupon(coupon)}
+          />
+        )}
+      />
+      {openCoupon && <StoreCouponSheet coupon={openCoupon} city={city} onClose={() => setOpenCoupon(null)} />}
+    </>
   );
 }
 
@@ -56,7 +79,12 @@ function RewardsSection({ city, navigation }) {
   );
 }
 
-const SECTIONS = { coupons: CouponsSection, flashSales: FlashSalesSection, rewards: RewardsSection };
+const SECTIONS = {
+  coupons: CouponsSection,
+  flashSales: FlashSalesSection,
+  rewards: RewardsSection,
+  storeCoupons: StoreCouponsSection,
+};
 
 export default function AdminDealsScreen({ navigation }) {
   const { t } = useTranslation();

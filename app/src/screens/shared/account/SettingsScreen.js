@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AccountCard from '../../../components/account/AccountCard';
 import NotificationSettings from '../../../components/account/NotificationSettings';
 import PrivacyRow from '../../../components/account/PrivacyRow';
+import SupportContacts from '../../../components/account/SupportContacts';
 import ArtSelector from '../../../components/controls/ArtSelector';
 import Button from '../../../components/controls/Button';
 import SegmentedControl from '../../../components/controls/SegmentedControl';
@@ -49,6 +50,7 @@ export default function SettingsScreen({ navigation }) {
         />
       </Section>
       {user && <NotificationSettings user={user} />}
+      <SupportContacts />
       <Section title={t('settings.data')}>
         <RowGroup>
           <PrivacyRow />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import ProgressSteps from '../../../components/account/ProgressSteps';
+import SupportContacts from '../../../components/account/SupportContacts';
 import Button from '../../../components/controls/Button';
 import IconButton from '../../../components/controls/IconButton';
 import FormCard from '../../../components/editors/FormCard';
@@ -87,6 +88,7 @@ export default function ApplicationStatusScreen({ navigation }) {
           ]}
         />
       )}
+      {(isSuspended || status === 'declined') && <SupportContacts />}
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ export default function StoreDealsScreen({ navigation }) {
               <ManagedCouponCard
                 coupon={coupon}
                 timeZone={store.city.timeZone}
-                onPress={() => openEditor(store, coupon)}
+                onPress={coupon.status === 'revoked' ? undefined : () => openEditor(store, coupon)}
               />
             )}
             onCreate={() => openEditor(store)}
