@@ -15,6 +15,7 @@ from ataba.middleware.rate_limits import register_rate_limits
 from ataba.middleware.read_only import route_safe_request
 from ataba.middleware.request_parsing import ApiRequest
 from ataba.middleware.security_headers import SecurityHeadersMiddleware
+from ataba.middleware.socket_compression import NoSocketCompressionMiddleware
 from ataba.models.database import close_session, create_database_engine, create_read_only_engine, db_session
 from ataba.module_loading import import_package_modules
 from ataba.openapi import configure_openapi
@@ -57,7 +58,7 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     register_socket_server(app, adapters)
 
     proxy_count = settings.trusted_proxy_count
-    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]  # Flask's documented way to add WSGI middleware.
+    app.wsgi_app = ProxyFix(NoSocketCompressionMiddleware(app.wsgi_app), x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]  # Flask's documented way to add WSGI middleware.
     return app
 
 

@@ -12,17 +12,17 @@ from flask import g, request
 
 from ataba.domain.enums import Role
 from ataba.models.accounts.user import User
-from ataba.services.accounts.sessions import decode_session_id, find_session_user
-from ataba.services.accounts.users import is_approved
+from ataba.services.accounts.sessions import decode_session_id, find_session_account
 
 
 def authenticate_token(token: str) -> User | None:
     g.session_id = decode_session_id(token) if token else None
-    return find_session_user(g.session_id)
+    g.account = find_session_account(g.session_id)
+    return g.account.user if g.account else None
 
 
 def list_effective_roles(user: User) -> list[Role]:
-    return [user.role] if is_approved(user) else []
+    return [user.role] if g.account.is_approved else []
 
 
 bearer_auth = HTTPTokenAuth()

@@ -12,8 +12,7 @@ from ataba.domain.enums import Role
 from ataba.domain.errors import ReasonCode, RefusalError
 from ataba.middleware.errors import DATABASE_OUTAGE_ERRORS, report_database_outage, serialize_refusal
 from ataba.models.accounts.user import User
-from ataba.services.accounts.sessions import find_session_user
-from ataba.services.accounts.users import is_approved
+from ataba.services.accounts.sessions import find_session_account
 
 PayloadT = TypeVar("PayloadT", bound=BaseModel)
 
@@ -48,12 +47,12 @@ def register_event(
 
 
 def _authorize_sender(roles: Collection[Role]) -> User:
-    user = find_session_user(session.get("session_id"))
-    if user is None:
+    account = find_session_account(session.get("session_id"))
+    if account is None:
         raise RefusalError(ReasonCode.UNAUTHORIZED, "session has expired or was revoked")
-    if user.role not in roles or not is_approved(user):
+    if account.user.role not in roles or not account.is_approved:
         raise RefusalError(ReasonCode.FORBIDDEN, f"event requires an approved role in: {', '.join(roles)}")
-    return user
+    return account.user
 
 
 def _parse_payload(payload_model: type[PayloadT], payload: object) -> PayloadT:

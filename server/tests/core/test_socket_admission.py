@@ -1,5 +1,6 @@
 import gevent
 
+from ataba.services.accounts.sessions import Account
 from ataba.sockets import connection
 from tests.factories.core import UserFactory
 
@@ -9,13 +10,13 @@ def test_concurrent_sockets_are_authenticated_one_at_a_time(app, create_token, m
     auth = {"token": create_token(user.id)}
     query_events = []
 
-    def find_user_slowly(_session_id):
+    def find_account_slowly(_session_id):
         query_events.append("start")
         gevent.sleep(0.01)
         query_events.append("end")
-        return user
+        return Account(user, is_approved=True)
 
-    monkeypatch.setattr(connection, "find_session_user", find_user_slowly)
+    monkeypatch.setattr(connection, "find_session_account", find_account_slowly)
 
     greenlets = [gevent.spawn(app.extensions["socketio"].test_client, app, auth=auth) for _ in range(2)]
     gevent.joinall(greenlets, raise_error=True)

@@ -96,15 +96,29 @@ def test_websocket_event_passes_through_the_proxy(production_stack, sign_in, dat
 
 
 @pytest.fixture
-def raw_socket(production_stack, sign_in):
-    """A customer's WebSocket after the Socket.IO handshake. Tests write its packets by hand."""
+def socket_url(production_stack):
     origin = production_stack.internal_url.replace("http", "ws", 1)
-    socket = websocket.create_connection(f"{origin}/socket.io/?EIO=4&transport=websocket", timeout=30)
+    return f"{origin}/socket.io/?EIO=4&transport=websocket"
+
+
+@pytest.fixture
+def raw_socket(socket_url, sign_in):
+    """A customer's WebSocket after the Socket.IO handshake. Tests write its packets by hand."""
+    socket = websocket.create_connection(socket_url, timeout=30)
     socket.recv()
     socket.send("40" + json.dumps({"token": sign_in(UserFactory().email).token}))
     assert socket.recv().startswith("40")
     yield socket
     socket.shutdown()
+
+
+def test_socket_compression_is_declined(socket_url):
+    offer = {"Sec-WebSocket-Extensions": "permessage-deflate"}
+
+    socket = websocket.create_connection(socket_url, timeout=30, header=offer)
+    socket.shutdown()
+
+    assert "sec-websocket-extensions" not in socket.headers
 
 
 def test_socket_message_over_256_kilobytes_closes_the_connection(raw_socket):

@@ -3,6 +3,7 @@
 from collections.abc import Iterable
 from datetime import timedelta
 from functools import lru_cache
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
 import jwt
@@ -14,6 +15,7 @@ from ataba.models.accounts.sign_in import UserSession
 from ataba.models.accounts.user import User
 from ataba.models.database import db_session
 from ataba.schemas.base import ResponseModel
+from ataba.services.accounts.users import IS_APPROVED
 from ataba.services.core.context import get_adapters, get_settings
 from ataba.services.core.transactions import publish_after_commit, run_after_commit
 
@@ -21,8 +23,8 @@ SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
 MAX_CACHED_TOKEN_COUNT = 10_000
 
-SELECT_SESSION_USER = (
-    select(User)
+SELECT_SESSION_ACCOUNT = (
+    select(User, IS_APPROVED)
     .join(UserSession)
     .where(UserSession.id == bindparam("session_id"), UserSession.expires_at > bindparam("now"))
 )
@@ -30,6 +32,11 @@ SELECT_VALID_SESSION_IDS = select(UserSession.id).where(
     UserSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))),
     UserSession.expires_at > bindparam("now"),
 )
+
+
+class Account(NamedTuple):
+    user: User
+    is_approved: bool
 
 
 def create_session(user: User) -> str:
@@ -47,10 +54,12 @@ def decode_session_id(token: str) -> UUID | None:
         return None
 
 
-def find_session_user(session_id: UUID | None) -> User | None:
+def find_session_account(session_id: UUID | None) -> Account | None:
     if session_id is None:
         return None
-    return db_session.scalar(SELECT_SESSION_USER, {"session_id": session_id, "now": get_current_time()})
+    parameters = {"session_id": session_id, "now": get_current_time()}
+    row = db_session.execute(SELECT_SESSION_ACCOUNT, parameters).first()
+    return Account(*row) if row else None
 
 
 def filter_valid_session_ids(session_ids: Iterable[UUID]) -> set[UUID]:

@@ -1,6 +1,6 @@
 """The signed-in user's own account."""
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import case, exists, select
 
 from ataba.domain.enums import ApprovalStatus, Role
 from ataba.domain.errors import ReasonCode, RefusalError
@@ -14,9 +14,17 @@ from ataba.schemas.accounts.users import UserResponse, UserUpdate
 from ataba.services.core.transactions import commit_transaction, lock_row
 
 APPROVAL_STATEMENTS = {
-    Role.RIDER: select(Rider.status, Rider.status_reason).where(Rider.user_id == bindparam("id")),
-    Role.STORE_OPERATOR: select(Store.status, Store.status_reason).where(Store.owner_id == bindparam("id")),
+    Role.RIDER: select(Rider.status, Rider.status_reason).where(Rider.user_id == User.id),
+    Role.STORE_OPERATOR: select(Store.status, Store.status_reason).where(Store.owner_id == User.id),
 }
+# A condition on User. Roles without an application need no approval.
+IS_APPROVED = case(
+    *(
+        (User.role == role, statement.filter_by(status=ApprovalStatus.APPROVED).exists())
+        for role, statement in APPROVAL_STATEMENTS.items()
+    ),
+    else_=True,
+)
 
 
 def lock_user(user: User) -> None:
@@ -49,13 +57,8 @@ def get_approval(user: User) -> tuple[ApprovalStatus | None, str | None]:
     statement = APPROVAL_STATEMENTS.get(user.role)
     if statement is None:
         return ApprovalStatus.APPROVED, None
-    application = db_session.execute(statement, {"id": user.id}).first()
+    application = db_session.execute(statement.where(User.id == user.id)).first()
     return (application.status, application.status_reason) if application else (None, None)
-
-
-def is_approved(user: User) -> bool:
-    approval_status, _ = get_approval(user)
-    return approval_status is ApprovalStatus.APPROVED
 
 
 def build_user_response(user: User) -> UserResponse:
