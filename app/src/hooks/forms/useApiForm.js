@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,27 +12,34 @@ import { useErrorMessage } from '../core/useErrorMessage';
  * `fieldsByErrorCode` names the field beside which a reason code is shown, as in `{ invalid_phone: 'phone' }`.
  */
 export function useApiForm({ schemaName, defaultValues, fieldsByErrorCode = {} }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const form = useForm({ defaultValues });
-  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   const rulesByField = inputRules[schemaName];
 
-  function showServerError(error) {
-    form.setError('root', { message: getErrorMessage(error) });
-    if (error.code in fieldsByErrorCode) {
-      form.setError(
-        fieldsByErrorCode[error.code],
-        { message: getErrorMessage(error) },
-        { shouldFocus: true },
-      );
-    }
-    for (const fieldName of Object.keys(error.details.fields ?? {})) {
-      if (form.getValues(fieldName) !== undefined) {
-        form.setError(fieldName, { message: t('common.validation.invalid') });
-      }
+  function setServerError(fieldName, code, options) {
+    const isInvalidValue = code === 'validation_failed' && fieldName !== 'root';
+    const message = isInvalidValue ? t('common.validation.invalid') : getErrorMessage({ code });
+    form.setError(fieldName, { type: 'server', code, message }, options);
+  }
+
+  function showServerError({ code, details }) {
+    setServerError('root', code);
+    if (code in fieldsByErrorCode) setServerError(fieldsByErrorCode[code], code, { shouldFocus: true });
+    for (const fieldName of Object.keys(details.fields ?? {})) {
+      if (form.getValues(fieldName) !== undefined) setServerError(fieldName, 'validation_failed');
     }
   }
+
+  // The form holds its errors as text, so they are produced again in the new language.
+  const translateErrors = useEffectEvent(() => {
+    for (const [fieldName, error] of Object.entries(errors)) {
+      if (error.type === 'server') setServerError(fieldName, error.code);
+      else form.trigger(fieldName);
+    }
+  });
+  useEffect(() => translateErrors(), [i18n.language]);
 
   /** Returns a press handler that validates the form and awaits `submitValues(values)`. */
   const createSubmitHandler = (submitValues) => () =>
