@@ -21,6 +21,7 @@ const documentText = execFileSync('poetry', ['-C', 'server', 'run', 'python', '-
 });
 const document = JSON.parse(documentText);
 const { schemas } = document.components;
+const operations = Object.values(document.paths).flatMap(Object.values);
 
 function listReferencedNames(node) {
   return [...JSON.stringify(node).matchAll(/#\/components\/schemas\/(\w+)/g)].map((match) => match[1]);
@@ -39,9 +40,10 @@ function buildFieldRule(property, isRequired) {
   };
 }
 
-function buildInputRules() {
-  const operations = Object.values(document.paths).flatMap(Object.values);
-  const schemaNames = new Set(listReferencedNames(operations.map((operation) => operation.requestBody)));
+/** Returns the field rules of each request model, by the model's name. */
+function buildModelRules() {
+  const requestBodies = operations.map((operation) => operation.requestBody);
+  const schemaNames = new Set(listReferencedNames([requestBodies, document['x-socket-inputs']]));
   // A Set's iterator also visits the names added here, so nested models are included at any depth.
   for (const name of schemaNames)
     listReferencedNames(schemas[name]).forEach((nested) => schemaNames.add(nested));
@@ -57,12 +59,24 @@ function buildInputRules() {
   return rules;
 }
 
+/** Returns the rule of the `q` parameter. The app has one search field, so all operations must share the rule. */
+function buildSearchRule() {
+  const parameters = operations.flatMap((operation) => operation.parameters ?? []);
+  const rules = parameters
+    .filter(({ name }) => name === 'q')
+    .map(({ schema }) => buildFieldRule(schema, false));
+  const maxLengths = new Set(rules.map((rule) => rule.maxLength));
+  if (maxLengths.size !== 1) throw new Error(`q must have one maxLength, got ${[...maxLengths].join(', ')}`);
+  return rules[0];
+}
+
+const inputRules = { ...buildModelRules(), SearchQuery: { q: buildSearchRule() } };
 const typeOptions = { rootTypes: true, rootTypesNoSchemaPrefix: true, defaultNonNullable: false };
 const contentsByPath = {
   'server/openapi.json': documentText,
   'app/src/services/generated/api.d.ts':
     COMMENT_HEADER + astToString(await generateTypes(documentText, typeOptions)),
-  'app/src/services/generated/inputRules.json': `${JSON.stringify(buildInputRules(), null, 2)}\n`,
+  'app/src/services/generated/inputRules.json': `${JSON.stringify(inputRules, null, 2)}\n`,
 };
 
 for (const [path, content] of Object.entries(contentsByPath)) {

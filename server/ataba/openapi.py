@@ -7,6 +7,7 @@ from typing import Any
 from apiflask import APIFlask
 
 from ataba.schemas.base import Refusal
+from ataba.schemas.delivery.chat import MessageInput
 
 REFERENCE_PREFIX = "#/components/schemas/"
 NESTED_REFERENCE_PATTERN = re.compile(rf"{REFERENCE_PREFIX}\w+\.")
@@ -23,7 +24,9 @@ def configure_openapi(app: APIFlask) -> None:
         AUTO_AUTH_ERROR_RESPONSE=False,
         AUTO_404_RESPONSE=False,
     )
-    app.spec_processor(lambda document: add_refusal_responses(merge_nested_schemas(document)))
+    app.spec_processor(
+        lambda document: add_socket_inputs(add_refusal_responses(merge_nested_schemas(document)))
+    )
 
 
 def merge_nested_schemas(document: Any) -> dict[str, Any]:
@@ -44,4 +47,11 @@ def add_refusal_responses(document: dict[str, Any]) -> dict[str, Any]:
     for path_item in document["paths"].values():
         for operation in path_item.values():
             operation["responses"]["default"] = REFUSAL_RESPONSE
+    return document
+
+
+def add_socket_inputs(document: dict[str, Any]) -> dict[str, Any]:
+    """Declare the socket payloads that hold typed text, so that the app's input rules include them."""
+    document["components"]["schemas"]["MessageInput"] = MessageInput.model_json_schema()
+    document["x-socket-inputs"] = {"chat.send": {"$ref": f"{REFERENCE_PREFIX}MessageInput"}}
     return document

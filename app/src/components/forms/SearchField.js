@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import inputRules from '../../services/generated/inputRules.json';
 import IconButton from '../controls/IconButton';
 import TextField from './TextField';
-
-const MAX_SEARCH_LENGTH = 100;
 
 export default function SearchField({ placeholder, value, onChangeText, ...textFieldProps }) {
   const { t } = useTranslation();
@@ -16,7 +15,7 @@ export default function SearchField({ placeholder, value, onChangeText, ...textF
       placeholder={placeholder}
       icon="search-outline"
       value={value}
-      maxLength={MAX_SEARCH_LENGTH}
+      maxLength={inputRules.SearchQuery.q.maxLength}
       autoCorrect={false}
       enterKeyHint="search"
       onChangeText={onChangeText}
