@@ -15,3 +15,9 @@ test.each([
 ])('%p keeps the direction of the screen when isRtl=%p', (text, isRtl) => {
   expect(isolateForeignText(text, isRtl)).toBe(text);
 });
+
+test('a Latin address is isolated from the Arabic note that follows it', () => {
+  expect(isolateForeignText('14 Brazil St · الدور الثالث', true)).toBe(
+    '\u206814 Brazil St\u2069 · الدور الثالث',
+  );
+});

@@ -6,7 +6,7 @@ import { radius, spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/core/useFormat';
 import { useCartStore } from '../../state/cartStore';
 import { showToast } from '../../state/overlayStore';
-import { joinDetails } from '../../utils/text';
+import { isolateText, joinDetails } from '../../utils/text';
 import Button from '../controls/Button';
 import QuantityStepper from '../controls/QuantityStepper';
 import Column from '../ui/Column';
@@ -57,7 +57,7 @@ function CartLine({
           )}
           {line.note !== '' && (
             <Text variant="caption" color="hint">
-              {t('cart.note', { note: line.note })}
+              {t('cart.note', { note: isolateText(line.note) })}
             </Text>
           )}
         </Column>

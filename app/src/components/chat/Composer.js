@@ -4,14 +4,15 @@ import { StyleSheet } from 'react-native';
 
 import { CONTROL_HEIGHT, spacing } from '../../constants/theme';
 import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
+import inputRules from '../../services/generated/inputRules.json';
 import Chip from '../controls/Chip';
 import IconButton from '../controls/IconButton';
 import TextField from '../forms/TextField';
 import HorizontalScroll from '../layout/HorizontalScroll';
 import Row from '../ui/Row';
 
-const MAX_MESSAGE_LENGTH = 1000;
-const COUNTER_THRESHOLD = 900;
+const MAX_MESSAGE_LENGTH = inputRules.MessageInput.text.maxLength;
+const COUNTER_THRESHOLD = 0.9 * MAX_MESSAGE_LENGTH;
 
 export default function Composer({ role, onSend }) {
   const { t } = useTranslation();
@@ -33,9 +34,11 @@ export default function Composer({ role, onSend }) {
           <Chip key={reply} label={reply} onPress={() => onSend(reply)} />
         ))}
       </HorizontalScroll>
-      <Row>
+      <Row align="flex-end">
         <TextField
           hideLabel
+          multiline
+          scrollEnabled
           label={t('chat.placeholder')}
           placeholder={t('chat.placeholder')}
           value={draft}
@@ -44,6 +47,7 @@ export default function Composer({ role, onSend }) {
           enterKeyHint="send"
           submitBehavior="submit"
           style={styles.field}
+          inputStyle={styles.input}
           onChangeText={setDraft}
           onSubmitEditing={sendDraft}
         />
@@ -63,5 +67,7 @@ export default function Composer({ role, onSend }) {
 const styles = StyleSheet.create({
   quickReplies: { marginHorizontal: -spacing.lg },
   field: { flex: 1 },
+  // The input grows with its text, up to four lines. Only a browser needs `fieldSizing` for that.
+  input: { minHeight: CONTROL_HEIGHT - 2, maxHeight: 122, paddingVertical: 13, fieldSizing: 'content' },
   sendButton: { width: CONTROL_HEIGHT, height: CONTROL_HEIGHT },
 });

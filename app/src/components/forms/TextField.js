@@ -22,6 +22,7 @@ export default function TextField({
   direction,
   showCount = false,
   style,
+  inputStyle,
   onBlur,
   onFocus,
   children,
@@ -30,7 +31,9 @@ export default function TextField({
   const styles = useStyles();
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const writingDirection = direction ?? theme.direction;
+  const layoutDirection = direction ?? theme.direction;
+  // Left unset, the direction follows the typed text, so a Latin address keeps its house number first in Arabic.
+  const writingDirection = inputProps.value ? direction : layoutDirection;
 
   return (
     <FieldFrame
@@ -53,7 +56,8 @@ export default function TextField({
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,
-          { writingDirection, textAlign: writingDirection === 'rtl' ? 'right' : 'left' },
+          { writingDirection, textAlign: layoutDirection === 'rtl' ? 'right' : 'left' },
+          inputStyle,
         ]}
         onFocus={() => {
           setIsFocused(true);
@@ -89,6 +93,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, paddingVertical: spacing.md, verticalAlign: 'top' },
+  multiline: { minHeight: 96, lineHeight: 24, paddingVertical: spacing.md, verticalAlign: 'top' },
   multilineCount: { alignSelf: 'flex-end', marginBottom: spacing.sm },
 }));
