@@ -55,6 +55,20 @@ describe('identity step', () => {
     expect(server.listRequestBodies('POST /auth/request')[0].phone).toBe('+96550012345');
   });
 
+  test.each([
+    ['الاردن', /الأردن/],
+    ['عمان', /عُمان/],
+    ['السعوديه', /السعودية/],
+    ['٩٦٥', /الكويت/],
+  ])('a country search for %s finds %s', async (text, expectedName) => {
+    await renderScreen(SignInScreen, { language: 'ar' });
+    await pressButton(/رمز الدولة/);
+
+    await enterText('بحث', text);
+
+    expect(screen.getByRole('radio', { name: expectedName })).toBeOnTheScreen();
+  });
+
   test('an installation without a phone sender offers only e-mail', async () => {
     server.setRoutes({ 'GET /config': buildConfig({ signInChannels: ['email'] }) });
 

@@ -7,6 +7,7 @@ import { useFormat } from '../../hooks/core/useFormat';
 import { groupSlotsByDayPart, listFirstSlotsOfDays } from '../../utils/checkout/slots';
 import ChoiceTile from '../controls/ChoiceTile';
 import HorizontalScroll from '../layout/HorizontalScroll';
+import TileGrid from '../layout/TileGrid';
 import Art from '../ui/Art';
 import Column from '../ui/Column';
 import Divider from '../ui/Divider';
@@ -32,17 +33,16 @@ export default function SlotGrid({ slots, timeZone, selectedStart, onSelect }) {
           <Art name={ART_BY_DAY_PART[dayPart]} size={24} />
           <Text variant="subtitle">{title}</Text>
         </Row>
-        <Row role="radiogroup" aria-label={title} gap={null} align="stretch" wrap style={styles.grid}>
+        <TileGrid role="radiogroup" aria-label={title}>
           {dayPartSlots.map(({ startsAt }) => (
-            <Row key={startsAt} align="stretch" style={styles.cell}>
-              <ChoiceTile
-                label={formatTime(startsAt, timeZone)}
-                selected={startsAt === selectedStart}
-                onPress={() => onSelect(startsAt)}
-              />
-            </Row>
+            <ChoiceTile
+              key={startsAt}
+              label={formatTime(startsAt, timeZone)}
+              selected={startsAt === selectedStart}
+              onPress={() => onSelect(startsAt)}
+            />
           ))}
-        </Row>
+        </TileGrid>
       </Column>
     );
   }
@@ -74,6 +74,4 @@ const styles = StyleSheet.create({
   days: { marginVertical: spacing.sm },
   day: { flexBasis: 'auto', minWidth: 96 },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.md },
-  grid: { margin: -spacing.xs },
-  cell: { width: '33.3%', padding: spacing.xs },
 });

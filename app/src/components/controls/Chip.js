@@ -1,11 +1,20 @@
 import { radius, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
+import Art from '../ui/Art';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import Touchable from './Touchable';
 
 /** A pill. With `role` 'radio' or 'checkbox', `selected` is announced as its checked state. */
-export default function Chip({ label, icon, endIcon, selected = false, role = 'button', ...pressableProps }) {
+export default function Chip({
+  label,
+  icon,
+  art,
+  endIcon,
+  selected = false,
+  role = 'button',
+  ...pressableProps
+}) {
   const styles = useStyles();
   const color = selected ? 'onFill' : 'secondary';
   return (
@@ -14,9 +23,10 @@ export default function Chip({ label, icon, endIcon, selected = false, role = 'b
       aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}
       hitSlop={spacing.xs}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, art && styles.illustrated, selected && styles.selected]}
       {...pressableProps}
     >
+      {art && <Art name={art} size={22} />}
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text weight={selected ? 'semibold' : 'medium'} color={color} numberOfLines={1}>
         {label}
@@ -38,5 +48,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  illustrated: { paddingStart: 10 },
   selected: { borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },
 }));

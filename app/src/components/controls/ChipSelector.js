@@ -2,7 +2,7 @@ import HorizontalScroll from '../layout/HorizontalScroll';
 import Row from '../ui/Row';
 import Chip from './Chip';
 
-/** A single choice among `options`, each `{ value, label, icon }`. It scrolls across the page unless `wrap`. */
+/** A single choice among `options`, each `{ value, label, icon, art }`. It scrolls across the page unless `wrap`. */
 export default function ChipSelector({ options, value, onChange, wrap = false }) {
   const chips = options.map((option) => (
     <Chip
@@ -10,6 +10,7 @@ export default function ChipSelector({ options, value, onChange, wrap = false })
       role="radio"
       label={option.label}
       icon={option.icon}
+      art={option.art}
       selected={option.value === value}
       onPress={() => onChange(option.value)}
     />

@@ -12,9 +12,13 @@ const ICONS = {
   checkbox: { checked: 'checkbox', unchecked: 'square-outline' },
 };
 
-/** A radio button or checkbox with its label. `detail`, such as a price, and `children` go at the end. */
+/**
+ * A radio button or checkbox with its label, after an optional `leading` element. `detail`, such as a price, and
+ * `children` go at the end.
+ */
 export default function OptionRow({
   role = 'radio',
+  leading,
   label,
   description,
   detail,
@@ -38,6 +42,7 @@ export default function OptionRow({
         size={24}
         color={checked ? 'primary' : 'hint'}
       />
+      {leading}
       <Column grow>
         <Text variant="bodyLarge">{label}</Text>
         {Boolean(description) && (

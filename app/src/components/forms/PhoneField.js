@@ -8,6 +8,7 @@ import { useDestinationStore } from '../../state/destinationStore';
 import { buildInternationalPhone, CALLING_CODES, splitPhone } from '../../utils/account/phone';
 import { isolateLeftToRight, joinDetails, normalizeDigits } from '../../utils/text';
 import Touchable from '../controls/Touchable';
+import Flag from '../ui/Flag';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import FormField from './FormField';
@@ -43,13 +44,16 @@ export default function PhoneField({ form, name, ...fieldProps }) {
     <Touchable
       aria-label={joinDetails(t('account.callingCode'), isolateLeftToRight(CALLING_CODES[country]))}
       hitSlop={spacing.xs}
-      style={styles.countryButton}
+      style={[styles.countryButton, { flexDirection: isRtl ? 'row-reverse' : 'row' }]}
       onPress={() => setIsPickerOpen(true)}
     >
       {phone.nationalNumber.startsWith('+') ? (
         <Icon name="globe-outline" color="secondary" />
       ) : (
-        <Text variant="subtitle">{isolateLeftToRight(CALLING_CODES[country])}</Text>
+        <>
+          <Flag country={country} size={24} />
+          <Text variant="subtitle">{isolateLeftToRight(CALLING_CODES[country])}</Text>
+        </>
       )}
       <Icon name="chevron-down" size={14} color="secondary" />
     </Touchable>
@@ -76,6 +80,7 @@ export default function PhoneField({ form, name, ...fieldProps }) {
           title={t('account.callingCode')}
           options={Object.entries(CALLING_CODES).map(([value, callingCode]) => ({
             value,
+            country: value,
             label: t(`account.countries.${value}`),
             description: isolateLeftToRight(callingCode),
           }))}
@@ -90,7 +95,6 @@ export default function PhoneField({ form, name, ...fieldProps }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   countryButton: {
-    flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: 36,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { CUISINE_ART, STORE_TYPE_ART } from '../../constants/art';
 import { CUISINES_BY_STORE_TYPE } from '../../constants/storeCuisines';
 import { listCuisines } from '../../utils/browse/filters';
 import { useFormat } from '../core/useFormat';
@@ -15,6 +16,7 @@ export function useFilterOptions(category) {
   return {
     category: Object.keys(CUISINES_BY_STORE_TYPE).map((value) => ({
       value,
+      art: STORE_TYPE_ART[value].art,
       label: t(`browse.categories.${value}`),
     })),
     minRating: MIN_RATINGS.map((value) => ({
@@ -27,6 +29,10 @@ export function useFilterOptions(category) {
       label: t('search.within', { distance: formatDistance(value) }),
       shortLabel: formatDistance(value),
     })),
-    cuisine: listCuisines(category).map((value) => ({ value, label: t(`common.cuisines.${value}`) })),
+    cuisine: listCuisines(category).map((value) => ({
+      value,
+      art: CUISINE_ART[value],
+      label: t(`common.cuisines.${value}`),
+    })),
   };
 }

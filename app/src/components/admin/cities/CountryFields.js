@@ -42,7 +42,10 @@ export default function CountryFields({ form, countries, country, isCurrencyLock
     <>
       <SelectField
         label={t('cities.editor.country')}
-        options={buildOptions(sortedCountries, 'code')}
+        options={buildOptions(sortedCountries, 'code').map((option) => ({
+          ...option,
+          country: option.value,
+        }))}
         value={country?.code}
         hint={country ? undefined : t('cities.editor.chooseCountryFirst')}
         error={fieldState.error?.message}

@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { CUISINE_ART } from '../../../constants/art';
 import { CUISINES_BY_STORE_TYPE } from '../../../constants/storeCuisines';
 import { toggleElement } from '../../../utils/lists';
 import Chip from '../../controls/Chip';
@@ -24,6 +25,7 @@ export default function CuisinesField({ form, storeType }) {
         <Chip
           key={cuisine}
           role="checkbox"
+          art={CUISINE_ART[cuisine]}
           label={t(`common.cuisines.${cuisine}`)}
           selected={cuisines.includes(cuisine)}
           onPress={() => toggleCuisine(cuisine)}

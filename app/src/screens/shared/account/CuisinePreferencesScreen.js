@@ -2,13 +2,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/controls/Button';
-import Chip from '../../../components/controls/Chip';
+import ChoiceTile from '../../../components/controls/ChoiceTile';
 import IntroCard from '../../../components/layout/IntroCard';
 import Screen from '../../../components/layout/Screen';
-import Art from '../../../components/ui/Art';
-import Card from '../../../components/ui/Card';
-import Row from '../../../components/ui/Row';
-import Text from '../../../components/ui/Text';
+import Section from '../../../components/layout/Section';
+import TileGrid from '../../../components/layout/TileGrid';
+import { CUISINE_ART } from '../../../constants/art';
 import { CUISINES_BY_STORE_TYPE } from '../../../constants/storeCuisines';
 import { useUser } from '../../../hooks/account/useAccount';
 import { useProfileForm } from '../../../hooks/account/useProfileForm';
@@ -17,14 +16,10 @@ import { toggleElement } from '../../../utils/lists';
 
 const FOOD_CUISINES = CUISINES_BY_STORE_TYPE.restaurant;
 
-const GROUPS = [
-  { key: 'food', art: 'burger', cuisines: FOOD_CUISINES },
-  {
-    key: 'shopping',
-    art: 'shoppingBags',
-    cuisines: ALL_CUISINES.filter((cuisine) => !FOOD_CUISINES.includes(cuisine)),
-  },
-];
+const CUISINES_BY_GROUP = {
+  food: FOOD_CUISINES,
+  shopping: ALL_CUISINES.filter((cuisine) => !FOOD_CUISINES.includes(cuisine)),
+};
 
 export default function CuisinePreferencesScreen() {
   const { t } = useTranslation();
@@ -49,26 +44,21 @@ export default function CuisinePreferencesScreen() {
       }
     >
       <IntroCard art="cooking" title={t('account.cuisines.hint')} message={t('account.cuisines.message')} />
-      {GROUPS.map(({ key, art, cuisines }) => (
-        <Card key={key}>
-          <Row>
-            <Art name={art} size={28} />
-            <Text role="heading" variant="subtitle" grow>
-              {t(`account.cuisines.groups.${key}`)}
-            </Text>
-          </Row>
-          <Row wrap>
+      {Object.entries(CUISINES_BY_GROUP).map(([groupName, cuisines]) => (
+        <Section key={groupName} title={t(`account.cuisines.groups.${groupName}`)}>
+          <TileGrid>
             {cuisines.map((cuisine) => (
-              <Chip
+              <ChoiceTile
                 key={cuisine}
                 role="checkbox"
+                art={CUISINE_ART[cuisine]}
                 label={t(`common.cuisines.${cuisine}`)}
                 selected={selectedCuisines.includes(cuisine)}
                 onPress={() => toggleCuisine(cuisine)}
               />
             ))}
-          </Row>
-        </Card>
+          </TileGrid>
+        </Section>
       ))}
     </Screen>
   );

@@ -1,0 +1,22 @@
+/** By ISO 3166 country code. */
+export const FLAGS = {
+  AE: require('../../assets/art/flags/ae.webp'),
+  BH: require('../../assets/art/flags/bh.webp'),
+  DZ: require('../../assets/art/flags/dz.webp'),
+  EG: require('../../assets/art/flags/eg.webp'),
+  GB: require('../../assets/art/flags/gb.webp'),
+  IQ: require('../../assets/art/flags/iq.webp'),
+  JO: require('../../assets/art/flags/jo.webp'),
+  KW: require('../../assets/art/flags/kw.webp'),
+  LB: require('../../assets/art/flags/lb.webp'),
+  LY: require('../../assets/art/flags/ly.webp'),
+  MA: require('../../assets/art/flags/ma.webp'),
+  OM: require('../../assets/art/flags/om.webp'),
+  PS: require('../../assets/art/flags/ps.webp'),
+  QA: require('../../assets/art/flags/qa.webp'),
+  SA: require('../../assets/art/flags/sa.webp'),
+  SD: require('../../assets/art/flags/sd.webp'),
+  TN: require('../../assets/art/flags/tn.webp'),
+  US: require('../../assets/art/flags/us.webp'),
+  YE: require('../../assets/art/flags/ye.webp'),
+};
