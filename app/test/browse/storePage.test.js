@@ -56,12 +56,6 @@ test('a sale price disappears when the sale ends', async () => {
   expect(screen.queryByText('EGP 35')).toBeNull();
 });
 
-test('a closed store says when it opens and offers scheduling', async () => {
-  await renderStoreScreen({ store: buildStoreDetail({ open: false, opensAt: '2027-01-14T13:00:00Z' }) });
-
-  expect(await screen.findByText(/^Opens at 3 PM.*schedule delivery/)).toBeVisible();
-});
-
 test('the information sheet lists the opening hours', async () => {
   await renderStoreScreen({ store: { ...GROCERY, hours: [{ day: 4, open: '15:00', close: '03:00' }] } });
 

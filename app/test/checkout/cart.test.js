@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import CartScreen from '../../src/screens/customer/checkout/CartScreen';
 import { useCartStore } from '../../src/state/cartStore';
+import { buildStoreDetail } from '../browse/fixtures';
 import { buildUser } from '../support/fixtures';
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
 import { pressButton, pressControl, pressRadio } from '../support/interactions';
@@ -171,6 +172,7 @@ describe('slot picker', () => {
 
   async function openPickerOfClosedStore(slots) {
     server.setRoutes({
+      'GET /stores/{store_id}': buildStoreDetail({ open: false }),
       'GET /stores/{store_id}/slots': { ...buildPage(slots), timeZone: 'Africa/Cairo', open: false },
     });
     await renderCart({ problems: ['store_closed'] });
@@ -185,6 +187,16 @@ describe('slot picker', () => {
     await pressButton(/^Confirm · Tomorrow, 12:00\sAM/);
 
     expect(getLastPreviewInput().scheduledFor).toBe('2027-01-14T22:00:00Z');
+  });
+
+  test('a scheduled cart still says that the store is closed now', async () => {
+    await openPickerOfClosedStore(SLOTS);
+    server.setRoutes({ 'POST /cart/preview': buildPreview() });
+
+    await pressRadio(/^11:30\sPM/);
+    await pressButton(/^Confirm/);
+
+    expect(await screen.findByRole('radio', { name: 'Deliver now · Closed right now' })).toBeOnTheScreen();
   });
 
   test('a store without slots says so', async () => {

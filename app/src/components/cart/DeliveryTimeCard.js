@@ -1,19 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDestination } from '../../hooks/addresses/useDestination';
+import { useStore } from '../../hooks/browse/useStores';
 import { useCheckoutText } from '../../hooks/checkout/useCheckoutText';
 import { useFormat } from '../../hooks/core/useFormat';
 import ChoiceTile from '../controls/ChoiceTile';
 import TitledCard from '../layout/TitledCard';
 import Row from '../ui/Row';
 
-export default function DeliveryTimeCard({ scheduledFor, preview, onDeliverNow, onSchedule }) {
+export default function DeliveryTimeCard({ storeId, scheduledFor, preview, onDeliverNow, onSchedule }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormat();
   const { formatArrival } = useCheckoutText();
   const { city } = useDestination();
   const { timeZone } = preview?.quote ?? city;
-  const isClosed = preview?.problems.includes('store_closed');
+  // The preview of a scheduled cart does not say whether the store is open now.
+  const { data: store } = useStore(scheduledFor && storeId);
+  const isClosed = store?.open === false || preview?.problems.includes('store_closed');
 
   return (
     <TitledCard title={t('checkout.time.title')}>

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useSlots } from '../../hooks/checkout/useQuotes';
 import { useFormat } from '../../hooks/core/useFormat';
-import { useCartStore } from '../../state/cartStore';
+import { useCartStore, useScheduledTime } from '../../state/cartStore';
 import Button from '../controls/Button';
 import Sheet from '../overlays/Sheet';
 import EmptyState from '../states/EmptyState';
@@ -16,19 +16,20 @@ import SlotGrid from './SlotGrid';
 
 const SKELETON_SLOT_COUNT = 15;
 
-/** Sets the cart's delivery time to one of the store's slots, or back to now. */
-export default function SlotSheet({ onClose }) {
+/** Sets the delivery time of an order from `storeId` to one of the store's slots, or back to now. */
+export default function SlotSheet({ storeId, onClose }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormat();
-  const { store, scheduledFor, setOptions } = useCartStore();
-  const slotsQuery = useSlots(store.id);
+  const scheduledFor = useScheduledTime(storeId);
+  const setScheduledTime = useCartStore((cart) => cart.setScheduledTime);
+  const slotsQuery = useSlots(storeId);
   const [selectedStart, setSelectedStart] = useState(scheduledFor);
   const { items: slots = [], timeZone, open: isStoreOpen = true } = slotsQuery.data ?? {};
   const isSelectionOffered = slots.some((slot) => slot.startsAt === selectedStart);
   const canDeliverNow = scheduledFor !== null && isStoreOpen;
 
   function saveTime(startsAt) {
-    setOptions({ scheduledFor: startsAt });
+    setScheduledTime(storeId, startsAt);
     onClose();
   }
 

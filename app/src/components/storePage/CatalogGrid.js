@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { MENU_PAGE_SIZE, useStoreItems } from '../../hooks/browse/useStores';
+import { useTileLayout } from '../../hooks/browse/useTileLayout';
 import { useFormat } from '../../hooks/core/useFormat';
 import { useSearchText } from '../../hooks/forms/useSearchText';
 import { formatNumber } from '../../utils/format';
@@ -12,14 +13,12 @@ import SearchField from '../forms/SearchField';
 import SelectField from '../forms/SelectField';
 import QueryList from '../states/QueryList';
 import Column from '../ui/Column';
-import Row from '../ui/Row';
 import CatalogHeader from './CatalogHeader';
 import EmptyMenu from './EmptyMenu';
-import ItemTile, { ItemTileSkeleton } from './ItemTile';
+import ItemTile, { ItemGridSkeleton } from './ItemTile';
 import SectionBar from './SectionBar';
-import StoreNotices, { hasStoreNotices } from './StoreNotices';
+import StoreNotices, { useHasStoreNotices } from './StoreNotices';
 
-const MIN_TILE_SIZE = 100;
 // A batch fills about one viewport. The first batch and the window are all that stays mounted.
 const BATCH_ROW_COUNT = 4;
 const WINDOW_VIEWPORT_COUNT = 5;
@@ -35,10 +34,8 @@ export default function CatalogGrid({ store, onOpenItem, onOpenInformation }) {
   const [chosenSectionId, setChosenSectionId] = useState(null);
   const sectionId = q ? null : chosenSectionId;
   const itemsQuery = useStoreItems(store.id, { q, sectionId, limit: q ? SEARCH_PAGE_SIZE : MENU_PAGE_SIZE });
-
-  const rowWidth = useWindowDimensions().width - 2 * spacing.lg + spacing.md;
-  const columnCount = Math.max(2, Math.floor(rowWidth / (MIN_TILE_SIZE + spacing.md)));
-  const tileSize = Math.floor(rowWidth / columnCount) - spacing.md;
+  const hasNotices = useHasStoreNotices(store);
+  const { columnCount, tileSize } = useTileLayout();
 
   const sectionProps = {
     options: [
@@ -76,13 +73,6 @@ export default function CatalogGrid({ store, onOpenItem, onOpenInformation }) {
       <StoreNotices store={store} />
     </Column>
   );
-  const skeleton = (
-    <Row gap="md" wrap>
-      {Array.from({ length: 3 * columnCount }, (_, index) => (
-        <ItemTileSkeleton key={index} size={tileSize} />
-      ))}
-    </Row>
-  );
 
   return (
     <BrowseScreen header={header}>
@@ -90,8 +80,8 @@ export default function CatalogGrid({ store, onOpenItem, onOpenInformation }) {
         // FlatList cannot change numColumns, and another section or search starts from the top.
         key={JSON.stringify([columnCount, sectionId, q])}
         query={itemsQuery}
-        header={hasStoreNotices(store) && !q ? notices : null}
-        skeleton={skeleton}
+        header={hasNotices && !q ? notices : null}
+        skeleton={<ItemGridSkeleton />}
         emptyState={<EmptyMenu searchText={q} />}
         numColumns={columnCount}
         initialNumToRender={BATCH_ROW_COUNT}

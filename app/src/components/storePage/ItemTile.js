@@ -2,14 +2,18 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useTileLayout } from '../../hooks/browse/useTileLayout';
 import { useFormat } from '../../hooks/core/useFormat';
 import ItemPhoto from '../browse/ItemPhoto';
 import ItemPrice from '../browse/ItemPrice';
 import Touchable from '../controls/Touchable';
 import Skeleton from '../states/Skeleton';
 import Column from '../ui/Column';
+import Row from '../ui/Row';
 import Text from '../ui/Text';
 import QuickAdd from './QuickAdd';
+
+const SKELETON_ROW_COUNT = 3;
 
 function ItemTile({ store, item, size, onOpen }) {
   const { getTranslation } = useFormat();
@@ -30,13 +34,18 @@ function ItemTile({ store, item, size, onOpen }) {
 
 export default memo(ItemTile);
 
-export function ItemTileSkeleton({ size }) {
+export function ItemGridSkeleton() {
+  const { columnCount, tileSize } = useTileLayout();
   return (
-    <Column gap="sm" style={{ width: size }}>
-      <Skeleton height={size} shape="control" />
-      <Skeleton width="50%" />
-      <Skeleton width="85%" />
-    </Column>
+    <Row gap="md" wrap>
+      {Array.from({ length: SKELETON_ROW_COUNT * columnCount }, (_, index) => (
+        <Column key={index} gap="sm" style={{ width: tileSize }}>
+          <Skeleton height={tileSize} shape="control" />
+          <Skeleton width="50%" />
+          <Skeleton width="85%" />
+        </Column>
+      ))}
+    </Row>
   );
 }
 

@@ -80,6 +80,7 @@ function FilledCart({ cart, navigation }) {
       />
       {preview && <RewardToggles quote={preview.quote} choices={cart} onChange={setOptions} />}
       <DeliveryTimeCard
+        storeId={store.id}
         scheduledFor={scheduledFor}
         preview={preview}
         onDeliverNow={() => setOptions({ scheduledFor: null })}
@@ -91,7 +92,7 @@ function FilledCart({ cart, navigation }) {
         quote={preview?.quote}
         query={query}
       />
-      {isSlotSheetOpen && <SlotSheet onClose={() => setIsSlotSheetOpen(false)} />}
+      {isSlotSheetOpen && <SlotSheet storeId={store.id} onClose={() => setIsSlotSheetOpen(false)} />}
     </Screen>
   );
 }

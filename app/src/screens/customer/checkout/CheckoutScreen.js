@@ -86,7 +86,7 @@ function GoodsCheckout({ cart, navigation }) {
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'slot' && <SlotSheet onClose={closeSheet} />}
+      {openSheet === 'slot' && <SlotSheet storeId={cart.store.id} onClose={closeSheet} />}
     </CheckoutForm>
   );
 }
