@@ -160,3 +160,13 @@ test('ordering is blocked while offline', async () => {
 
   expect(screen.getByRole('button', { name: /^Place order/ })).toBeDisabled();
 });
+
+test('a customer who asked for deletion is led to the request instead of ordering', async () => {
+  const { navigationActions } = await renderScreen(CheckoutScreen, {
+    user: buildUser({ isDeletionPending: true }),
+  });
+
+  await pressButton('View deletion request');
+
+  expect(navigationActions).toMatchObject([{ name: 'DataDeletion' }]);
+});

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useUser } from '../../hooks/account/useAccount';
 import { useCheckoutText } from '../../hooks/checkout/useCheckoutText';
 import { usePaymentChoice } from '../../hooks/checkout/usePaymentMethods';
 import { usePlaceOrder } from '../../hooks/checkout/usePlaceOrder';
@@ -35,6 +36,7 @@ export default function CheckoutForm({
   const { getRefusalMessage } = useCheckoutText();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isDeletionPending = useUser()?.isDeletionPending;
   const { requirePin, setChoices } = useCheckoutStore();
   const paymentChoice = usePaymentChoice();
   const { selectedMethod } = paymentChoice;
@@ -54,12 +56,17 @@ export default function CheckoutForm({
   function renderNotice() {
     if (!isOnline) return <Notice icon="cloud-offline-outline" message={t('checkout.offline')} />;
     if (retryTotal) return <Notice icon="help-circle" message={t('checkout.unconfirmed')} />;
+    if (isDeletionPending) return <Notice icon="time-outline" message={t('checkout.deletionPending')} />;
     if (refusal || error)
       return <Notice tone="error" icon="alert-circle" message={getRefusalMessage(refusal ?? error)} />;
     return null;
   }
 
   function renderButton() {
+    if (isDeletionPending && !retryTotal)
+      return (
+        <Button label={t('checkout.reviewDeletion')} onPress={() => navigation.navigate('DataDeletion')} />
+      );
     if (requiredAction && !retryTotal && !isPending) return <Button {...requiredAction} />;
     const total = retryTotal ?? quote?.total;
     return (
