@@ -6,6 +6,7 @@ import { MIN_TARGET_SIZE, radius, spacing } from '../../constants/theme';
 import { createStylesHook, useTheme } from '../../context/ThemeContext';
 import { useAddressLabels } from '../../hooks/addresses/useAddressLabels';
 import { useFormat } from '../../hooks/core/useFormat';
+import { useIsNarrowWindow } from '../../hooks/core/useIsNarrowWindow';
 import { useDestinationStore } from '../../state/destinationStore';
 import { isolateText, joinDetails } from '../../utils/text';
 import Touchable from '../controls/Touchable';
@@ -20,6 +21,7 @@ export default function AddressBar() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isRtl } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const { getTranslation } = useFormat();
   const { city, point, address } = useDestinationStore();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -37,9 +39,11 @@ export default function AddressBar() {
         style={styles.bar}
         onPress={() => setIsSheetOpen(true)}
       >
-        <View style={styles.pin}>
-          <Icon name="location" color="primary" />
-        </View>
+        {!isNarrowWindow && (
+          <View style={styles.pin}>
+            <Icon name="location" color="primary" />
+          </View>
+        )}
         <Column grow>
           <Text variant="caption" color="hint">
             {t('addresses.deliverTo')}

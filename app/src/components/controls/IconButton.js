@@ -35,7 +35,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  floating: { backgroundColor: colors.surface, ...floatingShadow },
+  floating: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    ...floatingShadow,
+  },
   tinted: { backgroundColor: colors.primaryTint },
   filled: { backgroundColor: colors.primaryFill },
   disabled: { opacity: 0.4 },

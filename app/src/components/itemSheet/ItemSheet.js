@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { useAddToCart } from '../../hooks/browse/useAddToCart';
 import { useFormat } from '../../hooks/core/useFormat';
+import { useIsNarrowWindow } from '../../hooks/core/useIsNarrowWindow';
 import inputRules from '../../services/generated/inputRules.json';
 import { isGroupIncomplete, listSelectedOptions, toggleOption } from '../../utils/browse/addons';
 import { buildCartLine, calculateSubtotal } from '../../utils/cart';
@@ -25,13 +26,13 @@ const MAX_NOTE_LENGTH = inputRules.CartLineInput.note.maxLength;
 const PHOTO_HEIGHT_RATIOS = { compact: 0.25, large: 0.34 };
 // Keeps a group that is scrolled into view below the sheet's close button.
 const SCROLL_MARGIN = 160;
-const MIN_WIDTH_FOR_FULL_LABEL = 360;
 const MAX_TOTAL_LENGTH_FOR_FULL_LABEL = 9;
 
 export default function ItemSheet({ store, item, onClose }) {
   const { t } = useTranslation();
   const { formatPrice, getTranslation } = useFormat();
-  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
+  const { height: windowHeight } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const addToCart = useAddToCart();
   const [optionIds, setOptionIds] = useState([]);
   const [note, setNote] = useState('');
@@ -46,8 +47,7 @@ export default function ItemSheet({ store, item, onClose }) {
   const hasLargePhoto = Boolean(item.photoUrl) && addonGroups.length === 0;
   const photoHeight = windowHeight * PHOTO_HEIGHT_RATIOS[hasLargePhoto ? 'large' : 'compact'];
   const total = formatPrice(calculateSubtotal([line]), currency);
-  const hasShortLabel =
-    windowWidth / fontScale < MIN_WIDTH_FOR_FULL_LABEL || total.length > MAX_TOTAL_LENGTH_FOR_FULL_LABEL;
+  const hasShortLabel = isNarrowWindow || total.length > MAX_TOTAL_LENGTH_FOR_FULL_LABEL;
   const description = getTranslation(item, 'description');
 
   async function submitLine() {

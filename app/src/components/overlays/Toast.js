@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { floatingShadow, radius, spacing } from '../../constants/theme';
-import { createStylesHook } from '../../context/ThemeContext';
+import { createStylesHook, useTheme } from '../../context/ThemeContext';
 import { hideToast } from '../../state/overlayStore';
 import Button from '../controls/Button';
 import Column from '../ui/Column';
@@ -17,6 +17,7 @@ const DEFAULT_ICONS = { success: 'checkmark-circle', error: 'alert-circle' };
 
 export default function Toast({ toast }) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { title, message, tone, icon, action } = toast;
 
@@ -34,7 +35,7 @@ export default function Toast({ toast }) {
 
   // Only the action takes touches, so the header under the toast stays usable.
   return (
-    <Row role="status" style={[styles.toast, { top: insets.top + spacing.xs }]}>
+    <Row role="status" style={[styles.toast, { top: insets.top + spacing.xs, borderColor: colors[tone] }]}>
       <Row gap="md" grow style={styles.content}>
         <IconTile name={icon ?? DEFAULT_ICONS[tone] ?? 'information-circle'} tone={tone} />
         <Column grow>
@@ -56,7 +57,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     end: spacing.md,
     padding: spacing.md,
     borderWidth: 1,
-    borderColor: colors.border,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
     pointerEvents: 'box-none',

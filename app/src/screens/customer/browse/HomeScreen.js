@@ -22,10 +22,12 @@ import Text from '../../../components/ui/Text';
 import PointsPill from '../../../components/wallet/PointsPill';
 import { spacing } from '../../../constants/theme';
 import { useNearbyStores } from '../../../hooks/browse/useStores';
+import { useIsNarrowWindow } from '../../../hooks/core/useIsNarrowWindow';
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const isNarrowWindow = useIsNarrowWindow();
   const storesQuery = useNearbyStores();
   const [isChoosingDestination, setIsChoosingDestination] = useState(false);
   const listRef = useRef(null);
@@ -40,7 +42,7 @@ export default function HomeScreen({ navigation }) {
       >
         <Icon name="search-outline" color="hint" />
         <Text color="hint" numberOfLines={1} grow>
-          {t('search.placeholder')}
+          {t(isNarrowWindow ? 'search.shortPlaceholder' : 'search.placeholder')}
         </Text>
       </FieldFrame>
       <ActiveOrderBanner style={styles.inset} />

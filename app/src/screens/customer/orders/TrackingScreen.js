@@ -83,7 +83,13 @@ export default function TrackingScreen({ navigation, route }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   toolbar: { position: 'absolute', start: spacing.lg, end: spacing.lg, pointerEvents: 'box-none' },
-  detailsButton: { borderRadius: radius.full, backgroundColor: colors.surface, ...floatingShadow },
+  detailsButton: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.full,
+    backgroundColor: colors.surface,
+    ...floatingShadow,
+  },
   panel: {
     flex: 1,
     marginTop: -radius.sheet,
