@@ -8,7 +8,8 @@ import ListRow from '../data/ListRow';
 import RowGroup from '../data/RowGroup';
 import EmptyState from '../states/EmptyState';
 import QueryView from '../states/QueryView';
-import RowsSkeleton from '../states/RowsSkeleton';
+import RowGroupSkeleton from '../states/RowGroupSkeleton';
+import Flag from '../ui/Flag';
 import Icon from '../ui/Icon';
 
 /** The served cities. Pressing one makes it the destination and calls `onChoose`. */
@@ -26,7 +27,7 @@ export default function CityList({ onChoose }) {
   const renderCity = (city) => (
     <ListRow
       key={city.id}
-      icon="business"
+      leading={<Flag country={city.country} size={40} />}
       title={getTranslation(city)}
       subtitle={joinDetails(
         t(`account.countries.${city.country}`, { defaultValue: '' }),
@@ -39,7 +40,7 @@ export default function CityList({ onChoose }) {
   );
 
   return (
-    <QueryView query={useCities()} skeleton={<RowsSkeleton rowCount={3} />}>
+    <QueryView query={useCities()} skeleton={<RowGroupSkeleton rowCount={3} />}>
       {(cities) =>
         cities.length > 0 ? (
           <RowGroup>{cities.map(renderCity)}</RowGroup>

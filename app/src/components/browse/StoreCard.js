@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useOpenStore } from '../../hooks/browse/useOpenStore';
 import { useStoreLabels } from '../../hooks/browse/useStoreLabels';
 import { useFormat } from '../../hooks/core/useFormat';
 import Skeleton from '../states/Skeleton';
@@ -19,18 +19,18 @@ const COVER_HEIGHT = 140;
 
 /** Opens the store when pressed, after calling the optional `onOpen`. */
 function StoreCard({ store, subtitle, onOpen }) {
-  const navigation = useNavigation();
+  const openStore = useOpenStore();
   const { formatDistance, getTranslation } = useFormat();
   const { formatCuisines, formatDeliveryFee, formatEta } = useStoreLabels();
 
-  function openStore() {
+  function handlePress() {
     onOpen?.();
-    navigation.navigate('Store', { storeId: store.id });
+    openStore(store);
   }
 
   return (
     <View>
-      <Card padded={false} style={styles.card} onPress={openStore}>
+      <Card padded={false} style={styles.card} onPress={handlePress}>
         <Column style={styles.details}>
           <Row>
             <Text variant="subtitle" numberOfLines={1} grow>

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useOpenStore } from '../../hooks/browse/useOpenStore';
 import { useFormat } from '../../hooks/core/useFormat';
 import Button from '../controls/Button';
 import HorizontalScroll from '../layout/HorizontalScroll';
@@ -21,7 +21,7 @@ const TILE_WIDTH = 222;
 /** A titled row of the first few `stores`, or of skeletons while `stores` is undefined. */
 export default function StoreCarousel({ title, stores, getSubtitle, onOpenStore, onSeeAll }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openStore = useOpenStore();
   const { getTranslation } = useFormat();
   const pageWidth = useWindowDimensions().width - 2 * spacing.lg;
   const tileWidth = stores?.length === 1 ? pageWidth : TILE_WIDTH;
@@ -34,7 +34,7 @@ export default function StoreCarousel({ title, stores, getSubtitle, onOpenStore,
         style={[styles.tile, { width: tileWidth }]}
         onPress={() => {
           onOpenStore?.();
-          navigation.navigate('Store', { storeId: store.id });
+          openStore(store);
         }}
       >
         <Column style={styles.details}>

@@ -3,15 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../hooks/core/useErrorMessage';
 import Button from '../controls/Button';
 import TitledCard from '../layout/TitledCard';
+import BreakdownSkeleton from '../orders/BreakdownSkeleton';
 import OrderBreakdown from '../orders/OrderBreakdown';
-import Skeleton from '../states/Skeleton';
-import Column from '../ui/Column';
 import Notice from '../ui/Notice';
-import Row from '../ui/Row';
 import Text from '../ui/Text';
 import EarningsNotice from './EarningsNotice';
-
-const SKELETON_ROW_HEIGHTS = [14, 14, 22];
 
 /** The breakdown of `quote` and what it earns. Without a quote it shows the state of `query`. */
 export default function QuoteSummary({ title, detail, quote, query }) {
@@ -30,16 +26,7 @@ function QuotePlaceholder({ query }) {
   const getErrorMessage = useErrorMessage();
 
   if (query.isFetching) {
-    return (
-      <Column accessible role="progressbar" aria-label={t('common.loading')} gap="lg">
-        {SKELETON_ROW_HEIGHTS.map((height, index) => (
-          <Row key={index} justify="space-between">
-            <Skeleton width="35%" height={height} />
-            <Skeleton width="25%" height={height} />
-          </Row>
-        ))}
-      </Column>
-    );
+    return <BreakdownSkeleton accessible role="progressbar" aria-label={t('common.loading')} />;
   }
   if (query.error?.isTransient) {
     return (

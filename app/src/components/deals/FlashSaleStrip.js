@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
+import { useOpenStore } from '../../hooks/browse/useOpenStore';
 import { useLiveFlashSales } from '../../hooks/deals/useLiveDeals';
 import HorizontalScroll from '../layout/HorizontalScroll';
 import Art from '../ui/Art';
@@ -21,6 +22,7 @@ export default function FlashSaleStrip({ style }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const openStore = useOpenStore();
   const { data: sales } = useLiveFlashSales();
 
   if (!sales?.length) return null;
@@ -41,7 +43,7 @@ export default function FlashSaleStrip({ style }) {
             key={sale.id}
             compact
             sale={sale}
-            onPress={() => navigation.navigate('Store', { storeId: sale.store.id, itemId: sale.item.id })}
+            onPress={() => openStore(sale.store, sale.item.id)}
           />
         ))}
         {sales.length > 1 && (

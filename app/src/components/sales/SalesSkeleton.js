@@ -1,4 +1,4 @@
-import RowsSkeleton from '../states/RowsSkeleton';
+import RowGroupSkeleton from '../states/RowGroupSkeleton';
 import Skeleton from '../states/Skeleton';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
@@ -12,7 +12,7 @@ export default function SalesSkeleton() {
         <Skeleton height={150} shape="control" />
       </Card>
       <Skeleton height={100} shape="sheet" />
-      <RowsSkeleton rowCount={3} tileSize={40} />
+      <RowGroupSkeleton rowCount={3} />
     </Column>
   );
 }

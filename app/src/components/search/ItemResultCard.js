@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useOpenStore } from '../../hooks/browse/useOpenStore';
 import { useStoreLabels } from '../../hooks/browse/useStoreLabels';
 import { useFormat } from '../../hooks/core/useFormat';
 import { joinDetails } from '../../utils/text';
@@ -17,7 +17,7 @@ export const RESULT_PHOTO_SIZE = 76;
 
 /** Opens the item in its store when pressed, after calling `onOpen`. */
 export default function ItemResultCard({ item, onOpen }) {
-  const navigation = useNavigation();
+  const openStore = useOpenStore();
   const { getTranslation } = useFormat();
   const { formatEta, formatUnavailability } = useStoreLabels();
   const { store } = item;
@@ -25,7 +25,7 @@ export default function ItemResultCard({ item, onOpen }) {
 
   function openItem() {
     onOpen();
-    navigation.navigate('Store', { storeId: store.id, itemId: item.id });
+    openStore(store, item.id);
   }
 
   return (

@@ -5,6 +5,7 @@ import RowGroupItem from '../data/RowGroupItem';
 import Column from '../ui/Column';
 import Text from '../ui/Text';
 import QueryList from './QueryList';
+import RowGroupSkeleton from './RowGroupSkeleton';
 
 /**
  * A QueryList whose rows, each from `renderRow(item, index)`, form one card. With `getGroupTitle(item)`, each run of rows
@@ -13,6 +14,7 @@ import QueryList from './QueryList';
 export default function GroupedQueryList({
   query,
   header,
+  skeleton = <RowGroupSkeleton />,
   getGroupTitle = () => null,
   renderRow,
   ...listProps
@@ -45,6 +47,7 @@ export default function GroupedQueryList({
           </Column>
         )
       }
+      skeleton={skeleton}
       renderItem={renderItem}
       gap={null}
       {...listProps}

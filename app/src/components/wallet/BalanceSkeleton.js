@@ -1,4 +1,4 @@
-import RowsSkeleton from '../states/RowsSkeleton';
+import RowGroupSkeleton from '../states/RowGroupSkeleton';
 import Skeleton from '../states/Skeleton';
 import Column from '../ui/Column';
 
@@ -8,7 +8,7 @@ export default function BalanceSkeleton() {
     <Column gap="md">
       <Skeleton height={156} shape="sheet" />
       <Skeleton width="30%" height={22} />
-      <RowsSkeleton rowCount={4} tileSize={40} />
+      <RowGroupSkeleton rowCount={4} />
     </Column>
   );
 }

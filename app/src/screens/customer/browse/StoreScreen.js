@@ -1,39 +1,21 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import ItemSheet from '../../../components/itemSheet/ItemSheet';
 import Screen from '../../../components/layout/Screen';
 import EmptyState from '../../../components/states/EmptyState';
 import QueryView from '../../../components/states/QueryView';
-import Skeleton from '../../../components/states/Skeleton';
 import CatalogGrid from '../../../components/storePage/CatalogGrid';
-import { MenuSkeleton } from '../../../components/storePage/MenuItemRow';
 import RestaurantMenu from '../../../components/storePage/RestaurantMenu';
 import StoreInformationSheet from '../../../components/storePage/StoreInformationSheet';
-import Column from '../../../components/ui/Column';
-import { spacing } from '../../../constants/theme';
+import { CatalogSkeleton, RestaurantSkeleton } from '../../../components/storePage/StoreSkeleton';
 import { useBrowseStoresAction } from '../../../hooks/browse/useBrowseStoresAction';
 import { MENU_PAGE_SIZE, useStore, useStoreItem, useStoreItems } from '../../../hooks/browse/useStores';
 import { showToast } from '../../../state/overlayStore';
 
-function StoreSkeleton() {
-  return (
-    <>
-      <Column gap="md" style={styles.skeleton}>
-        <Skeleton height={140} shape="card" />
-        <Skeleton width="55%" height={26} />
-        <Skeleton width="80%" />
-        <Skeleton height={36} shape="full" />
-      </Column>
-      <MenuSkeleton />
-    </>
-  );
-}
-
-/** The optional route parameter `itemId` opens that item's sheet. */
+/** Of the optional route parameters, `itemId` opens that item's sheet and `storeType` selects the skeleton. */
 export default function StoreScreen({ navigation, route }) {
-  const { storeId, itemId } = route.params;
+  const { storeId, itemId, storeType = 'restaurant' } = route.params;
   const { t } = useTranslation();
   const browseStoresAction = useBrowseStoresAction();
   const storeQuery = useStore(storeId);
@@ -74,7 +56,10 @@ export default function StoreScreen({ navigation, route }) {
   if (!store) {
     return (
       <Screen>
-        <QueryView query={storeQuery} skeleton={<StoreSkeleton />} />
+        <QueryView
+          query={storeQuery}
+          skeleton={storeType === 'restaurant' ? <RestaurantSkeleton /> : <CatalogSkeleton />}
+        />
       </Screen>
     );
   }
@@ -96,5 +81,3 @@ export default function StoreScreen({ navigation, route }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ skeleton: { paddingHorizontal: spacing.lg } });

@@ -12,11 +12,13 @@ import SectionTitle from '../../../components/ui/SectionTitle';
 import PointsPill from '../../../components/wallet/PointsPill';
 import { spacing } from '../../../constants/theme';
 import { useDestination } from '../../../hooks/addresses/useDestination';
+import { useOpenStore } from '../../../hooks/browse/useOpenStore';
 import { useLiveCoupons, useLiveFlashSales } from '../../../hooks/deals/useLiveDeals';
 
 export default function DealsScreen({ navigation }) {
   const { t } = useTranslation();
   const { city } = useDestination();
+  const openStore = useOpenStore();
   const couponsQuery = useLiveCoupons();
   const salesQuery = useLiveFlashSales();
   const refetchDeals = () => Promise.all([couponsQuery.refetch(), salesQuery.refetch()]);
@@ -37,15 +39,11 @@ export default function DealsScreen({ navigation }) {
             illustration="ticket"
             title={t('deals.empty.title')}
             message={t('deals.empty.message')}
-            action={{ label: t('deals.browseStores'), onPress: () => navigation.navigate('Home') }}
+            action={{ label: t('browse.browseStores'), onPress: () => navigation.navigate('Home') }}
           />
         }
         renderItem={({ item }) => (
-          <CouponCard
-            coupon={item}
-            timeZone={city.timeZone}
-            onOpenStore={(store) => navigation.navigate('Store', { storeId: store.id })}
-          />
+          <CouponCard coupon={item} timeZone={city.timeZone} onOpenStore={openStore} />
         )}
       />
     </Screen>

@@ -6,11 +6,13 @@ import EmptyState from '../../../components/states/EmptyState';
 import QueryList from '../../../components/states/QueryList';
 import RowsSkeleton from '../../../components/states/RowsSkeleton';
 import { useBrowseStoresAction } from '../../../hooks/browse/useBrowseStoresAction';
+import { useOpenStore } from '../../../hooks/browse/useOpenStore';
 import { useLiveFlashSales } from '../../../hooks/deals/useLiveDeals';
 
-export default function FlashSalesScreen({ navigation }) {
+export default function FlashSalesScreen() {
   const { t } = useTranslation();
   const browseStoresAction = useBrowseStoresAction();
+  const openStore = useOpenStore();
   const salesQuery = useLiveFlashSales();
 
   return (
@@ -27,10 +29,7 @@ export default function FlashSalesScreen({ navigation }) {
           />
         }
         renderItem={({ item: sale }) => (
-          <FlashSaleCard
-            sale={sale}
-            onPress={() => navigation.navigate('Store', { storeId: sale.store.id, itemId: sale.item.id })}
-          />
+          <FlashSaleCard sale={sale} onPress={() => openStore(sale.store, sale.item.id)} />
         )}
       />
     </Screen>

@@ -9,9 +9,9 @@ import RowGroup from '../../../components/data/RowGroup';
 import Screen from '../../../components/layout/Screen';
 import CancelOrderButton from '../../../components/orders/CancelOrderButton';
 import EarnedRewards from '../../../components/orders/EarnedRewards';
+import OrderDetailsSkeleton from '../../../components/orders/OrderDetailsSkeleton';
 import OrderHeading from '../../../components/orders/OrderHeading';
 import OrderReceipt from '../../../components/orders/OrderReceipt';
-import OrderSkeleton from '../../../components/orders/OrderSkeleton';
 import OrderTimeline from '../../../components/orders/OrderTimeline';
 import ReorderButton from '../../../components/orders/ReorderButton';
 import ProblemOutcomes from '../../../components/problems/ProblemOutcomes';
@@ -21,6 +21,7 @@ import QueryView from '../../../components/states/QueryView';
 import RiderRow from '../../../components/tracking/RiderRow';
 import Card from '../../../components/ui/Card';
 import Divider from '../../../components/ui/Divider';
+import { useOpenStore } from '../../../hooks/browse/useOpenStore';
 import { useFormat } from '../../../hooks/core/useFormat';
 import { useOrder } from '../../../hooks/orders/useOrders';
 import { isolateLeftToRight, joinDetails } from '../../../utils/text';
@@ -58,6 +59,7 @@ function DeliveryRows({ order: { parcel, pickup, dropoff, scheduledFor, timeZone
 function OrderDetails({ order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openStore = useOpenStore();
   const [isReporting, setIsReporting] = useState(false);
   const openRating = () => navigation.navigate('RateOrder', { orderId: order.id });
 
@@ -87,11 +89,7 @@ function OrderDetails({ order }) {
       </Card>
       <RowGroup>
         {order.store && (
-          <ListRow
-            icon="storefront"
-            title={t('orders.viewStore')}
-            onPress={() => navigation.navigate('Store', { storeId: order.storeId })}
-          />
+          <ListRow icon="storefront" title={t('orders.viewStore')} onPress={() => openStore(order.store)} />
         )}
         <ListRow icon="help-buoy" title={t('orders.reportProblem')} onPress={() => setIsReporting(true)} />
       </RowGroup>
@@ -124,7 +122,7 @@ export default function OrderDetailsScreen({ navigation, route }) {
       footer={order && footer}
       onRefresh={orderQuery.refetch}
     >
-      <QueryView query={orderQuery} skeleton={<OrderSkeleton />}>
+      <QueryView query={orderQuery} skeleton={<OrderDetailsSkeleton />}>
         {() => <OrderDetails order={order} />}
       </QueryView>
     </Screen>

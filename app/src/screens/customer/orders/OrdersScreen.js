@@ -39,7 +39,7 @@ export default function OrdersScreen({ navigation }) {
               illustration="receipt"
               title={t('orders.empty.title')}
               message={t('orders.empty.message')}
-              action={{ label: t('orders.empty.action'), onPress: () => navigation.navigate('Home') }}
+              action={{ label: t('browse.browseStores'), onPress: () => navigation.navigate('Home') }}
             />
           }
           renderItem={renderOrder}

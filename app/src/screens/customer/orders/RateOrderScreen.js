@@ -7,7 +7,7 @@ import FieldError from '../../../components/forms/FieldError';
 import FormField from '../../../components/forms/FormField';
 import Screen from '../../../components/layout/Screen';
 import OrderHeading from '../../../components/orders/OrderHeading';
-import OrderSkeleton from '../../../components/orders/OrderSkeleton';
+import ReviewFormSkeleton from '../../../components/reviews/ReviewFormSkeleton';
 import StarField from '../../../components/reviews/StarField';
 import QueryView from '../../../components/states/QueryView';
 import RiderRow from '../../../components/tracking/RiderRow';
@@ -95,7 +95,7 @@ export default function RateOrderScreen({ route }) {
   if (orderQuery.data) return <ReviewForm order={orderQuery.data} />;
   return (
     <Screen scroll title={t('reviews.rateOrder')}>
-      <QueryView query={orderQuery} skeleton={<OrderSkeleton />} />
+      <QueryView query={orderQuery} skeleton={<ReviewFormSkeleton />} />
     </Screen>
   );
 }
