@@ -5,7 +5,7 @@ import CuisinePreferencesScreen from '../../src/screens/shared/account/CuisinePr
 import ProfileScreen from '../../src/screens/shared/account/ProfileScreen';
 import { buildFixture } from '../support/contract';
 import { buildConfig, buildUser } from '../support/fixtures';
-import { enterText, pressButton } from '../support/interactions';
+import { enterText, pressButton, pressControl } from '../support/interactions';
 import { renderScreen, server } from '../support/render';
 import { applyAccountUpdate } from './fixtures';
 
@@ -77,8 +77,8 @@ test('cuisine preferences are saved as toggled', async () => {
   await renderScreen(CuisinePreferencesScreen, {
     user: buildUser({ preferredCuisines: ['pizza', 'sushi'] }),
   });
-  await userEvent.press(screen.getByRole('checkbox', { name: 'Pizza' }));
-  await userEvent.press(screen.getByRole('checkbox', { name: 'Flowers' }));
+  await pressControl('checkbox', 'Pizza');
+  await pressControl('checkbox', 'Flowers');
 
   await pressButton(/^Save/);
 

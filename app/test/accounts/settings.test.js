@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { useSettingsSync } from '../../src/hooks/account/useSettingsSync';
 import SettingsScreen from '../../src/screens/shared/account/SettingsScreen';
@@ -6,7 +6,7 @@ import { useSessionStore } from '../../src/state/sessionStore';
 import { useSettingsStore } from '../../src/state/settingsStore';
 import { buildUser } from '../support/fixtures';
 import { NETWORK_ERROR } from '../support/inMemoryServer';
-import { pressButton, pressRadio } from '../support/interactions';
+import { pressButton, pressControl, pressRadio } from '../support/interactions';
 import { renderScreen, server, setOnline } from '../support/render';
 import { applyAccountUpdate } from './fixtures';
 
@@ -70,7 +70,7 @@ describe('notifications', () => {
   test('a toggle is saved in the account', async () => {
     await renderSettings(buildUser({ notifyChat: true }));
 
-    await userEvent.press(screen.getByRole('switch', { name: 'Chat messages' }));
+    await pressControl('switch', 'Chat messages');
 
     expect(server.listRequestBodies('PATCH /me')).toEqual([{ notifyChat: false }]);
   });
@@ -79,7 +79,7 @@ describe('notifications', () => {
     server.setRoutes({ 'PATCH /me': NETWORK_ERROR });
     await renderSettings(buildUser({ notifyChat: true }));
 
-    await userEvent.press(screen.getByRole('switch', { name: 'Chat messages' }));
+    await pressControl('switch', 'Chat messages');
 
     expect(await screen.findByText(/We can’t reach Ataba/)).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: 'Chat messages' })).toBeChecked();

@@ -1,9 +1,9 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { useCartStore } from '../../src/state/cartStore';
 import { buildCartLine } from '../../src/utils/cart';
 import { buildRefusal } from '../support/inMemoryServer';
-import { pressButton, pressControl, pressRadio } from '../support/interactions';
+import { enterText, pressButton, pressControl, pressRadio } from '../support/interactions';
 import { buildAddonGroup, buildItem, buildStore, SHAWARMA } from './fixtures';
 import { renderStoreScreen } from './support';
 
@@ -35,7 +35,7 @@ test('add-ons, note and quantity reach the cart', async () => {
 
   await pressRadio(/^Large/);
   await pressControl('checkbox', /^Garlic/);
-  await userEvent.paste(screen.getByLabelText('Note for the store'), 'No onions');
+  await enterText('Note for the store', 'No onions');
   await pressButton('One more Chicken shawarma');
   await pressButton('Add to cart · EGP 246');
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import ChatButton from '../../src/components/chat/ChatButton';
 import NotificationListener from '../../src/components/notifications/NotificationListener';
@@ -10,6 +10,7 @@ import { enqueueMessage, useChatOutboxStore } from '../../src/state/chatOutboxSt
 import { buildOrder, RIDER } from '../orders/fixtures';
 import { buildUser } from '../support/fixtures';
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
+import { enterText, pressButton } from '../support/interactions';
 import { advanceTime, renderScreen, server, setOnline, socketServer } from '../support/render';
 
 const THREAD_ROUTE = 'GET /orders/{order_id}/messages';
@@ -53,8 +54,8 @@ function renderWithListener(Component, role = 'customer') {
 }
 
 async function sendText(text) {
-  await userEvent.paste(screen.getByLabelText('Write a message'), text);
-  await userEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await enterText('Write a message', text);
+  await pressButton('Send');
 }
 
 const listSentTexts = () => socketServer.listPayloads('chat.send').map((payload) => payload.text);
@@ -174,7 +175,7 @@ test.each([
 ])('a %s sends a quick reply with one tap', async (role, reply) => {
   await renderWithListener(ChatScreen, role);
 
-  await userEvent.press(screen.getByRole('button', { name: reply }));
+  await pressButton(reply);
 
   expect(listSentTexts()).toEqual([reply]);
 });

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import ParcelCheckoutScreen from '../../src/screens/customer/checkout/ParcelCheckoutScreen';
 import ParcelScreen from '../../src/screens/customer/checkout/ParcelScreen';
@@ -7,7 +7,7 @@ import { useDestinationStore } from '../../src/state/destinationStore';
 import { buildOrder } from '../orders/fixtures';
 import { buildUser } from '../support/fixtures';
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
-import { pressButton, pressRadio } from '../support/interactions';
+import { enterText, pressButton, pressRadio } from '../support/interactions';
 import { renderScreen, server } from '../support/render';
 import { buildQuote, fillCart, HOME } from './fixtures';
 
@@ -26,9 +26,9 @@ async function submitForm(dropoffName = /Office/) {
   await pressButton(/^Drop-off/);
   await pressRadio(dropoffName);
   await pressRadio(/^Medium/);
-  await userEvent.paste(screen.getByLabelText('What’s inside'), PARCEL.description);
-  await userEvent.paste(screen.getByLabelText('Recipient’s name'), PARCEL.recipientName);
-  await userEvent.paste(screen.getByLabelText('Recipient’s phone'), '1223456789');
+  await enterText('What’s inside', PARCEL.description);
+  await enterText('Recipient’s name', PARCEL.recipientName);
+  await enterText('Recipient’s phone', '1223456789');
   await pressButton(/^Continue/);
   return result;
 }

@@ -1,3 +1,4 @@
+import inputRules from '../../src/services/generated/inputRules.json';
 import { buildCartLine, calculateSubtotal, MAX_QUANTITY, mergeCartLine } from '../../src/utils/cart';
 
 const ITEM = { id: 'item-1', price: '60.00', flashSale: null };
@@ -31,6 +32,10 @@ test('a merged quantity stops at MAX_QUANTITY', () => {
   expect(mergeCartLine([buildLine({ qty: MAX_QUANTITY })], buildLine())).toMatchObject([
     { qty: MAX_QUANTITY },
   ]);
+});
+
+test('MAX_QUANTITY is the server’s limit', () => {
+  expect(MAX_QUANTITY).toBe(inputRules.CartLineInput.qty.maximum);
 });
 
 test('the subtotal counts every unit', () => {

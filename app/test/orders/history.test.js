@@ -1,10 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import OrderDetailsScreen from '../../src/screens/customer/orders/OrderDetailsScreen';
 import OrdersScreen from '../../src/screens/customer/orders/OrdersScreen';
 import { useCartStore } from '../../src/state/cartStore';
 import { buildUser } from '../support/fixtures';
 import { buildPage, NETWORK_ERROR } from '../support/inMemoryServer';
+import { pressButton } from '../support/interactions';
 import { renderScreen, server } from '../support/render';
 import { buildOrder, buildOrderLine, buildOwnReview, buildParcelOrder, DELIVERED_FIELDS } from './fixtures';
 
@@ -43,7 +44,7 @@ test.each(['active', 'past'])('a failure of the %s list is not shown as no order
 test('an active order opens tracking', async () => {
   const { navigationActions } = await renderOrders({ active: [buildOrder()] });
 
-  await userEvent.press(screen.getByRole('button', { name: /Track order · Bayt Al Sham/ }));
+  await pressButton(/Track order · Bayt Al Sham/);
 
   expect(navigationActions).toMatchObject([{ name: 'Tracking', params: { orderId: 'order-1' } }]);
 });
@@ -63,7 +64,7 @@ test('reorder opens the cart with the delivered lines at the prices that were pa
   ];
   const { navigationActions } = await renderOrders({ past: [buildOrder({ ...DELIVERED_FIELDS, lines })] });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Reorder' }));
+  await pressButton('Reorder');
 
   expect(useCartStore.getState().lines).toMatchObject([
     { itemId: 'item-1', qty: 2, addons: ['large'], note: 'No pickles', unitPrice: '70.00' },
@@ -75,7 +76,7 @@ test('reorder leaves a filled cart alone until the customer agrees', async () =>
   useCartStore.setState({ store: { id: 'store-2', nameEn: 'Green Basket' } });
   await renderOrders({ past: [buildOrder(DELIVERED_FIELDS)] });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Reorder' }));
+  await pressButton('Reorder');
 
   expect(screen.getByText(/Green Basket/)).toBeVisible();
   expect(useCartStore.getState().store.id).toBe('store-2');

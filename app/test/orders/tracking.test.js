@@ -1,10 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { useOrderEvents } from '../../src/hooks/orders/useOrders';
 import TrackingScreen from '../../src/screens/customer/orders/TrackingScreen';
 import { buildFixture } from '../support/contract';
 import { buildUser } from '../support/fixtures';
 import { buildRefusal } from '../support/inMemoryServer';
+import { pressButton } from '../support/interactions';
 import { adapters, advanceTime, renderScreen, server, socketServer } from '../support/render';
 import { buildEvent, buildOrder, buildParcelOrder, DELIVERED_FIELDS, RIDER } from './fixtures';
 
@@ -141,10 +142,10 @@ test('cancellation is sent after confirmation', async () => {
   await renderTracking(buildOrder({ allowedTransitions: ['cancelled'] }));
   server.setRoutes({ [STATUS_ROUTE]: buildOrder({ ...DELIVERED_FIELDS, status: 'cancelled' }) });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Cancel order' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Yes, cancel it' }));
+  await pressButton('Cancel order');
+  await pressButton('Yes, cancel it');
 
-  expect(server.listRequests(STATUS_ROUTE).map(({ body }) => body)).toEqual([{ status: 'cancelled' }]);
+  expect(server.listRequestBodies(STATUS_ROUTE)).toEqual([{ status: 'cancelled' }]);
 });
 
 test('a cancellation that came too late shows the current status', async () => {
@@ -154,8 +155,8 @@ test('a cancellation that came too late shows the current status', async () => {
     [ORDER_ROUTE]: buildOrder({ status: 'accepted' }),
   });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Cancel order' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Yes, cancel it' }));
+  await pressButton('Cancel order');
+  await pressButton('Yes, cancel it');
 
   expect(await screen.findByLabelText(/Accepted · now/)).toBeVisible();
 });
@@ -173,15 +174,15 @@ test.each([
   await renderTracking(buildOrder({ status: 'preparing', replacements: [replacement] }));
   server.setRoutes({ [ANSWER_ROUTE]: buildOrder({ status: 'preparing' }) });
 
-  await userEvent.press(screen.getByRole('button', { name }));
+  await pressButton(name);
 
-  expect(server.listRequests(ANSWER_ROUTE).map(({ body }) => body)).toEqual([{ isAccepted }]);
+  expect(server.listRequestBodies(ANSWER_ROUTE)).toEqual([{ isAccepted }]);
 });
 
 test('a delivered order leads to its rating', async () => {
   const { navigationActions } = await renderTracking(buildOrder(DELIVERED_FIELDS));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Rate your order' }));
+  await pressButton('Rate your order');
 
   expect(navigationActions).toMatchObject([{ name: 'RateOrder', params: { orderId: 'order-1' } }]);
 });
