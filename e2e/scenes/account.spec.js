@@ -2,7 +2,7 @@ const { signUp } = require('../support/api');
 const { getButton, openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const { createCustomer, getCity, signInAsAdmin } = require('../support/scenario');
-const { captureQueryStates, captureScreen } = require('../support/screenshots');
+const { captureOverlay, captureQueryStates, captureScreen } = require('../support/screenshots');
 
 const WORK_ADDRESS = { label: 'Work', line: 'Nile City Towers, Corniche El Nil', lat: 30.0719, lng: 31.2275 };
 
@@ -37,9 +37,7 @@ test('settings, privacy and deletion', async ({ openApp }) => {
   await getButton(page, 'Settings').click();
   await captureScreen(page, 'account/settings');
 
-  await getButton(page, 'Sign out').click();
-  await captureScreen(page, 'account/sign-out');
-  await getButton(page, 'Cancel').click();
+  await captureOverlay(page, 'account/sign-out', getButton(page, 'Sign out'));
 
   await getButton(page, 'Privacy').click();
   await captureScreen(page, 'account/privacy');
@@ -47,6 +45,7 @@ test('settings, privacy and deletion', async ({ openApp }) => {
 
   await getButton(page, 'Delete my data').click();
   await captureScreen(page, 'account/deletion');
+  await captureOverlay(page, 'account/deletion-confirmation', getButton(page, 'Request deletion'));
   await getButton(page, 'Request deletion').click();
   await getButton(page, 'Delete my account').click();
   await expect(page.getByText('Request received')).toBeVisible();
@@ -65,6 +64,7 @@ test('addresses', async ({ openApp }) => {
 
   await getButton(page, /^Home/).click();
   await captureScreen(page, 'account/address-editor');
+  await captureOverlay(page, 'account/address-deletion', getButton(page, /^Delete$/));
   await getButton(page, 'Close').click();
   await goBack(page);
 

@@ -8,7 +8,7 @@ const {
   signInAsAdmin,
   signInAsSeedUser,
 } = require('../support/scenario');
-const { captureQueryStates, captureScreen } = require('../support/screenshots');
+const { captureOverlay, captureQueryStates, captureScreen } = require('../support/screenshots');
 
 async function scrollDown(page, distance) {
   await page.mouse.move(200, 600);
@@ -48,6 +48,10 @@ test('search', async ({ openApp }) => {
   await getFirstButton(page, 'Nearest').click();
   await captureScreen(page, 'browse/search-sort');
   await page.getByRole('radio', { name: 'Top rated' }).click();
+
+  await getFirstButton(page, 'Cuisine').click();
+  await captureScreen(page, 'browse/search-cuisines');
+  await getFirstButton(page, 'Close').click();
 
   await getFirstButton(page, 'Remove filter: 4.0+').click();
   await getSearchField(page).fill('shawerma');
@@ -106,15 +110,9 @@ test('grocery', async ({ openApp }) => {
   await getFirstButton(page, 'Back').click();
   await openStore(page, 'Koi Kitchen');
   await captureScreen(page, 'browse/restaurant-coupon');
+  await captureOverlay(page, 'browse/code-copied', getFirstButton(page, /^Copy code/));
   await getFirstButton(page, /^Salmon nigiri/).click();
-  await getFirstButton(page, 'Add to cart').click();
-  await captureScreen(page, 'browse/replace-cart');
-
-  // A dialog keeps the language that it was opened in.
-  await getFirstButton(page, 'Keep my cart').click();
-  await page.evaluate(() => window.atabaPreview.settingsStore.setState({ language: 'ar' }));
-  await getFirstButton(page, 'أضف للسلة').click();
-  await captureScreen(page, 'browse/replace-cart-arabic');
+  await captureOverlay(page, 'browse/replace-cart', getFirstButton(page, 'Add to cart'));
 });
 
 test('closed store without items', async ({ openApp }) => {
@@ -131,6 +129,10 @@ test('closed store without items', async ({ openApp }) => {
   await getFirstButton(page, /^Feteer Night/).click();
   await expect(page.getByText('This store is still adding its items.')).toBeVisible();
   await captureScreen(page, 'browse/restaurant-closed');
+  await getFirstButton(page, 'Order ahead').click();
+  await page.getByRole('radio', { name: /^8:00\sPM/ }).click();
+  await getFirstButton(page, /^Confirm/).click();
+  await captureScreen(page, 'browse/restaurant-scheduled');
 
   const admin = await signInAsAdmin();
   await admin.api.patch(`/admin/stores/${store.id}/status`, {

@@ -3,7 +3,7 @@ const { buildSavedLine, completePaymentSetup, openCart } = require('../support/c
 const { getExactButton, openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const { createCustomer, getCity, signInAsSeedUser, signInAsStore } = require('../support/scenario');
-const { captureQueryStates, captureScreen } = require('../support/screenshots');
+const { captureOverlay, captureQueryStates, captureScreen } = require('../support/screenshots');
 
 async function scrollToEnd(page) {
   await page.mouse.move(200, 400);
@@ -24,6 +24,11 @@ test('cart', async ({ openApp }) => {
   await openDinnerCart(page);
   await captureScreen(page, 'checkout/cart');
 
+  await page.getByRole('textbox', { name: 'Coupon code' }).fill('summer90');
+  await getExactButton(page, 'Apply').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'checkout/coupon-refused');
+
   await page.getByRole('textbox', { name: 'Coupon code' }).fill('winter40');
   await getExactButton(page, 'Apply').click();
   await page.getByRole('switch', { name: 'Use my points' }).click();
@@ -38,6 +43,7 @@ test('cart', async ({ openApp }) => {
   await captureScreen(page, 'checkout/cart-scrolled');
   await captureQueryStates(page, 'checkout/cart');
 
+  await captureOverlay(page, 'checkout/clear-cart', getExactButton(page, 'Clear cart'));
   await getExactButton(page, 'Clear cart').click();
   await getExactButton(page, 'Clear').click();
   await captureScreen(page, 'checkout/cart-empty');
@@ -95,6 +101,10 @@ test('payment methods', async ({ openApp }) => {
   await getExactButton(page, /^Payment methods/).click();
   await expect(page.getByText('No saved cards yet')).toBeVisible();
   await captureScreen(page, 'checkout/payment-methods-empty');
+
+  await page.route('**/payment-setups', (route) => route.abort());
+  await captureOverlay(page, 'checkout/payment-setup-failed', getExactButton(page, 'Add a card'));
+  await page.unroute('**/payment-setups');
 
   await completePaymentSetup(page, getExactButton(page, 'Link a wallet'), '4567');
   await completePaymentSetup(page, getExactButton(page, 'Add a card'), '4242');

@@ -13,7 +13,7 @@ const {
   placeOrder,
   signInAsStore,
 } = require('../support/scenario');
-const { captureQueryStates, captureScreen } = require('../support/screenshots');
+const { captureOverlay, captureQueryStates, captureScreen } = require('../support/screenshots');
 
 const TABLET_VIEWPORT = { width: 1080, height: 810 };
 
@@ -47,9 +47,7 @@ test('orders: from placement to review', async ({ openApp }) => {
   const page = await openApp({ account: customer });
   await openTracking(page);
   await captureScreen(page, 'orders/tracking-placed');
-  await getExactButton(page, 'Cancel order').click();
-  await captureScreen(page, 'orders/cancel');
-  await getExactButton(page, 'Keep order').click();
+  await captureOverlay(page, 'orders/cancel', getExactButton(page, 'Cancel order'));
 
   await advanceOrder(order, 'picked_up', { store, rider });
   await rider.api.post('/rider/location', { lat: 30.0635, lng: 31.2215, heading: 330 });

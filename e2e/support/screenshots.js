@@ -51,16 +51,15 @@ async function takeNarrowScreenshot(page) {
   return screenshot;
 }
 
-/** Returns a screenshot of each appearance, and awaits `onAppearance(appearance)` while it is shown. */
-async function captureAppearances(page, onAppearance) {
-  const screenshots = [];
+/** Shows each appearance in turn, and returns the results of `captureAppearance(appearance)`. */
+async function captureAppearances(page, captureAppearance = () => takeScreenshot(page)) {
+  const results = [];
   for (const appearance of APPEARANCES) {
     await setAppearance(page, appearance);
-    screenshots.push(await takeScreenshot(page));
-    await onAppearance?.(appearance);
+    results.push(await captureAppearance(appearance));
   }
   await setAppearance(page, APPEARANCES[0]);
-  return screenshots;
+  return results;
 }
 
 async function writeContactSheet(name, rows, { width, height }) {
@@ -99,16 +98,43 @@ async function checkAccessibility(page, name) {
   expect.soft(findings, `accessibility of ${name}`).toEqual([]);
 }
 
-/** Saves the current screen in both languages and themes, and 320 dp wide, as one contact sheet. */
-async function captureScreen(page, name) {
+/**
+ * Saves the current screen in both languages and themes, and 320 dp wide, as one contact sheet.
+ * `prepareScreen` runs before each screenshot and accessibility check.
+ */
+async function captureScreen(page, name, prepareScreen = () => {}) {
   await waitForQueries(page);
   const narrowScreenshots = [];
   const screenshots = await captureAppearances(page, async ({ language, theme, isAudited }) => {
-    if (!isAudited) return;
-    await checkAccessibility(page, `${name} (${language}, ${theme})`);
-    narrowScreenshots.push(await takeNarrowScreenshot(page));
+    await prepareScreen();
+    const screenshot = await takeScreenshot(page);
+    if (isAudited) {
+      await prepareScreen();
+      await checkAccessibility(page, `${name} (${language}, ${theme})`);
+      await prepareScreen();
+      narrowScreenshots.push(await takeNarrowScreenshot(page));
+    }
+    return screenshot;
   });
   await writeContactSheet(name, [[...screenshots, ...narrowScreenshots]], page.viewportSize());
+}
+
+/** Saves the dialog or toast that `trigger` opens. Either keeps its language, so it is reopened for each capture. */
+async function captureOverlay(page, name, trigger) {
+  // Unlike the locator, the handle still refers to the element after its label is translated.
+  const triggerHandle = await trigger.elementHandle();
+  const dialog = page.getByRole('alertdialog');
+
+  async function cancelDialog() {
+    if (await dialog.isVisible()) await dialog.getByRole('button').last().click();
+  }
+
+  await captureScreen(page, name, async () => {
+    await cancelDialog();
+    await triggerHandle.click();
+    await dialog.or(page.getByRole('status')).first().waitFor();
+  });
+  await cancelDialog();
 }
 
 /** Saves the current screen offline, loading and failed, one row each, then lets it load again. */
@@ -132,4 +158,4 @@ async function captureQueryStates(page, name) {
   await writeContactSheet(`${name}.states`, [offlineRow, loadingRow, failedRow], page.viewportSize());
 }
 
-module.exports = { captureQueryStates, captureScreen };
+module.exports = { captureOverlay, captureQueryStates, captureScreen };
