@@ -1,4 +1,5 @@
 const { generateEmail, getSentCode } = require('../support/api');
+const { openStore } = require('../support/browsing');
 const { getFirstButton, openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const { createCustomer, getCity, signInAsAdmin } = require('../support/scenario');
@@ -45,7 +46,7 @@ test('acceptance 11: switching to Arabic translates the text and mirrors the lay
 test('a guest who signs up by phone returns to the cart', async ({ openApp }) => {
   const nationalNumber = `100${String(Date.now()).slice(-7)}`;
   const page = await openApp({ city: await getCity() });
-  await getFirstButton(page, /^Green Basket/).click();
+  await openStore(page, 'Green Basket');
   await getFirstButton(page, 'Add Tomatoes').click();
   await getFirstButton(page, /View cart/).click();
   // Three units reach the store's minimum order.

@@ -27,7 +27,7 @@ test('an operator applies with a pin and waits for approval', async ({ openApp }
   await page.getByLabel('Street address').fill('9 Tahrir St');
   await page.getByRole('button', { name: 'Send application' }).click();
 
-  await expect(page.getByRole('button', { name: 'Send application' })).toBeHidden();
+  await expect(page.getByText('We’re reviewing your application')).toBeVisible();
   expect(await account.api.get('/my-store')).toMatchObject({ type: 'grocery', status: 'pending' });
 });
 

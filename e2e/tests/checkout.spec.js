@@ -67,6 +67,7 @@ test('a declined card keeps the cart, and another card places the order', async 
   await expect(page.getByRole('radio', { name: /^Card.*4242/ })).toBeChecked();
   await getExactButton(page, /^Place order/).click();
 
+  await expect(page.getByRole('listitem', { name: 'Order placed' })).toBeVisible();
   expect(await getActiveOrder(customer)).toMatchObject({ payMethod: 'card', paymentStatus: 'authorized' });
   await getExactButton(page, 'Back').click();
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();

@@ -1,4 +1,5 @@
-const { getExactButton, openTab } = require('../support/controls');
+const { openStore } = require('../support/browsing');
+const { getExactButton, getFirstButton, openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const { openTracking } = require('../support/orders');
 const { saveCard } = require('../support/payments');
@@ -33,14 +34,8 @@ test('customer, store and rider take one order to the door', async ({ openApp })
   const storePage = await openApp({ account: store });
   const riderPage = await openApp({ account: rider, point: rider.point });
 
-  await customerPage
-    .getByRole('button', { name: /^Bayt Al Sham/ })
-    .first()
-    .click();
-  await customerPage
-    .getByRole('button', { name: /^Chicken shawarma/ })
-    .first()
-    .click();
+  await openStore(customerPage, 'Bayt Al Sham');
+  await getFirstButton(customerPage, /^Chicken shawarma/).click();
   await customerPage.getByRole('radio', { name: 'Large' }).click();
   await getExactButton(customerPage, /^Add to cart/).click();
   await getExactButton(customerPage, /View cart/).click();
@@ -103,7 +98,7 @@ test('acceptance 7: the marker and the ETA follow the rider within 15 s', async 
   await expect(page.getByRole('heading', { name: '2 min' })).toBeVisible({
     timeout: LOCATION_UPDATE_TIMEOUT_MS,
   });
-  expect((await marker.boundingBox()).y).toBeLessThan(initialPosition.y);
+  await expect.poll(async () => (await marker.boundingBox()).y).toBeLessThan(initialPosition.y);
 });
 
 test('acceptance 9: a review appears on the store, and a second one is refused', async ({ openApp }) => {
