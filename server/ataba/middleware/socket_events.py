@@ -1,7 +1,8 @@
 """Authentication, validation and acknowledgement of the socket events that clients send."""
 
-from collections.abc import Callable, Collection
+from collections.abc import Callable, Collection, Sequence
 from typing import Any, TypeVar
+from uuid import UUID
 
 import structlog
 from flask import session
@@ -11,8 +12,9 @@ from pydantic import BaseModel, ValidationError
 from ataba.domain.enums import Role
 from ataba.domain.errors import ReasonCode, RefusalError
 from ataba.middleware.errors import DATABASE_OUTAGE_ERRORS, report_database_outage, serialize_refusal
-from ataba.models.accounts.user import User
-from ataba.services.accounts.sessions import find_session_account
+from ataba.middleware.read_only import start_read_only_access
+from ataba.services.accounts.sessions import Identity, fetch_session_identities
+from ataba.services.core.batching import Batcher
 
 PayloadT = TypeVar("PayloadT", bound=BaseModel)
 
@@ -23,10 +25,10 @@ def register_event(
     socket_server: SocketIO,
     event_name: str,
     payload_model: type[PayloadT],
-    handler: Callable[[User, PayloadT], BaseModel | None],
+    handler: Callable[[UUID, PayloadT], BaseModel | None],
     roles: Collection[Role],
 ) -> None:
-    """Call `handler` for `event_name`, and acknowledge with `{data}` or with a refusal as `{error}`."""
+    """Call `handler` with the sender's user id, and acknowledge with `{data}` or a refusal as `{error}`."""
 
     def handle_event(payload: object = None, *_extra_arguments: object) -> dict[str, Any]:
         try:
@@ -46,13 +48,23 @@ def register_event(
     socket_server.on_event(event_name, handle_event)
 
 
-def _authorize_sender(roles: Collection[Role]) -> User:
-    account = find_session_account(session.get("session_id"))
-    if account is None:
+def _fetch_senders(session_ids: Sequence[UUID]) -> list[Identity | None]:
+    start_read_only_access()
+    identities = fetch_session_identities(session_ids)
+    return [identities.get(session_id) for session_id in session_ids]
+
+
+_sender_batcher = Batcher(_fetch_senders)
+
+
+def _authorize_sender(roles: Collection[Role]) -> UUID:
+    """Return the sender's user id."""
+    sender = _sender_batcher.process_input(session["session_id"]) if "session_id" in session else None
+    if sender is None:
         raise RefusalError(ReasonCode.UNAUTHORIZED, "session has expired or was revoked")
-    if account.user.role not in roles or not account.is_approved:
+    if sender.role not in roles or not sender.is_approved:
         raise RefusalError(ReasonCode.FORBIDDEN, f"event requires an approved role in: {', '.join(roles)}")
-    return account.user
+    return sender.user_id
 
 
 def _parse_payload(payload_model: type[PayloadT], payload: object) -> PayloadT:

@@ -7,7 +7,7 @@ from flask import Flask
 from socketio import Server
 
 from ataba.middleware.read_only import start_read_only_access
-from ataba.services.accounts.sessions import filter_valid_session_ids
+from ataba.services.accounts.sessions import fetch_session_identities
 
 CHECK_INTERVAL_SECONDS = 5
 
@@ -36,9 +36,9 @@ class SocketSessionMonitor:
     def disconnect_revoked_sockets(self) -> None:
         # A copy, because sockets connect and disconnect during the query.
         session_ids_by_socket = self.session_ids_by_socket.copy()
-        valid_session_ids = filter_valid_session_ids(session_ids_by_socket.values())
+        identities = fetch_session_identities(session_ids_by_socket.values())
         for socket_id, session_id in session_ids_by_socket.items():
-            if session_id not in valid_session_ids:
+            if session_id not in identities:
                 self.server.disconnect(socket_id, ignore_queue=True)
 
     def _run_checks(self, app: Flask) -> None:

@@ -11,7 +11,7 @@ from ataba.domain.errors import ReasonCode
 from ataba.middleware.errors import DATABASE_OUTAGE_ERRORS, report_database_outage
 from ataba.middleware.read_only import start_read_only_access
 from ataba.middleware.socket_sessions import SocketSessionMonitor
-from ataba.services.accounts.sessions import decode_session_id, find_session_account
+from ataba.services.accounts.sessions import decode_session_id, fetch_session_identities
 
 # After a restart all clients reconnect, and each refetches once admitted. Admitting one at a time keeps
 # those requests from exhausting the connection pool, which checkouts and rider locations need too.
@@ -25,13 +25,13 @@ def authenticate_socket(monitor: SocketSessionMonitor, auth: object = None) -> N
     start_read_only_access()
     try:
         with authentication_lock:
-            account = find_session_account(session_id)
+            identity = fetch_session_identities([session_id]).get(session_id) if session_id else None
     except DATABASE_OUTAGE_ERRORS as error:
         raise SocketRefusedError(report_database_outage(error).code) from error
-    if session_id is None or account is None:
+    if session_id is None or identity is None:
         raise SocketRefusedError(ReasonCode.UNAUTHORIZED)
     session["session_id"] = session_id
-    join_room(get_user_room(account.user.id))
+    join_room(get_user_room(identity.user_id))
     monitor.add_socket(get_socket_id(), session_id)
     # Only a revocation that travels between processes can be lost.
     if isinstance(monitor.server.manager, PubSubManager):

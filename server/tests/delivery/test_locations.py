@@ -1,6 +1,9 @@
+from functools import partial
+
 import pytest
 
 from ataba.domain.enums import OrderStatus
+from tests.concurrency import run_concurrently, run_during_transaction
 from tests.factories.core import CityFactory, RiderFactory, UserFactory, calculate_latitude
 from tests.factories.delivery import JobFactory
 
@@ -39,6 +42,40 @@ def test_location_sets_the_eta_at_20_kmh(clock, create_client):
         .json["etaAt"]
         .startswith("2027-01-09T10:03:00")
     )
+
+
+def test_location_from_before_the_pickup_does_not_set_the_eta(clock, create_client):
+    job = JobFactory(distance_km=2)
+    clock.shift(300)
+
+    order = create_client(job.rider_id).patch(f"/orders/{job.id}/status", json={"status": "picked_up"}).json
+
+    assert order["etaAt"].startswith("2027-01-09T10:11:00")
+
+
+def test_concurrent_reports_each_reach_their_own_customer(create_client, adapters):
+    jobs_by_heading = {heading: JobFactory(status=OrderStatus.PICKED_UP) for heading in range(5)}
+
+    run_concurrently(
+        [
+            partial(create_client(job.rider_id).post, "/rider/location", json={**REPORT, "heading": heading})
+            for heading, job in jobs_by_heading.items()
+        ]
+    )
+
+    assert {event.payload["heading"]: event.user_ids for event in list_location_events(adapters)} == {
+        heading: {job.customer_id} for heading, job in jobs_by_heading.items()
+    }
+
+
+def test_report_of_a_locked_rider_is_stored_after_the_lock_is_released(create_client, database):
+    rider = RiderFactory()
+    post_report = partial(create_client(rider.user_id).post, "/rider/location", json=REPORT)
+
+    run_during_transaction("SELECT FROM riders FOR UPDATE", post_report, "SELECT")
+
+    database.refresh(rider)
+    assert rider.lat == REPORT["lat"]
 
 
 def test_socket_report_reaches_the_customer(connect_socket):

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 
 from ataba.domain.clock import MINUTE
-from ataba.domain.geo import calculate_travel_time
+from ataba.domain.geo import Point, calculate_distance_km, calculate_travel_time
 
 ANSWER_TIMEOUT = timedelta(minutes=10)
 REPLACEMENT_TIMEOUT = timedelta(minutes=5)
@@ -16,3 +16,7 @@ def estimate_arrival(
     """Return the ETA before pickup: `ready_at` plus travel, plus each whole minute after `waiting_since`."""
     delay = max(0, (now - waiting_since) // MINUTE) * MINUTE
     return ready_at + delay + calculate_travel_time(distance_km)
+
+
+def estimate_rider_arrival(location: Point, located_at: datetime, dropoff: Point) -> datetime:
+    return located_at + calculate_travel_time(calculate_distance_km(location, dropoff))

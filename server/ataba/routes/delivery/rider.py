@@ -39,7 +39,7 @@ def update_rider_availability(availability_update: AvailabilityUpdate) -> RiderS
 @blueprint.input(LocationReport, arg_name="report")
 @blueprint.output(LocationReportResponse)
 def report_rider_location(report: LocationReport) -> LocationReportResponse:
-    return record_location(get_current_user(), report)
+    return record_location(get_current_user().id, report)
 
 
 @blueprint.get("/rider/earnings")

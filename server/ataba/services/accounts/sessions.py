@@ -11,12 +11,14 @@ from pydantic import SecretStr
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 
 from ataba.domain.clock import get_current_time
+from ataba.domain.enums import Role
 from ataba.models.accounts.sign_in import UserSession
 from ataba.models.accounts.user import User
 from ataba.models.database import db_session
 from ataba.schemas.base import ResponseModel
 from ataba.services.accounts.users import IS_APPROVED
 from ataba.services.core.context import get_adapters, get_settings
+from ataba.services.core.raw_rows import fetch_raw_rows
 from ataba.services.core.transactions import publish_after_commit, run_after_commit
 
 SESSION_LIFETIME = timedelta(days=90)
@@ -28,14 +30,26 @@ SELECT_SESSION_ACCOUNT = (
     .join(UserSession)
     .where(UserSession.id == bindparam("session_id"), UserSession.expires_at > bindparam("now"))
 )
-SELECT_VALID_SESSION_IDS = select(UserSession.id).where(
-    UserSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))),
-    UserSession.expires_at > bindparam("now"),
+SELECT_SESSION_IDENTITIES = (
+    select(UserSession.id, User.id, User.role, IS_APPROVED)
+    .join_from(UserSession, User)
+    .where(
+        UserSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))),
+        UserSession.expires_at > bindparam("now"),
+    )
 )
 
 
 class Account(NamedTuple):
     user: User
+    is_approved: bool
+
+
+class Identity(NamedTuple):
+    """What a socket needs of an Account, without the cost of loading an entity."""
+
+    user_id: UUID
+    role: Role
     is_approved: bool
 
 
@@ -62,9 +76,13 @@ def find_session_account(session_id: UUID | None) -> Account | None:
     return Account(*row) if row else None
 
 
-def filter_valid_session_ids(session_ids: Iterable[UUID]) -> set[UUID]:
+def fetch_session_identities(session_ids: Iterable[UUID]) -> dict[UUID, Identity]:
+    """Return the identities by session id. Sessions that have expired or were revoked are absent."""
     parameters = {"session_ids": list(session_ids), "now": get_current_time()}
-    return set(db_session.scalars(SELECT_VALID_SESSION_IDS, parameters))
+    return {
+        session_id: Identity(user_id, Role(role), is_approved)
+        for session_id, user_id, role, is_approved in fetch_raw_rows(SELECT_SESSION_IDENTITIES, parameters)
+    }
 
 
 def announce_account_change(user_id: UUID) -> None:

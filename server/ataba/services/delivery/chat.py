@@ -42,8 +42,9 @@ def list_messages(user: User, order_id: UUID, page_query: PageQuery) -> MessageP
     )
 
 
-def send_message(user: User, message_input: MessageInput) -> MessageResponse:
+def send_message(sender_id: UUID, message_input: MessageInput) -> MessageResponse:
     """Store and deliver the message. A repeated `client_id` only returns the stored message."""
+    user = get_row(User, sender_id)
     # The order's lock also makes sequence numbers commit in ascending order.
     order = get_order_for_viewer(message_input.order_id, user, lock=True)
     message = db_session.scalar(
@@ -54,7 +55,8 @@ def send_message(user: User, message_input: MessageInput) -> MessageResponse:
     return response
 
 
-def mark_messages_read(user: User, read_input: ReadInput) -> None:
+def mark_messages_read(reader_id: UUID, read_input: ReadInput) -> None:
+    user = get_row(User, reader_id)
     order = get_order_for_viewer(read_input.order_id, user, lock=True)
     read_at = get_current_time()
     sender_ids = db_session.scalars(

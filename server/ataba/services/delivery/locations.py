@@ -1,50 +1,48 @@
-"""Rider locations, reported over the socket or HTTP."""
+"""Rider locations, reported over the socket or HTTP. As the most frequent write, they are batched."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, or_, select, update
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy.orm import load_only
 
 from ataba.domain.clock import get_current_time
 from ataba.domain.enums import OrderStatus
-from ataba.domain.geo import Point, calculate_distance_km, calculate_travel_time
-from ataba.models.accounts.user import User
+from ataba.domain.geo import Point
+from ataba.domain.orders.timing import estimate_rider_arrival
+from ataba.models.database import db_session
 from ataba.models.delivery.rider import Rider
 from ataba.models.orders.order import Order
 from ataba.schemas.delivery.locations import LocationReport, LocationReportResponse, RiderLocationEvent
+from ataba.services.core.batching import Batcher
 from ataba.services.core.raw_rows import fetch_raw_rows
-from ataba.services.core.transactions import commit_transaction, publish_after_commit
+from ataba.services.core.transactions import commit_transaction, lock_row, publish_after_commit
 from ataba.services.delivery.cycle_requests import request_dispatch_cycle
-from ataba.services.delivery.eligibility import SELECT_ACTIVE_JOB, is_recent_location
+from ataba.services.delivery.eligibility import is_recent_location
 
-# This is the most frequent write, so it takes two statements and loads no entity.
-LOCK_ACTIVE_JOB = SELECT_ACTIVE_JOB.with_for_update(key_share=True).with_only_columns(
-    Order.id, Order.status, Order.version, Order.customer_id, Order.dropoff_lat, Order.dropoff_lng
+ANY_RIDER_ID = any_(bindparam("rider_ids", type_=ARRAY(Uuid)))
+# Waiting for one rider's lock would delay the whole batch.
+LOCK_UNLOCKED_RIDERS = (
+    select(Rider)
+    .options(load_only(Rider.city_id, Rider.is_available, Rider.located_at))
+    .where(Rider.user_id == ANY_RIDER_ID)
+    .with_for_update(key_share=True, skip_locked=True)
 )
-IS_SENDER = Rider.user_id == bindparam("rider_id")
-LOCATION_UPDATE = (
-    update(Rider)
-    .where(IS_SENDER, or_(Rider.located_at.is_(None), Rider.located_at <= bindparam("at")))
-    .values(
-        lat=bindparam("lat"), lng=bindparam("lng"), heading=bindparam("heading"), located_at=bindparam("at")
-    )
-    .returning(Rider.user_id)
-    .cte()
-)
-IS_STORED = select(LOCATION_UPDATE).exists()
-ETA_UPDATE = (
-    update(Order).where(Order.id == bindparam("order_id"), IS_STORED).values(eta_at=bindparam("eta_at")).cte()
-)
-# Runs both updates, and selects the rider's values from before them.
-STORE_LOCATION = (
-    select(IS_STORED, Rider.city_id, Rider.is_available, Rider.located_at)
-    .where(IS_SENDER)
-    .add_cte(ETA_UPDATE)
-)
+SELECT_JOBS = select(
+    Order.rider_id,
+    Order.id,
+    Order.status,
+    Order.version,
+    Order.customer_id,
+    Order.dropoff_lat,
+    Order.dropoff_lng,
+).where(Order.rider_id == ANY_RIDER_ID, Order.finished_at.is_(None))
 
 
 class Job(NamedTuple):
+    rider_id: UUID | None
     order_id: UUID
     status: str
     version: int
@@ -53,44 +51,64 @@ class Job(NamedTuple):
     dropoff_lng: float
 
 
-def record_location(user: User, report: LocationReport) -> LocationReportResponse:
+def record_location(rider_id: UUID, report: LocationReport) -> LocationReportResponse:
     """Store `report` unless the rider has already sent a more recent one."""
+    response = _report_batcher.process_input((rider_id, report))
+    if response is None:
+        response = _apply_report(lock_row(Rider, rider_id), _fetch_jobs([rider_id]).get(rider_id), report)
+        commit_transaction()
+    return response
+
+
+def _record_batch(reports: Sequence[tuple[UUID, LocationReport]]) -> list[LocationReportResponse | None]:
+    """The result is None for a rider whom another transaction has locked."""
+    rider_ids = [rider_id for rider_id, _ in reports]
+    riders = {
+        rider.user_id: rider for rider in db_session.scalars(LOCK_UNLOCKED_RIDERS, {"rider_ids": rider_ids})
+    }
+    jobs = _fetch_jobs(rider_ids)
+    responses = [
+        _apply_report(riders[rider_id], jobs.get(rider_id), report) if rider_id in riders else None
+        for rider_id, report in reports
+    ]
+    commit_transaction()
+    return responses
+
+
+_report_batcher = Batcher(_record_batch)
+
+
+def _fetch_jobs(rider_ids: list[UUID]) -> dict[UUID | None, Job]:
+    jobs = [Job(*row) for row in fetch_raw_rows(SELECT_JOBS, {"rider_ids": rider_ids})]
+    return {job.rider_id: job for job in jobs}
+
+
+def _apply_report(rider: Rider, job: Job | None, report: LocationReport) -> LocationReportResponse:
     now = get_current_time()
     # A device clock that runs ahead must not make later reports look older.
     located_at = min(report.at or now, now)
-    job = _lock_active_job(user.id)
-    event = _build_event(job, report, located_at) if job and job.status == OrderStatus.PICKED_UP else None
-    parameters = {
-        **report.model_dump(),
-        "at": located_at,
-        "rider_id": user.id,
-        "order_id": event.order_id if event else None,
-        "eta_at": event.eta_at if event else None,
-    }
-    ((is_stored, city_id, is_available, previous_located_at),) = fetch_raw_rows(STORE_LOCATION, parameters)
-    if is_stored and is_available and not is_recent_location(previous_located_at):
-        request_dispatch_cycle(city_id)
-    if is_stored and job and event:
-        publish_after_commit("rider.location", event, [job.customer_id])
-    commit_transaction()
-    return LocationReportResponse(is_tracking_required=is_available or job is not None)
-
-
-def _lock_active_job(rider_id: UUID) -> Job | None:
-    rows = fetch_raw_rows(LOCK_ACTIVE_JOB, {"rider_id": rider_id})
-    return Job(*rows[0]) if rows else None
+    if rider.located_at is None or rider.located_at <= located_at:
+        if rider.is_available and not is_recent_location(rider.located_at):
+            request_dispatch_cycle(rider.city_id)
+        rider.lat, rider.lng, rider.heading, rider.located_at = (
+            report.lat,
+            report.lng,
+            report.heading,
+            located_at,
+        )
+        if job and job.status == OrderStatus.PICKED_UP:
+            publish_after_commit("rider.location", _build_event(job, report, located_at), [job.customer_id])
+    return LocationReportResponse(is_tracking_required=rider.is_available or job is not None)
 
 
 def _build_event(job: Job, report: LocationReport, located_at: datetime) -> RiderLocationEvent:
-    remaining_km = calculate_distance_km(
-        Point(report.lat, report.lng), Point(job.dropoff_lat, job.dropoff_lng)
-    )
+    location, dropoff = Point(report.lat, report.lng), Point(job.dropoff_lat, job.dropoff_lng)
     return RiderLocationEvent(
         order_id=job.order_id,
         lat=report.lat,
         lng=report.lng,
         heading=report.heading,
         at=located_at,
-        eta_at=located_at + calculate_travel_time(remaining_km),
+        eta_at=estimate_rider_arrival(location, located_at, dropoff),
         version=job.version,
     )

@@ -8,7 +8,7 @@ from ataba.domain.enums import OrderKind, OrderStatus
 from ataba.domain.money import ZERO, format_money
 from ataba.domain.orders.delivery_pin import count_remaining_attempts
 from ataba.domain.orders.names import get_first_name
-from ataba.domain.orders.timing import ANSWER_TIMEOUT, estimate_arrival
+from ataba.domain.orders.timing import ANSWER_TIMEOUT, estimate_arrival, estimate_rider_arrival
 from ataba.domain.orders.transitions import Actor, list_allowed_transitions
 from ataba.models.orders.order import Order
 from ataba.services.photos.urls import build_photo_url
@@ -179,6 +179,18 @@ def _get_current_eta(order: Order) -> datetime | None:
         waiting_since = order.placed_at
     elif order.status in (OrderStatus.ACCEPTED, OrderStatus.PREPARING, OrderStatus.READY):
         waiting_since = order.ready_at
+    elif order.status is OrderStatus.PICKED_UP:
+        return _estimate_from_rider_location(order) or order.eta_at
     else:
         return order.eta_at
     return estimate_arrival(order.ready_at, order.distance_km, waiting_since, get_current_time())
+
+
+def _estimate_from_rider_location(order: Order) -> datetime | None:
+    """Return None until the rider has reported a location since the pickup, which is the latest event."""
+    rider = order.rider
+    if rider is None or rider.location is None or rider.located_at is None:
+        return None
+    if any(event.created_at > rider.located_at for event in order.events):
+        return None
+    return estimate_rider_arrival(rider.location, rider.located_at, order.dropoff_location)
