@@ -1,6 +1,6 @@
 """Authentication, validation and acknowledgement of the socket events that clients send."""
 
-from collections.abc import Callable, Collection, Sequence
+from collections.abc import Callable, Collection
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -12,9 +12,7 @@ from pydantic import BaseModel, ValidationError
 from ataba.domain.enums import Role
 from ataba.domain.errors import ReasonCode, RefusalError
 from ataba.middleware.errors import DATABASE_OUTAGE_ERRORS, report_database_outage, serialize_refusal
-from ataba.middleware.read_only import start_read_only_access
-from ataba.services.accounts.sessions import Identity, fetch_session_identities
-from ataba.services.core.batching import Batcher
+from ataba.middleware.identities import authorize_session
 
 PayloadT = TypeVar("PayloadT", bound=BaseModel)
 
@@ -32,7 +30,8 @@ def register_event(
 
     def handle_event(payload: object = None, *_extra_arguments: object) -> dict[str, Any]:
         try:
-            result = handler(_authorize_sender(roles), _parse_payload(payload_model, payload))
+            user_id = authorize_session(session.get("session_id"), roles)
+            result = handler(user_id, _parse_payload(payload_model, payload))
         except RefusalError as error:
             return {"error": serialize_refusal(error)}
         except DATABASE_OUTAGE_ERRORS as error:
@@ -46,25 +45,6 @@ def register_event(
         return {"data": None if result is None else result.model_dump(mode="json")}
 
     socket_server.on_event(event_name, handle_event)
-
-
-def _fetch_senders(session_ids: Sequence[UUID]) -> list[Identity | None]:
-    start_read_only_access()
-    identities = fetch_session_identities(session_ids)
-    return [identities.get(session_id) for session_id in session_ids]
-
-
-_sender_batcher = Batcher(_fetch_senders)
-
-
-def _authorize_sender(roles: Collection[Role]) -> UUID:
-    """Return the sender's user id."""
-    sender = _sender_batcher.process_input(session["session_id"]) if "session_id" in session else None
-    if sender is None:
-        raise RefusalError(ReasonCode.UNAUTHORIZED, "session has expired or was revoked")
-    if sender.role not in roles or not sender.is_approved:
-        raise RefusalError(ReasonCode.FORBIDDEN, f"event requires an approved role in: {', '.join(roles)}")
-    return sender.user_id
 
 
 def _parse_payload(payload_model: type[PayloadT], payload: object) -> PayloadT:

@@ -1,7 +1,10 @@
+from uuid import UUID
+
 from apiflask import APIBlueprint
 
 from ataba.domain.enums import Role
 from ataba.middleware.authentication import bearer_auth, get_current_user
+from ataba.middleware.identities import require_rider
 from ataba.schemas.delivery.earnings import (
     EarningEntryPage,
     EarningEntryQuery,
@@ -35,11 +38,12 @@ def update_rider_availability(availability_update: AvailabilityUpdate) -> RiderS
 
 
 @blueprint.post("/rider/location")
-@blueprint.auth_required(bearer_auth, roles=[Role.RIDER])
+@blueprint.doc(security=[{bearer_auth.name: [Role.RIDER]}])
+@require_rider
 @blueprint.input(LocationReport, arg_name="report")
 @blueprint.output(LocationReportResponse)
-def report_rider_location(report: LocationReport) -> LocationReportResponse:
-    return record_location(get_current_user().id, report)
+def report_rider_location(rider_id: UUID, report: LocationReport) -> LocationReportResponse:
+    return record_location(rider_id, report)
 
 
 @blueprint.get("/rider/earnings")
