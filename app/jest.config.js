@@ -1,3 +1,6 @@
+// Some screens show dates in the device's time zone, which must not be the developer's.
+process.env.TZ = 'UTC';
+
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
