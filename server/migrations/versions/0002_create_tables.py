@@ -379,6 +379,7 @@ def upgrade() -> None:
                 "photo_unreadable",
                 "photo_too_large",
                 "file_unreadable",
+                "file_encoding_unsupported",
                 "file_too_large",
                 "file_empty",
                 "too_many_rows",
@@ -1282,6 +1283,7 @@ def upgrade() -> None:
         sa.Column("line_id", sa.Uuid(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
         sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("item_price", sa.Numeric(precision=18, scale=3), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_replacement_proposals_item_id")),
         sa.ForeignKeyConstraint(

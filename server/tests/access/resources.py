@@ -186,7 +186,8 @@ class Resources:
     @cached_property
     def replacement(self):
         ids = {"order_id": self.job.id, "line_id": self.line.id, "item_id": self.replacement_item.id}
-        return insert_row(ReplacementProposal(**ids, expires_at=get_current_time() + timedelta(minutes=5)))
+        expires_at = get_current_time() + timedelta(minutes=5)
+        return insert_row(ReplacementProposal(**ids, item_price=100, expires_at=expires_at))
 
     @cached_property
     def message(self):

@@ -20,6 +20,10 @@ def remove_first_line(order):
     remove_order_line(order, order.lines[0])
 
 
+def replace_first_line(order, item):
+    replace_order_line(order, order.lines[0], item, item.price)
+
+
 def test_only_the_new_total_is_captured(
     place_order, update_order, pick_up_order, payment_gateway, run_enqueued_tasks
 ):
@@ -76,7 +80,7 @@ def test_replacement_costs_at_most_the_missing_line(
     replacement = ItemFactory(store=item.store, price=Decimal(replacement_price))
     order_id = place_order()
 
-    update_order(order_id, lambda order: replace_order_line(order, order.lines[0], replacement))
+    update_order(order_id, lambda order: replace_first_line(order, replacement))
 
     assert customer.http.get(f"/orders/{order_id}").json["total"] == expected_total
 
@@ -88,7 +92,7 @@ def test_repriced_and_delivered_order_passes_ledger_verification(
     FlashSaleFactory(item=item)
     replacement = ItemFactory(store=item.store, price=Decimal("33.33"))
     order_id = place_order(payMethod="card", couponCode=CouponFactory().code)
-    update_order(order_id, lambda order: replace_order_line(order, order.lines[0], replacement))
+    update_order(order_id, lambda order: replace_first_line(order, replacement))
     pick_up_order(order_id)()
     run_enqueued_tasks()
 
@@ -104,7 +108,7 @@ def test_store_is_paid_its_own_price_for_the_replacement_of_a_flash_unit(
     replacement = ItemFactory(store=item.store)
     order_id = place_order()
 
-    update_order(order_id, lambda order: replace_order_line(order, order.lines[0], replacement))
+    update_order(order_id, lambda order: replace_first_line(order, replacement))
     pick_up_order(order_id)()
 
     assert database.query(SettlementEntry).filter_by(party_id=item.store_id).one().items_amount == 120

@@ -138,6 +138,14 @@ def test_accepted_replacement_never_raises_the_total(
     assert updated_order["total"] == expected_total
 
 
+def test_accepted_replacement_costs_what_was_proposed(propose_replacement, answer_replacement, database):
+    order, line = create_order()
+    propose_replacement(order, line, price=80)
+    database.query(Item).filter_by(name_en="Substitute").update({"price": 95})
+
+    assert answer_replacement(order, line, True)["total"] == "190.00"
+
+
 def test_declined_replacement_removes_the_line(propose_replacement, answer_replacement):
     order, line = create_order()
     propose_replacement(order, line)

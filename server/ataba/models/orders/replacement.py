@@ -1,4 +1,5 @@
 from datetime import datetime
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
@@ -17,6 +18,8 @@ class ReplacementProposal(Base):
     line_id: Mapped[UUID] = mapped_column(ForeignKey("order_lines.id"), primary_key=True)
     order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), index=True)
     item_id: Mapped[UUID] = mapped_column(ForeignKey("items.id"))
+    # The item's price when it was proposed, so that the customer pays what they were shown.
+    item_price: Mapped[Decimal]
     expires_at: Mapped[datetime]
 
     line: Mapped[OrderLine] = relationship()

@@ -12,17 +12,17 @@ from ataba.models.orders.order_line import OrderLine
 from ataba.services.checkout.reservations import release_flash_units, return_rewards
 
 
-def calculate_replacement_total(line: OrderLine, item: Item) -> Decimal:
-    """Return what the same quantity of `item` costs instead of `line`, which is never more than `line`."""
-    return min(item.price * line.qty, line.line_total)
+def calculate_replacement_total(line: OrderLine, item_price: Decimal) -> Decimal:
+    """Return what the quantity of `line` costs at `item_price`, capped at the total of `line`."""
+    return min(item_price * line.qty, line.line_total)
 
 
-def replace_order_line(order: Order, line: OrderLine, item: Item) -> None:
+def replace_order_line(order: Order, line: OrderLine, item: Item, item_price: Decimal) -> None:
     """Remove `line` and add a line of `item`. The store bears the difference if `item` costs more.
 
     The new line takes over the flash units of `line`, so the platform still funds their discount.
     """
-    line_total = calculate_replacement_total(line, item)
+    line_total = calculate_replacement_total(line, item_price)
     replacement = OrderLine(
         sort=max(order_line.sort for order_line in order.lines) + 1,
         item_id=item.id,
@@ -32,7 +32,7 @@ def replace_order_line(order: Order, line: OrderLine, item: Item) -> None:
         note=line.note,
         unit_price=round_money(line_total / line.qty, order.currency),
         line_total=line_total,
-        store_total=min(item.price * line.qty, line.store_total),
+        store_total=min(item_price * line.qty, line.store_total),
         flash_sale_id=line.flash_sale_id,
         flash_qty=line.flash_qty,
     )

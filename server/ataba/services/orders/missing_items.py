@@ -50,7 +50,7 @@ def answer_replacement(order_id: UUID, line_id: UUID, is_accepted: bool, custome
         raise RefusalError(ReasonCode.REPLACEMENT_UNAVAILABLE, f"line {line_id} has no open replacement")
     db_session.delete(proposal)
     if is_accepted:
-        replace_order_line(order, proposal.line, proposal.item)
+        replace_order_line(order, proposal.line, proposal.item, proposal.item_price)
         announce_order_change(order)
     else:
         _remove_line(order, proposal.line)
@@ -87,19 +87,24 @@ def _propose_replacement(order: Order, line: OrderLine, item_id: UUID) -> None:
         raise FieldError(
             "replacementItemId", f"missingItemPolicy={order.missing_item_policy} allows no replacement"
         )
-    is_available = exists().where(
+    statement = select(Item.price).where(
         Item.id == item_id,
         Item.id != line.item_id,
         Item.store_id == order.store_id,
         Item.in_stock,
         Item.archived_at.is_(None),
     )
-    if not db_session.scalar(select(is_available)):
+    item_price = db_session.scalar(statement)
+    if item_price is None:
         raise RefusalError(
             ReasonCode.REPLACEMENT_UNAVAILABLE, f"item {item_id} is not another in-stock item of the store"
         )
     expires_at = get_current_time() + REPLACEMENT_TIMEOUT
-    db_session.add(ReplacementProposal(line=line, order_id=order.id, item_id=item_id, expires_at=expires_at))
+    db_session.add(
+        ReplacementProposal(
+            line=line, order_id=order.id, item_id=item_id, item_price=item_price, expires_at=expires_at
+        )
+    )
     announce_order_change(order)
     notify_replacement_proposed(order)
 

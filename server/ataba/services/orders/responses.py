@@ -120,7 +120,7 @@ def _attach_replacements(responses: dict[UUID, OrderResponse]) -> None:
     )
     for proposal in db_session.scalars(statement):
         response = responses[proposal.order_id]
-        line_total = calculate_replacement_total(proposal.line, proposal.item)
+        line_total = calculate_replacement_total(proposal.line, proposal.item_price)
         response.replacements.append(
             ReplacementResponse(
                 line_id=proposal.line_id,
