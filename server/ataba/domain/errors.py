@@ -47,6 +47,7 @@ class ReasonCode(StrEnum):
     PHOTO_UNREADABLE = auto()
     PHOTO_TOO_LARGE = auto()
     FILE_UNREADABLE = auto()
+    FILE_ENCODING_UNSUPPORTED = auto()
     FILE_TOO_LARGE = auto()
     FILE_EMPTY = auto()
     TOO_MANY_ROWS = auto()

@@ -1,6 +1,7 @@
 """Small files that are damaged, or that expand to far more than their size."""
 
 import struct
+import sys
 import zlib
 from contextlib import suppress
 from io import BytesIO
@@ -27,6 +28,8 @@ XML_NAMESPACE = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/mai
 BYTE_CHANGES = st.lists(
     st.tuples(st.floats(0, 1, exclude_max=True), st.integers(0, 255)), min_size=1, max_size=3
 )
+# Pillow warns about damage that it can skip. Raised as an error, the warning would force a refusal.
+ignore_damaged_image_warnings = pytest.mark.filterwarnings("ignore::UserWarning:PIL")
 
 
 def declare_png_size(width, height):
@@ -63,6 +66,7 @@ def build_sheet_xml(rows_xml):
     return f"<worksheet {XML_NAMESPACE}><sheetData>{rows_xml}</sheetData></worksheet>"
 
 
+# Pillow warns about a large header before the server's own check refuses it.
 @pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
 @pytest.mark.parametrize(
     "size", [(10_000, 5_001), (10_000, 10_000), (1, 2**31 - 1), (100_000, 100_000)], ids=str
@@ -83,7 +87,7 @@ def test_photo_of_an_unusual_shape_or_mode_is_accepted(scenario, image_format, s
     assert post_file(scenario.create_client(Caller.OPERATOR), "/photos", content).status_code == 201
 
 
-@pytest.mark.filterwarnings("ignore::UserWarning:PIL")
+@ignore_damaged_image_warnings
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
 @given(changes=BYTE_CHANGES)
 def test_damaged_photo_is_rendered_or_refused(image_format, changes):
@@ -91,7 +95,7 @@ def test_damaged_photo_is_rendered_or_refused(image_format, changes):
         assert render_photo_sizes(change_bytes(encode_image(image_format), changes))
 
 
-@pytest.mark.filterwarnings("ignore::UserWarning:PIL")
+@ignore_damaged_image_warnings
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
 def test_photo_with_damaged_metadata_is_rendered_or_refused(image_format):
     exif = build_exif()
@@ -132,7 +136,16 @@ def test_workbook_that_repeats_a_shared_string_past_200_megabytes_is_refused():
 def test_workbook_with_a_row_number_in_the_billions_is_refused():
     content = replace_members({SHEET_PATH: build_sheet_xml('<row r="9000000000"><c><v>5</v></c></row>')})
 
-    with pytest.raises(RefusalError, match="must end by row"):
+    with pytest.raises(RefusalError, match="not a valid workbook"):
+        plan_import(content)
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="only Linux enforces the reader's memory limit")
+def test_workbook_whose_grid_exceeds_the_memory_limit_is_refused():
+    rows_xml = '<row r="1"><c r="A1"><v>5</v></c></row><row r="99999"><c r="ZZ99999"><v>5</v></c></row>'
+    content = replace_members({SHEET_PATH: build_sheet_xml(rows_xml)})
+
+    with pytest.raises(RefusalError, match="needs over 1024 MB"):
         plan_import(content)
 
 

@@ -1,67 +1,67 @@
 """Reads the cells of a CSV or XLSX file as text."""
 
 import csv
-from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
-from decimal import Decimal
+import json
+import subprocess
+import sys
+from collections.abc import Iterable, Iterator
 from io import BytesIO, StringIO
-from typing import Any, NamedTuple
-from zipfile import ZipFile
+from typing import NamedTuple
+from zipfile import BadZipFile, ZipFile
 
-from charset_normalizer import from_bytes
-from openpyxl import load_workbook
-from openpyxl.utils.escape import unescape
+import chardet
 
+from ataba.domain.catalog_import import workbook_reader
 from ataba.domain.errors import ReasonCode, RefusalError
 from ataba.domain.spreadsheets import unescape_csv_text
 
 MAX_FILE_MEGABYTES = 20
 MAX_UNPACKED_MEGABYTES = 200
-# Counted for each row, so that the blank rows implied by a high row number are limited too.
-ROW_OVERHEAD_BYTES = 32
+BYTES_PER_MEGABYTE = 1024 * 1024
 ZIP_SIGNATURE = b"PK\x03\x04"
-ENCODINGS = ["utf_8", "utf_16", "cp1256"]
+ENCODINGS = ["ascii", "utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be", "cp1256"]
+# Latin text with a few accented letters can score up to 0.03 as Windows-1256.
+MIN_ENCODING_CONFIDENCE = 0.04
 DELIMITERS = ",;\t"
 
 
 class Sheet(NamedTuple):
-    """One way to read the file: a worksheet, or the text split by one delimiter. `rows` is lazy."""
+    """One way to read the file: a worksheet, or the text split by one delimiter."""
 
     name: str | None
-    rows: Iterator[list[str]]
+    rows: Iterable[list[str]]
     is_delimited: bool = False
-
-
-class CellSizeCounter:
-    """Applies the unpacked limit to a workbook's cells, which can repeat one long shared string."""
-
-    def __init__(self) -> None:
-        self.byte_count = 0
-
-    def add_row(self, values: Sequence[object]) -> None:
-        text_length = sum(len(value) for value in values if isinstance(value, str))
-        self.byte_count += ROW_OVERHEAD_BYTES + len(values) + text_length
-        _validate_size(self.byte_count, MAX_UNPACKED_MEGABYTES)
 
 
 def list_sheets(content: bytes) -> list[Sheet]:
     _validate_size(len(content), MAX_FILE_MEGABYTES)
     if content.startswith(ZIP_SIGNATURE):
         return _list_worksheets(content)
-    # An empty sample disables the statistical ranking, which can prefer Windows-1256 for valid UTF-8.
-    decodings = from_bytes(content, steps=1, chunk_size=0, cp_isolation=ENCODINGS, preemptive_behaviour=False)
-    text = str(decodings.best())
-    if "\0" in text.partition("\n")[0]:
-        raise RefusalError(ReasonCode.FILE_UNREADABLE, f"file must be XLSX, or CSV in one of {ENCODINGS}")
+    text = _decode_text(content)
     return [Sheet(None, _iterate_csv_rows(text, delimiter), is_delimited=True) for delimiter in DELIMITERS]
 
 
 def _validate_size(byte_count: int, max_megabytes: int) -> None:
-    if byte_count > max_megabytes * 1024 * 1024:
+    if byte_count > max_megabytes * BYTES_PER_MEGABYTE:
         raise RefusalError(
             ReasonCode.FILE_TOO_LARGE,
             f"file content must be at most {max_megabytes} MB, got {byte_count} bytes",
         )
+
+
+def _decode_text(content: bytes) -> str:
+    # Unsupported encodings stay candidates, because any bytes are valid Windows-1256.
+    result = chardet.detect(content, max_bytes=MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE, compat_names=False)
+    encoding = result["encoding"]
+    if encoding is None:
+        raise RefusalError(ReasonCode.FILE_UNREADABLE, f"file must be XLSX or CSV, got {result['mime_type']}")
+    if encoding not in ENCODINGS or result["confidence"] < MIN_ENCODING_CONFIDENCE:
+        raise RefusalError(
+            ReasonCode.FILE_ENCODING_UNSUPPORTED,
+            "text is not recognizable as UTF-8, UTF-16 or Windows-1256; save the file as XLSX or CSV UTF-8",
+        )
+    # chardet accepts a truncated last character. Its replacement character refuses only that row.
+    return content.decode(encoding, errors="replace")
 
 
 def _iterate_csv_rows(text: str, delimiter: str) -> Iterator[list[str]]:
@@ -80,43 +80,31 @@ def _iterate_csv_rows(text: str, delimiter: str) -> Iterator[list[str]]:
 
 
 def _list_worksheets(content: bytes) -> list[Sheet]:
-    with _refuse_damaged_workbook(), ZipFile(BytesIO(content)) as archive:
-        unpacked_byte_count = sum(member.file_size for member in archive.infolist())
-    _validate_size(unpacked_byte_count, MAX_UNPACKED_MEGABYTES)
-    with _refuse_damaged_workbook():
-        workbook = load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)
-    worksheets = [worksheet for worksheet in workbook.worksheets if worksheet.sheet_state == "visible"]
-    size_counter = CellSizeCounter()
-    return [
-        Sheet(
-            worksheet.title if len(worksheets) > 1 else None, _iterate_worksheet_rows(worksheet, size_counter)
-        )
-        for worksheet in worksheets
-    ]
+    _validate_size(_count_unpacked_bytes(content), MAX_UNPACKED_MEGABYTES)
+    rows_by_sheet_name = _run_workbook_reader(content)
+    has_several_sheets = len(rows_by_sheet_name) > 1
+    return [Sheet(name if has_several_sheets else None, rows) for name, rows in rows_by_sheet_name.items()]
 
 
-def _iterate_worksheet_rows(worksheet: Any, size_counter: CellSizeCounter) -> Iterator[list[str]]:
-    # Some programs declare a smaller range than they write.
-    worksheet.reset_dimensions()
-    with _refuse_damaged_workbook():
-        for values in worksheet.iter_rows(values_only=True):
-            size_counter.add_row(values)
-            yield [_format_cell(value) for value in values]
-
-
-def _format_cell(value: object) -> str:
-    if isinstance(value, float):
-        # Excel shows 15 significant digits; the rest is binary rounding error.
-        return f"{Decimal(f'{value:.15g}'):f}"
-    return "" if value is None else unescape(str(value))
-
-
-@contextmanager
-def _refuse_damaged_workbook() -> Iterator[None]:
+def _count_unpacked_bytes(content: bytes) -> int:
     try:
-        yield
-    except RefusalError:
-        raise
-    # openpyxl has no exception base class: it raises whatever zipfile, zlib, XML or its own parsing does.
-    except Exception as error:
-        raise RefusalError(ReasonCode.FILE_UNREADABLE, f"file is not a valid workbook: {error!r}") from error
+        with ZipFile(BytesIO(content)) as archive:
+            return sum(member.file_size for member in archive.infolist())
+    except (BadZipFile, NotImplementedError, ValueError) as error:
+        raise RefusalError(ReasonCode.FILE_UNREADABLE, f"file is not a valid workbook: {error}") from error
+
+
+def _run_workbook_reader(content: bytes) -> dict[str, list[list[str]]]:
+    # -P keeps the script's directory off sys.path, where its siblings could shadow other modules.
+    reader = subprocess.run(
+        [sys.executable, "-P", workbook_reader.__file__], input=content, capture_output=True
+    )
+    if reader.returncode != 0:
+        raise RefusalError(
+            ReasonCode.FILE_UNREADABLE,
+            f"file is not a valid workbook, or needs over {workbook_reader.MAX_MEMORY_MEGABYTES} MB to read",
+        )
+    # Cells can repeat one long shared string, so their text can exceed the archive's unpacked size.
+    _validate_size(len(reader.stdout), MAX_UNPACKED_MEGABYTES)
+    rows_by_sheet_name: dict[str, list[list[str]]] = json.loads(reader.stdout)
+    return rows_by_sheet_name
