@@ -7,16 +7,14 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from io import BytesIO, StringIO
 
-from openpyxl import Workbook
-from openpyxl.cell import WriteOnlyCell
+from xlsxwriter import Workbook
 
 CellValue = str | int | Decimal | None
 Rows = Iterable[Sequence[CellValue]]
 
 # Leading apostrophes are part of the pattern so that adding one more is reversible.
 FORMULA_START_PATTERN = re.compile(r"'*\s*[=+\-@\t\r]")
-# Characters that XML cannot hold, and an underscore that would be read as the start of their escape.
-XML_UNSAFE_PATTERN = re.compile(r"[\x00-\x08\x0b-\x1f\ufffe\uffff]|_(?=x[0-9A-Fa-f]{4}_)")
+WORKBOOK_OPTIONS = {"in_memory": True, "strings_to_formulas": False, "strings_to_urls": False}
 
 
 class SpreadsheetFormat(StrEnum):
@@ -45,20 +43,9 @@ def _write_csv(rows: Rows) -> bytes:
 
 
 def _write_xlsx(rows: Rows) -> bytes:
-    workbook = Workbook(write_only=True)
-    worksheet = workbook.create_sheet()
-
-    def build_cell(value: CellValue) -> object:
-        if not isinstance(value, str):
-            return value
-        cell = WriteOnlyCell(
-            worksheet, XML_UNSAFE_PATTERN.sub(lambda match: f"_x{ord(match[0]):04X}_", value)
-        )
-        cell.data_type = "s"
-        return cell if value else None
-
-    for row in rows:
-        worksheet.append([build_cell(value) for value in row])
     output = BytesIO()
-    workbook.save(output)
+    with Workbook(output, WORKBOOK_OPTIONS) as workbook:
+        worksheet = workbook.add_worksheet()
+        for row_index, row in enumerate(rows):
+            worksheet.write_row(row_index, 0, row)
     return output.getvalue()

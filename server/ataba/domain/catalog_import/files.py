@@ -2,6 +2,7 @@
 
 import csv
 import json
+import re
 import subprocess
 import sys
 from collections.abc import Iterable, Iterator
@@ -9,7 +10,7 @@ from io import BytesIO, StringIO
 from typing import NamedTuple
 from zipfile import BadZipFile, ZipFile
 
-import chardet
+from charset_normalizer import from_bytes
 
 from ataba.domain.catalog_import import workbook_reader
 from ataba.domain.errors import ReasonCode, RefusalError
@@ -19,9 +20,15 @@ MAX_FILE_MEGABYTES = 20
 MAX_UNPACKED_MEGABYTES = 200
 BYTES_PER_MEGABYTE = 1024 * 1024
 ZIP_SIGNATURE = b"PK\x03\x04"
-ENCODINGS = ["ascii", "utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be", "cp1256"]
-# Latin text with a few accented letters can score up to 0.03 as Windows-1256.
-MIN_ENCODING_CONFIDENCE = 0.04
+ENCODINGS = ["utf_8", "utf_16", "cp1256"]
+# Any bytes are valid Windows-1256. Those of another encoding give spellings that neither language has.
+GARBLED_TEXT_PATTERN = re.compile(
+    r"""
+    [a-z][ء-ے](?![ء-ے]) | \b[ء-ئ][a-z]  # One Arabic letter in a Latin word
+    | [ء-ے][à-ü§„ƒ]                      # An accented letter or a sign in an Arabic word
+    """,
+    re.VERBOSE,
+)
 DELIMITERS = ",;\t"
 
 
@@ -50,18 +57,18 @@ def _validate_size(byte_count: int, max_megabytes: int) -> None:
 
 
 def _decode_text(content: bytes) -> str:
-    # Unsupported encodings stay candidates, because any bytes are valid Windows-1256.
-    result = chardet.detect(content, max_bytes=MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE, compat_names=False)
-    encoding = result["encoding"]
-    if encoding is None:
-        raise RefusalError(ReasonCode.FILE_UNREADABLE, f"file must be XLSX or CSV, got {result['mime_type']}")
-    if encoding not in ENCODINGS or result["confidence"] < MIN_ENCODING_CONFIDENCE:
+    # An empty sample disables the statistical ranking, which misjudges short and bilingual files.
+    decodings = from_bytes(content, steps=1, chunk_size=0, cp_isolation=ENCODINGS, preemptive_behaviour=False)
+    decoding = decodings.best()
+    text = str(decoding)
+    if decoding is None or "\0" in text.partition("\n")[0]:
+        raise RefusalError(ReasonCode.FILE_UNREADABLE, f"file must be XLSX, or CSV in one of {ENCODINGS}")
+    if decoding.encoding == "cp1256" and GARBLED_TEXT_PATTERN.search(text):
         raise RefusalError(
             ReasonCode.FILE_ENCODING_UNSUPPORTED,
-            "text is not recognizable as UTF-8, UTF-16 or Windows-1256; save the file as XLSX or CSV UTF-8",
+            f"text must be in one of {ENCODINGS}; save the file as XLSX or CSV UTF-8",
         )
-    # chardet accepts a truncated last character. Its replacement character refuses only that row.
-    return content.decode(encoding, errors="replace")
+    return text
 
 
 def _iterate_csv_rows(text: str, delimiter: str) -> Iterator[list[str]]:

@@ -5,8 +5,6 @@ from decimal import Decimal
 from functools import cache
 from typing import NamedTuple
 
-from openpyxl.cell.cell import ERROR_CODES
-
 from ataba.domain.catalog import limits
 from ataba.domain.catalog_import.catalog import Catalog
 from ataba.domain.catalog_import.enums import ImportField, RefusalCause
@@ -34,6 +32,7 @@ STOCK_BY_WORD = {
     **dict.fromkeys(["no", "n", "false", "out of stock", "outofstock", "sold out", "unavailable"], False),
     **dict.fromkeys(["backorder", "لا", "غير متوفر", "غير متاح", "نفد", "نفذ"], False),
 }
+FORMULA_ERRORS = {"#NULL!", "#DIV/0!", "#VALUE!", "#REF!", "#NAME?", "#NUM!", "#N/A"}
 TOTAL_LABELS = {"total", "totals", "grand total", "الاجمالي", "اجمالي", "المجموع"}
 
 QUANTITY_PATTERN = re.compile(r"-?[0-9]+([.,][0-9]+)?")
@@ -113,7 +112,7 @@ class RowParser:
         for field_name, text in texts.items():
             if len(text) > MAX_LENGTHS[field_name]:
                 raise RowError(RefusalCause.TEXT_TOO_LONG, ImportField(field_name), MAX_LENGTHS[field_name])
-            if text in ERROR_CODES:
+            if text in FORMULA_ERRORS:
                 raise RowError(RefusalCause.FORMULA_ERROR, ImportField(field_name))
         if not (texts.get("name_en") or texts.get("name_ar")):
             name_field = ImportField.NAME_EN if ImportField.NAME_EN in self.mapping else ImportField.NAME_AR

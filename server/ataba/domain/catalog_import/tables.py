@@ -7,7 +7,7 @@ from itertools import chain, islice
 from statistics import median_low, mode
 from typing import NamedTuple
 
-from openpyxl.utils import get_column_letter
+from xlsxwriter.utility import xl_col_to_name
 
 from ataba.domain.catalog.limits import MAX_ITEM_COUNT
 from ataba.domain.catalog_import.files import Sheet, list_sheets
@@ -84,7 +84,7 @@ def read_table(content: bytes) -> Table:
 
 
 def format_column_letter(column_index: int) -> str:
-    return get_column_letter(column_index + 1)
+    return xl_col_to_name(column_index)
 
 
 def _find_header(start: SheetStart) -> tuple[list[str], int]:

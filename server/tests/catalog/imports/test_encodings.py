@@ -21,12 +21,27 @@ def test_utf_8_file_whose_only_arabic_is_in_its_last_row_is_read():
     assert list_item_values(plan, "name_en")[-1] == ("شاي",)
 
 
-@pytest.mark.parametrize("encoding", ["cp1256", "utf-16", "utf-16-le", "utf-16-be"])
+@pytest.mark.parametrize("encoding", ["cp1256", "utf-16"])
 @pytest.mark.parametrize("header", ["Name,Price", "الاسم,السعر"])
 def test_file_with_one_arabic_item_is_read(header, encoding):
     plan = plan_import(f"{header}\nشاي,5\n".encode(encoding))
 
     assert list_item_values(plan, "name_ar") == [("شاي",)]
+
+
+@pytest.mark.parametrize("name", ["أرز", "فيتامينC", "Café", "McVitie’s"])
+def test_windows_1256_file_that_is_mostly_english_is_read(name):
+    plan = plan_import(build_csv("Rice", "Green tea", name).encode("cp1256"))
+
+    assert name in list_item_values(plan, "name_en", "name_ar")[-1]
+
+
+@pytest.mark.parametrize("encoding", ["utf-16-le", "utf-16-be"])
+def test_utf_16_without_a_byte_order_mark_is_refused(encoding):
+    with pytest.raises(RefusalError) as raised:
+        plan_import(build_csv("شاي").encode(encoding))
+
+    assert raised.value.code == "file_unreadable"
 
 
 UNSUPPORTED_CONTENTS = {

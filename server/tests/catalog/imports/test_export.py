@@ -15,6 +15,8 @@ DIFFICULT_NAMES = [
     '12" pizza; "XL", hot',
     "_x0041_",
     "007",
+    "{=1+1}",
+    "<r>&</r>",
 ]
 EXPORTED_FIELDS = ["nameEn", "nameAr", "descriptionEn", "price", "inStock", "sku"]
 
@@ -66,7 +68,7 @@ def test_export_imports_back_unchanged(store, store_client, preview_import, file
 
     counts = store_client.get(preview_import(export_catalog(store_client, file_format))).json["counts"]
 
-    assert counts == {"new": 0, "changed": 0, "unchanged": 11, "refused": 0}
+    assert counts == {"new": 0, "changed": 0, "unchanged": 13, "refused": 0}
 
 
 @pytest.mark.parametrize("language", ["en", "ar"])
