@@ -58,9 +58,8 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     register_socket_server(app, adapters)
 
     proxy_count = settings.trusted_proxy_count
-    app.wsgi_app = ProxyFix(
-        NoSocketCompressionMiddleware(app.wsgi_app), x_for=proxy_count, x_proto=proxy_count
-    )  # type: ignore[method-assign]  # Flask's documented way to add WSGI middleware.
+    wsgi_app = NoSocketCompressionMiddleware(app.wsgi_app)
+    app.wsgi_app = ProxyFix(wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]  # Flask's documented way to add WSGI middleware.
     return app
 
 

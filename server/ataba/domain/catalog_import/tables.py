@@ -84,7 +84,7 @@ def read_table(content: bytes) -> Table:
 
 
 def format_column_letter(column_index: int) -> str:
-    return xl_col_to_name(column_index)
+    return str(xl_col_to_name(column_index))
 
 
 def _find_header(start: SheetStart) -> tuple[list[str], int]:
