@@ -4,7 +4,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { STORAGE_KEYS } from '../constants/storageKeys';
 
 // Increment when the shape of a persisted response changes; a cache of another version is discarded.
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 const MAX_PAGE_COUNT = 2;
 // Android cannot read an AsyncStorage value above 2 MB, and Arabic takes two bytes per character.

@@ -22,6 +22,31 @@ test('the section bar follows the scroll', async () => {
   expect(screen.getByRole('radio', { name: 'Plates' })).toBeChecked();
 });
 
+test('a menu starts with its popular items', async () => {
+  await renderStoreScreen({ store: buildStoreDetail({ popularItemIds: [FALAFEL.id] }) });
+
+  const rowTitles = screen
+    .getAllByText(/^(Falafel plate|Chicken shawarma)$/)
+    .map(({ props }) => props.children);
+
+  expect(screen.getByRole('radio', { name: 'Popular' })).toBeChecked();
+  expect(rowTitles).toEqual(['Falafel plate', 'Chicken shawarma', 'Falafel plate']);
+});
+
+test.each([
+  ['there are none', []],
+  ['they are sold out', [FALAFEL.id]],
+  ['they are archived', ['item-archived']],
+])('a menu omits the popular items if %s', async (_, popularItemIds) => {
+  await renderStoreScreen({
+    store: buildStoreDetail({ popularItemIds }),
+    items: [SHAWARMA, { ...FALAFEL, inStock: false }],
+  });
+
+  expect(screen.getByRole('radio', { name: 'Wraps' })).toBeChecked();
+  expect(screen.queryByText('Popular')).toBeNull();
+});
+
 test('quick add and the stepper update the cart bar', async () => {
   await renderStoreScreen();
 

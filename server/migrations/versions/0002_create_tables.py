@@ -533,6 +533,7 @@ def upgrade() -> None:
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("popularity", sa.Double(), nullable=False),
         sa.Column("similarities", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("popular_item_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_store_statistics_store_id")),
         sa.PrimaryKeyConstraint("store_id", name=op.f("pk_store_statistics")),
     )

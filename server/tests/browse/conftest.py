@@ -37,3 +37,12 @@ def list_name_pages(client, center_query):
         return [[entry["nameEn"] for entry in page["items"]] for page in pages]
 
     return fetch_pages
+
+
+@pytest.fixture
+def refresh_statistics(run_task, run_enqueued_tasks):
+    def run_tasks():
+        run_task("browse.enqueue_statistics_refreshes")
+        run_enqueued_tasks()
+
+    return run_tasks

@@ -26,15 +26,6 @@ def get_first_recommendation(center_query, nearest_store):
     return fetch_first
 
 
-@pytest.fixture
-def refresh_statistics(run_task, run_enqueued_tasks):
-    def run_tasks():
-        run_task("browse.enqueue_statistics_refreshes")
-        run_enqueued_tasks()
-
-    return run_tasks
-
-
 def create_delivered_orders(customer, stores):
     for store in stores:
         OrderFactory(customer=customer, store=store, status=OrderStatus.DELIVERED)

@@ -1,4 +1,5 @@
 import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,7 +7,7 @@ import { radius, spacing } from '../../constants/theme';
 import { useMenuScroll } from '../../hooks/browse/useMenuScroll';
 import { MENU_PAGE_SIZE, useStoreItems } from '../../hooks/browse/useStores';
 import { useFormat } from '../../hooks/core/useFormat';
-import { buildMenuRows } from '../../utils/browse/menu';
+import { buildMenuRows, buildMenuSections } from '../../utils/browse/menu';
 import BrowseScreen from '../browse/BrowseScreen';
 import OfflineBanner from '../states/OfflineBanner';
 import QueryList from '../states/QueryList';
@@ -26,6 +27,7 @@ const SECTION_TITLE_HEIGHT = 44;
 
 /** A whole menu in one list, under a section bar that follows the scroll. */
 export default function RestaurantMenu({ store, onOpenItem, onOpenInformation }) {
+  const { t } = useTranslation();
   const { getTranslation } = useFormat();
   const insets = useSafeAreaInsets();
   const fontScale = Math.max(1, useWindowDimensions().fontScale);
@@ -36,11 +38,11 @@ export default function RestaurantMenu({ store, onOpenItem, onOpenInformation })
   const items = itemsQuery.data;
   const rows = useMemo(
     () =>
-      buildMenuRows(store.sections, items ?? [], {
+      buildMenuRows(buildMenuSections(store, items ?? []), {
         titleHeight: Math.round(SECTION_TITLE_HEIGHT * fontScale),
         itemHeight: Math.round(MENU_ROW_HEIGHT * fontScale),
       }),
-    [store.sections, items, fontScale],
+    [store, items, fontScale],
   );
   const { isCoverHidden, isSectionBarPinned, sectionId, handleScroll, scrollToSection } = useMenuScroll({
     listRef,
@@ -48,13 +50,14 @@ export default function RestaurantMenu({ store, onOpenItem, onOpenInformation })
     coverOffset: COVER_HEIGHT - spacing.xl - TOP_BAR_HEIGHT,
     menuOffset: Math.floor(headerHeight - insets.top - TOP_BAR_HEIGHT - bannerHeight - SECTION_BAR_HEIGHT),
   });
+  const getSectionName = (section) => (section.isPopular ? t('storePage.popular') : getTranslation(section));
 
   function renderRow({ item: { section, item, length } }) {
     if (item) return <MenuItemRow store={store} item={item} height={length} onOpen={onOpenItem} />;
     return (
       <View style={[styles.sectionTitle, { height: length }]}>
         <Text role="heading" variant="title" numberOfLines={1}>
-          {getTranslation(section)}
+          {getSectionName(section)}
         </Text>
       </View>
     );
@@ -62,7 +65,7 @@ export default function RestaurantMenu({ store, onOpenItem, onOpenInformation })
 
   const sectionOptions = rows
     .filter((row) => row.section)
-    .map(({ section }) => ({ value: section.id, label: getTranslation(section) }));
+    .map(({ section }) => ({ value: section.id, label: getSectionName(section) }));
   const sectionBar = <SectionBar options={sectionOptions} value={sectionId} onChange={scrollToSection} />;
   const header = (
     <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>

@@ -11,11 +11,25 @@ export function calculateSaleRefetchDelay(items, currentTime) {
   return Math.min(Math.max(Math.min(...endTimes) - currentTime, MIN_REFETCH_DELAY_MS), MAX_REFETCH_DELAY_MS);
 }
 
+/** Returns the store's sections, each with its `items`, after an `isPopular` one of the popular items in stock. */
+export function buildMenuSections({ sections, popularItemIds }, items) {
+  const popularItems = popularItemIds.flatMap((itemId) =>
+    items.filter((item) => item.id === itemId && item.inStock),
+  );
+  return [
+    { id: 'popular', isPopular: true, items: popularItems },
+    ...sections.map((section) => ({
+      ...section,
+      items: items.filter((item) => item.sectionId === section.id),
+    })),
+  ];
+}
+
 /**
  * Returns a `{ section }` row for each section that has items, followed by its `{ item }` rows. Every row also has
  * an `id`, a `length` and an `offset`, so a list can scroll to rows that it has not rendered.
  */
-export function buildMenuRows(sections, items, { titleHeight, itemHeight }) {
+export function buildMenuRows(sections, { titleHeight, itemHeight }) {
   const rows = [];
   let offset = 0;
 
@@ -25,9 +39,8 @@ export function buildMenuRows(sections, items, { titleHeight, itemHeight }) {
   }
 
   for (const section of sections) {
-    const sectionItems = items.filter((item) => item.sectionId === section.id);
-    if (sectionItems.length > 0) appendRow({ id: section.id, section, length: titleHeight });
-    sectionItems.forEach((item) => appendRow({ id: item.id, item, length: itemHeight }));
+    if (section.items.length > 0) appendRow({ id: section.id, section, length: titleHeight });
+    section.items.forEach((item) => appendRow({ id: `${section.id}/${item.id}`, item, length: itemHeight }));
   }
   return rows;
 }

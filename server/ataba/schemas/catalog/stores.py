@@ -133,3 +133,4 @@ class StoreDetailResponse(StoreResponse):
     hours_overrides: list[SpecialOpeningHours]
     sections: list[StoreSection]
     item_count: int
+    popular_item_ids: list[UUID]

@@ -22,6 +22,7 @@ from ataba.models.orders.order import Order
 from ataba.schemas.catalog.recommendations import RecommendedStore, RecommendedStorePage
 from ataba.schemas.catalog.stores import CityPointQuery
 from ataba.services.browse.favorites import list_favorite_store_ids
+from ataba.services.browse.popular_items import rank_popular_items
 from ataba.services.browse.stores import fetch_store_responses
 from ataba.services.cities import list_active_cities
 from ataba.services.core.transactions import commit_transaction, enqueue_after_commit
@@ -79,8 +80,13 @@ def refresh_city_statistics(city_id: UUID) -> None:
         .order_by(Order.created_at.desc())
         .limit(MAX_STATISTICS_ORDER_COUNT)
     ).all()
+    popular_item_ids = rank_popular_items(city_id)
     rows = [
-        {"store_id": UUID(store_id), **statistics._asdict()}
+        {
+            "store_id": UUID(store_id),
+            "popular_item_ids": popular_item_ids.get(UUID(store_id), []),
+            **statistics._asdict(),
+        }
         for store_id, statistics in calculate_order_statistics(orders).items()
     ]
     city_store_ids = select(Store.id).filter_by(city_id=city_id)

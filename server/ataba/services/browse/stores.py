@@ -20,6 +20,7 @@ from ataba.schemas.catalog.stores import (
     StoreSort,
 )
 from ataba.services.browse.json_fragments import build_page_json
+from ataba.services.browse.popular_items import list_popular_item_ids
 from ataba.services.browse.store_responses import (
     SELECT_STORE_VERSIONS,
     CachedStore,
@@ -86,6 +87,7 @@ def get_store_details(store_id: UUID, query: OptionalPointQuery) -> StoreDetailR
         hours_overrides=[override for override in store.hours_overrides if override["ends_on"] >= local_date],
         sections=sections,
         item_count=sum(section.item_count for section in sections),
+        popular_item_ids=list_popular_item_ids(store_id),
     )
 
 
