@@ -24,8 +24,14 @@ ENCODINGS = ["utf_8", "utf_16", "cp1256"]
 # Any bytes are valid Windows-1256. Those of another encoding give spellings that neither language has.
 GARBLED_TEXT_PATTERN = re.compile(
     r"""
-    [a-z][ء-ے](?![ء-ے]) | \b[ء-ئ][a-z]  # One Arabic letter in a Latin word
-    | [ء-ے][à-ü§„ƒ]                      # An accented letter or a sign in an Arabic word
+    # One Arabic letter in a Latin word. Three letters are also prefixes, which may precede one.
+    [a-z][ء-ے](?![ء-ے]) | [A-Z][ء-ے][A-Za-z] | \b(?![وبل])[ء-ے][a-z]
+    # An accented letter beside an Arabic one
+    | [ء-ے][à-ü] | [à-ü][ء-ے]
+    # The first two bytes of a UTF-8 letter or punctuation mark
+    | [آأطظ][¢-©¬-¹] | â€
+    # Urdu letters and rare signs, whose bytes are common in Mac Roman, DOS Arabic and Shift JIS
+    | [ٹڈڑںےژƒˆ‰‹‚„†‡§¤]
     """,
     re.VERBOSE,
 )

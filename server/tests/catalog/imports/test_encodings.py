@@ -29,7 +29,9 @@ def test_file_with_one_arabic_item_is_read(header, encoding):
     assert list_item_values(plan, "name_ar") == [("شاي",)]
 
 
-@pytest.mark.parametrize("name", ["أرز", "فيتامينC", "Café", "McVitie’s"])
+@pytest.mark.parametrize(
+    "name", ["أرز", "فيتامينC", "Café", "McVitie’s", "شيبس وpepsi", "چبن ¼ كيلو", "6×1لتر", "حجم×2"]
+)
 def test_windows_1256_file_that_is_mostly_english_is_read(name):
     plan = plan_import(build_csv("Rice", "Green tea", name).encode("cp1256"))
 
@@ -48,6 +50,11 @@ UNSUPPORTED_CONTENTS = {
     "windows_1252": build_csv("Jalapeño", "Häagen-Dazs").encode("cp1252"),
     "windows_1252_that_resembles_arabic": build_csv("Açaí bowl").encode("cp1252"),
     "windows_1252_in_the_last_row": (build_csv() + ASCII_ROWS + "Jalapeño,5\n").encode("cp1252"),
+    "windows_1252_after_a_capital": build_csv("Käse").encode("cp1252"),
+    "windows_1252_in_capitals": build_csv("JALAPEÑO").encode("cp1252"),
+    "mac_roman_with_one_accent": build_csv("Müsli").encode("mac-roman"),
+    "shift_jis_with_one_word": build_csv("天ぷら").encode("shift-jis"),
+    "damaged_utf_8_in_latin_script": build_csv("Pão", "Tea").encode().replace(b"T", b"\xe9"),
     "iso_8859_6": build_csv("شاي بالنعناع", "قهوة تركي").encode("iso8859-6"),
     "dos_arabic": build_csv("شاي بالنعناع", "قهوة تركي").encode("cp720"),
     "mac_roman": build_csv("Crème brûlée", "Café").encode("mac-roman"),
