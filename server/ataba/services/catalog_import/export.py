@@ -4,6 +4,7 @@ from ataba.domain.text import select_translation
 from ataba.models.accounts.user import User
 from ataba.services.catalog.ownership import get_owned_store
 from ataba.services.catalog_import.storage import load_catalog
+from ataba.services.core.raw_rows import get_driver_connection
 from ataba.services.core.transactions import commit_transaction
 
 HEADERS = [
@@ -23,8 +24,10 @@ STOCK_LABELS = {True: ("Yes", "نعم"), False: ("No", "لا")}
 
 def build_export_rows(user: User) -> list[list[CellValue]]:
     """Return a header in the user's language, then the store's items in menu order."""
-    catalog = load_catalog(get_owned_store(user))
-    # Releases the catalog's lock and the connection before the file is written.
+    # A GET request runs in autocommit mode, where the catalog's lock would end with its own statement.
+    with get_driver_connection().transaction():
+        catalog = load_catalog(get_owned_store(user))
+    # Releases the connection before the file is written.
     commit_transaction()
     sections_by_id = {section.id: section for section in catalog.sections}
     rows: list[list[CellValue]] = [[select_translation(user.language, *header) for header in HEADERS]]

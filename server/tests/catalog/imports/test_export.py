@@ -3,7 +3,10 @@ from io import BytesIO
 
 import pytest
 from openpyxl import load_workbook
+from sqlalchemy import text
 
+from ataba.models.database import db_session
+from ataba.services.catalog_import import storage
 from tests.factories.core import CityFactory, ItemFactory, MenuSectionFactory, StoreFactory, UserFactory
 
 DIFFICULT_NAMES = [
@@ -83,3 +86,20 @@ def test_export_recreates_the_items_in_another_store(
     apply_import(preview_import(export_catalog(source_client, file_format)))
 
     assert list_exported_values(store_client) == list_exported_values(source_client)
+
+
+def test_export_still_holds_the_catalog_lock_when_it_reads_the_sections(store_client, monkeypatch):
+    lock_counts = []
+
+    def count_own_locks(_store_id):
+        statement = text(
+            "SELECT count(*) FROM pg_locks WHERE locktype = 'advisory' AND pid = pg_backend_pid()"
+        )
+        lock_counts.append(db_session.scalar(statement))
+        return []
+
+    monkeypatch.setattr(storage, "list_sections", count_own_locks)
+
+    export_catalog(store_client, "csv")
+
+    assert lock_counts == [1]
