@@ -35,7 +35,7 @@ def rank_popular_items(city_id: UUID) -> dict[UUID, list[UUID]]:
         .where(Store.city_id == city_id, Store.type == StoreType.RESTAURANT, OrderLine.removed_at.is_(None))
         .group_by(Store.id, OrderLine.item_id)
         .having(customer_count >= MIN_CUSTOMER_COUNT)
-        .order_by(customer_count.desc(), OrderLine.item_id)
+        .order_by(customer_count.desc(), func.min(OrderLine.name_en), OrderLine.item_id)
     )
     ranked_item_ids = defaultdict(list)
     for store_id, item_id in rows:
