@@ -81,6 +81,13 @@ test('a sale price disappears when the sale ends', async () => {
   expect(screen.queryByText('EGP 35')).toBeNull();
 });
 
+test('a store that is out of range shows no delivery time', async () => {
+  await renderStoreScreen({ store: buildStoreDetail({ deliversToPoint: false, etaMinutes: 4870 }) });
+
+  expect(screen.getByText(/doesn’t deliver to your current location/)).toBeVisible();
+  expect(screen.queryByText(/4870/)).toBeNull();
+});
+
 test('the information sheet lists the opening hours', async () => {
   await renderStoreScreen({ store: { ...GROCERY, hours: [{ day: 4, open: '15:00', close: '03:00' }] } });
 

@@ -90,6 +90,12 @@ test('a subtotal below the minimum shows the progress toward it', async () => {
   ).toHaveAccessibilityValue({ now: 80 });
 });
 
+test('an address that is out of range gets no arrival time', async () => {
+  await renderCart({ quote: buildQuote({ etaMinutes: 4870 }), problems: ['outside_delivery_area'] });
+
+  expect(screen.getByRole('radio', { name: 'Deliver now · As soon as possible' })).toBeOnTheScreen();
+});
+
 test('the points switch asks the server to spend points', async () => {
   await renderCart({ quote: buildQuote({ pointsBalance: 1240 }) });
 

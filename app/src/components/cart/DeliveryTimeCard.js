@@ -17,6 +17,7 @@ export default function DeliveryTimeCard({ storeId, scheduledFor, preview, onDel
   // The preview of a scheduled cart does not say whether the store is open now.
   const { data: store } = useStore(scheduledFor && storeId);
   const isClosed = store?.open === false || preview?.problems.includes('store_closed');
+  const isOutOfRange = preview?.problems.includes('outside_delivery_area');
 
   return (
     <TitledCard title={t('checkout.time.title')}>
@@ -24,7 +25,9 @@ export default function DeliveryTimeCard({ storeId, scheduledFor, preview, onDel
         <ChoiceTile
           icon="time"
           label={t('checkout.time.now')}
-          description={isClosed ? t('checkout.time.closed') : formatArrival(preview?.quote)}
+          description={
+            isClosed ? t('checkout.time.closed') : formatArrival(isOutOfRange ? null : preview?.quote)
+          }
           selected={scheduledFor === null}
           onPress={onDeliverNow}
         />

@@ -26,7 +26,8 @@ export function createStoreLabels({ t, formatters, getCurrentTime }) {
     return t('browse.status.openUntil', { time: formatShortTime(closesAt, timeZone) });
   }
 
-  function formatEta({ etaMinutes }) {
+  function formatEta({ etaMinutes, deliversToPoint = true }) {
+    if (!deliversToPoint) return '—';
     const min = Math.max(1, Math.floor(etaMinutes / ETA_STEP_MINUTES)) * ETA_STEP_MINUTES;
     return t('browse.etaRange', { min, max: formatMinutes(min + ETA_STEP_MINUTES) });
   }
