@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { StyleSheet, View } from 'react-native';
 
 import App from '../../app/App';
+import { ART } from '../../app/src/constants/art';
 import { queryClient } from '../../app/src/services/queryClient';
 import { useSettingsStore } from '../../app/src/state/settingsStore';
 import { previewAdapters } from './adapters';
@@ -16,6 +17,12 @@ const adapters = searchParams.get('map') === 'off' ? { ...previewAdapters, MapVi
 
 // The screenshot capture drives appearance and query states through this handle.
 window.atabaPreview = { queryClient, settingsStore: useSettingsStore };
+
+// Unlike a phone, a browser clips an input's text to its line box, which cuts off Arabic descenders.
+document.head.insertAdjacentHTML('beforeend', '<style>input { line-height: 2 !important; }</style>');
+
+// A phone has the offline screen's art in its bundle; a browser must load it while it is online.
+document.head.append(Object.assign(document.createElement('img'), { src: ART.antenna.uri }));
 
 function Preview() {
   const language = useSettingsStore((state) => state.language);
