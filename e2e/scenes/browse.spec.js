@@ -115,9 +115,9 @@ test('grocery', async ({ openApp }) => {
   await captureOverlay(page, 'browse/replace-cart', getFirstButton(page, 'Add to cart'));
 });
 
-test('closed store without items', async ({ openApp }) => {
+test('closed store', async ({ openApp }) => {
   const dayAfterTomorrow = ((new Date().getUTCDay() + 1) % 7) + 1;
-  const { store } = await createStore({
+  const { api, store } = await createStore({
     nameEn: 'Feteer Night',
     hours: [{ day: dayAfterTomorrow, open: '18:00', close: '23:00' }],
   });
@@ -129,6 +129,15 @@ test('closed store without items', async ({ openApp }) => {
   await getFirstButton(page, /^Feteer Night/).click();
   await expect(page.getByText('This store is still adding its items.')).toBeVisible();
   await captureScreen(page, 'browse/restaurant-closed');
+
+  const section = await api.post('/my-store/sections', { nameEn: 'Pies', nameAr: 'فطائر' });
+  await api.post('/my-store/items', {
+    sectionId: section.id,
+    nameEn: 'Cheese feteer',
+    nameAr: 'فطيرة جبن',
+    price: '95',
+  });
+  await page.evaluate(() => window.atabaPreview.queryClient.invalidateQueries());
   await getFirstButton(page, 'Order ahead').click();
   await page.getByRole('radio', { name: /^8:00\sPM/ }).click();
   await getFirstButton(page, /^Confirm/).click();

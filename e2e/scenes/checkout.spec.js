@@ -61,6 +61,7 @@ test('cart problems', async ({ openApp }) => {
 
   await getExactButton(page, 'Remove Falafel plate').click();
   await expect(getExactButton(page, 'Add items')).toBeVisible();
+  await expect(page.getByRole('status')).toBeHidden();
   await captureScreen(page, 'checkout/cart-below-minimum');
 });
 

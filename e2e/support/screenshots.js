@@ -20,6 +20,8 @@ const APPEARANCES = [
 ];
 // Layout callbacks and the renders that they cause finish within this many frames.
 const SETTLING_FRAME_COUNT = 4;
+// axe takes joined Arabic letters for an icon ligature and skips them. No text reaches a threshold above 1.
+const AXE_CHECK_OPTIONS = { 'label-content-name-mismatch': { options: { pixelThreshold: 2 } } };
 
 const isDataRequest = (url) => url.port === String(API_PORT) && !/^\/(health|photos)/.test(url.pathname);
 const setAppearance = (page, { language, theme }) =>
@@ -86,7 +88,7 @@ async function checkAccessibility(page, name) {
   const isAxeInjected = await page.evaluate(() => 'axe' in window);
   const { violations } = await new AxeBuilder({ page, axeSource: isAxeInjected ? ';' : undefined })
     .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
+    .options({ resultTypes: ['violations'], checks: AXE_CHECK_OPTIONS })
     // react-native-web removes the role of a sheet while a second sheet covers it.
     .exclude('[aria-modal]:not([role])')
     // Keyboard focus on scroll views is a browser concern; a phone's screen reader scrolls them by gesture.

@@ -49,6 +49,16 @@ test('an invite code is applied once even if saving the name is retried', async 
   expect(server.listRequestBodies('PUT /me/referrer')).toEqual([{ code: 'K7M2QX' }]);
 });
 
+test('a failed request is still reported after a language switch', async () => {
+  server.setRoutes({ 'PATCH /me': NETWORK_ERROR });
+  await enterText('Your name', 'Mona');
+  await pressButton('Continue');
+
+  await pressButton('العربية');
+
+  expect(screen.getByText(/تعذّر الاتصال بعتبة/)).toBeOnTheScreen();
+});
+
 test('leaving asks to sign out', async () => {
   await pressButton('Back');
 

@@ -43,7 +43,7 @@ export default function AccountCard({ user }) {
           <Text variant="title" numberOfLines={2}>
             {user.name}
           </Text>
-          <Text color="hint" numberOfLines={1}>
+          <Text color="hint" numberOfLines={1} ellipsizeMode="middle">
             {isolateLeftToRight(user.phone ?? user.email)}
           </Text>
           <Text variant="label" color="primary">

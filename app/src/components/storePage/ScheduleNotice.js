@@ -30,7 +30,7 @@ export default function ScheduleNotice({ store }) {
     if (!store.opensAt) return <Notice art="alarmClock" message={t('storePage.closedIndefinitely')} />;
     return (
       <Notice art="alarmClock" message={formatOpening(store)}>
-        <Button compact label={t('storePage.orderAhead')} onPress={openSheet} />
+        {store.itemCount > 0 && <Button compact label={t('storePage.orderAhead')} onPress={openSheet} />}
       </Notice>
     );
   }

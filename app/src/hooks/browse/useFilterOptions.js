@@ -23,6 +23,7 @@ export function useFilterOptions(category) {
       value,
       icon: 'star',
       label: t('search.ratingFrom', { rating: value.toFixed(1) }),
+      shortLabel: `${value.toFixed(1)}+`,
     })),
     maxKm: MAX_DISTANCES_KM.map((value) => ({
       value,
