@@ -13,12 +13,16 @@ from tests.factories.orders import OrderFactory
 NOON = datetime(2027, 1, 14, 12, tzinfo=UTC)
 
 
+@pytest.fixture(autouse=True)
+def freeze_time(time_machine):
+    time_machine.move_to(NOON, tick=False)
+
+
 def create_picked_up_order(**fields):
     return OrderFactory(status=OrderStatus.PICKED_UP, rider=RiderFactory(), **fields)
 
 
-def test_change_is_recorded_with_actor_reason_and_time(update_status, time_machine):
-    time_machine.move_to(NOON, tick=False)
+def test_change_is_recorded_with_actor_reason_and_time(update_status):
 
     response = update_status(OrderFactory(), Role.STORE_OPERATOR, "rejected", reason="too_busy")
 
