@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { buildProblem } from '../admin/fixtures';
 import { buildParcelOrder, DELIVERED_FIELDS } from '../orders/fixtures';
 import { buildPage, buildRefusal, NETWORK_ERROR } from '../support/inMemoryServer';
-import { pressButton, pressRadio } from '../support/interactions';
+import { pressButton, pressControl, pressRadio } from '../support/interactions';
 import { server, socketServer } from '../support/render';
 import { buildJob, openTab, renderRiderApp } from './fixtures';
 
@@ -33,11 +33,20 @@ test('pickup is blocked until the order is ready', async () => {
   expect(screen.getByRole('button', { name: 'Waiting for the store' })).toBeDisabled();
 });
 
+test('the summary shows the drop-off address before pickup', async () => {
+  const job = buildJob();
+  await renderJob(job);
+
+  await pressButton(/^\d+ items?$/);
+
+  expect(screen.getByText(job.dropoff.line, { exact: false })).toBeOnTheScreen();
+});
+
 test('the checklist counts the checked lines', async () => {
   await renderJob(buildJob());
   await pressButton('Picked up');
 
-  await userEvent.press(screen.getByRole('checkbox', { name: /Chicken shawarma/ }));
+  await pressControl('checkbox', /Chicken shawarma/);
 
   expect(screen.getByText('1 of 1 checked')).toBeOnTheScreen();
 });

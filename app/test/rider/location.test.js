@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildPage } from '../support/inMemoryServer';
-import { pressButton } from '../support/interactions';
+import { pressButton, pressControl } from '../support/interactions';
 import { adapters, server, socketServer } from '../support/render';
 import { buildJob, buildOffer, buildStatus, openTab, renderRiderApp } from './fixtures';
 
@@ -12,7 +12,7 @@ const ON_JOB = { 'GET /orders': buildPage([buildJob()]) };
 const REPORT = { lat: 30.0354, lng: 31.2357, heading: 0 };
 
 const getTrackingOptions = () => adapters.location.startTracking.mock.lastCall[0];
-const reportLocation = () => act(() => getTrackingOptions().onReport(REPORT));
+const reportLocation = (report = REPORT) => act(() => getTrackingOptions().onReport(report));
 
 beforeEach(() => {
   socketServer.onEvent('rider.location', () => ({ data: { isTrackingRequired: true } }));
@@ -69,7 +69,7 @@ test.each([
 test('tracking stops when the rider goes off duty with no job', async () => {
   await renderRiderApp();
 
-  await userEvent.press(screen.getByRole('switch', { name: 'Available for offers' }));
+  await pressControl('switch', 'Available for offers');
 
   expect(adapters.location.stopTracking).toHaveBeenCalled();
 });
@@ -114,4 +114,14 @@ test('a report updates the distance to the next stop', async () => {
   await reportLocation();
 
   expect(screen.getByText('1 km · 3 min')).toBeVisible();
+});
+
+test('a report at the next stop shows the arrival', async () => {
+  const { lat, lng } = buildJob().pickup;
+  await renderRiderApp(ON_JOB);
+  await openTab('Active job');
+
+  await reportLocation({ ...REPORT, lat, lng });
+
+  expect(screen.getByText('You’re there')).toBeVisible();
 });

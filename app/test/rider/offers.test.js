@@ -101,3 +101,9 @@ test('a rider over the cash limit is told to hand cash in', async () => {
 
   expect(screen.getByText(/more than EGP 2,000/)).toBeVisible();
 });
+
+test('a rider who was set unavailable is told why', async () => {
+  await renderRiderApp({ 'GET /rider/status': buildStatus({ isAvailable: false, hasMissedOffers: true }) });
+
+  expect(screen.getByText(/missed several offers in a row/)).toBeVisible();
+});

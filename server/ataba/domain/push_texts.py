@@ -18,6 +18,11 @@ class PushText(NamedTuple):
 ORDER_TITLE = PushText("Order {number}", "الطلب {number}")
 OFFER_TITLE = PushText("New offer", "عرض توصيل جديد")
 OFFER_BODY = PushText("Earn {pay}. Open Ataba to accept.", "اكسب {pay}. افتح عتبة لقبول العرض.")
+MISSED_OFFERS_TITLE = PushText("You’re off duty", "أنت خارج الدوام")
+MISSED_OFFERS_BODY = PushText(
+    "You missed several offers in a row. Go online to get more.",
+    "فاتتك عدة عروض متتالية. ابدأ الدوام لتصلك عروض جديدة.",
+)
 REPLACEMENT_BODY = PushText(
     "An item ran out. Review the store’s replacement.", "نفد أحد الأصناف. راجع البديل الذي اقترحه المتجر."
 )

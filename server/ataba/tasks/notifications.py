@@ -9,4 +9,5 @@ def register_tasks(celery: Celery) -> None:
     register_task(celery, pushes.REPLACEMENT_PUSH_TASK, sending.send_replacement_push)
     register_task(celery, pushes.UNASSIGNMENT_PUSH_TASK, sending.send_unassignment_push)
     register_task(celery, pushes.OFFER_PUSH_TASK, sending.send_offer_pushes)
+    register_task(celery, pushes.MISSED_OFFERS_PUSH_TASK, sending.send_missed_offers_push)
     register_task(celery, pushes.MESSAGE_PUSH_TASK, sending.send_message_push)

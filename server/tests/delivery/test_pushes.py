@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from ataba.domain.enums import Language, OrderStatus, Role
@@ -65,6 +67,15 @@ def test_offer_push_obeys_its_toggle(run_dispatch, pushes, notify_offers, expect
     run_dispatch()
 
     assert [push.data["type"] for push in pushes] == expected_types
+
+
+def test_rider_is_told_when_missed_offers_end_availability(clock, run_dispatch, pushes):
+    OfferFactory(rider=RiderFactory(consecutive_expired_offer_count=2))
+
+    clock.shift(timedelta(seconds=45))
+    run_dispatch()
+
+    assert [push.title for push in pushes] == ["You’re off duty"]
 
 
 @pytest.mark.parametrize(("notify_chat", "expected_pushes"), [(True, [("Mona", "Floor {3}")]), (False, [])])

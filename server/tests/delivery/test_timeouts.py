@@ -43,6 +43,25 @@ def test_third_consecutive_expiry_sets_the_rider_unavailable(
     assert rider.is_available is expected_availability
 
 
+def test_status_tells_why_the_rider_became_unavailable(clock, run_dispatch, create_client):
+    rider = RiderFactory(consecutive_expired_offer_count=2)
+    OfferFactory(rider=rider)
+
+    clock.shift(timedelta(seconds=45))
+    run_dispatch()
+
+    assert create_client(rider.user_id).get("/rider/status").json["hasMissedOffers"] is True
+
+
+def test_becoming_available_resets_the_expiry_count(create_client, database):
+    rider = RiderFactory(is_available=False, consecutive_expired_offer_count=3)
+
+    create_client(rider.user_id).put("/rider/availability", json={"isAvailable": True})
+
+    database.refresh(rider)
+    assert rider.consecutive_expired_offer_count == 0
+
+
 @pytest.mark.parametrize("action", ["accept", "decline"])
 def test_answering_resets_the_expiry_count(create_client, database, action):
     rider = RiderFactory(consecutive_expired_offer_count=2)

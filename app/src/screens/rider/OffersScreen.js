@@ -90,6 +90,7 @@ export default function OffersScreen({ navigation }) {
           <>
             {!showsOffersFirst && renderSummary(status)}
             {status.isAvailable && <LocationNotice />}
+            {status.hasMissedOffers && <Notice art="alarmClock" message={t('rider.missedOffers')} />}
             {status.isOverCashLimit && (
               <Notice
                 art="banknote"

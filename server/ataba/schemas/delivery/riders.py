@@ -10,6 +10,7 @@ class AvailabilityUpdate(RequestModel):
 
 class RiderStatusResponse(ResponseModel):
     is_available: bool
+    has_missed_offers: bool = Field(description="Consecutive expired offers set the rider unavailable.")
     currency: str
     today_earnings: Money
     today_delivery_count: int

@@ -1,7 +1,7 @@
 """A rider's availability, and the figures shown beside it."""
 
 from ataba.domain.clock import get_current_date
-from ataba.domain.delivery.rules import is_over_cash_limit
+from ataba.domain.delivery.rules import MAX_CONSECUTIVE_EXPIRED_OFFERS, is_over_cash_limit
 from ataba.domain.money import format_money
 from ataba.models.accounts.user import User
 from ataba.models.delivery.rider import Rider
@@ -23,6 +23,7 @@ def build_rider_status(user: User) -> RiderStatusResponse:
     (today,) = sum_daily_earnings(rider, [get_current_date(city.time_zone)])
     return RiderStatusResponse(
         is_available=rider.is_available,
+        has_missed_offers=rider.consecutive_expired_offer_count >= MAX_CONSECUTIVE_EXPIRED_OFFERS,
         currency=city.currency,
         today_earnings=format_money(today.amount, city.currency),
         today_delivery_count=today.order_count,
@@ -39,6 +40,7 @@ def update_availability(user: User, is_available: bool) -> None:
     if is_available:
         validate_no_pending_deletion(user)
         rider.is_available = True
+        rider.consecutive_expired_offer_count = 0
         request_dispatch_cycle(rider.city_id)
     else:
         set_rider_unavailable(rider)

@@ -97,6 +97,5 @@ def offer_order_to_rider(order: Order, rider: Rider) -> None:
 def set_rider_unavailable(rider: Rider) -> None:
     """Stop offers to the locked `rider`. An active job is kept."""
     rider.is_available = False
-    rider.consecutive_expired_offer_count = 0
     withdraw_rider_offers(rider)
     announce_rider_change([rider.user_id])

@@ -19,6 +19,7 @@ from ataba.services.core.transactions import commit_transaction, lock_row
 from ataba.services.delivery.cycle_requests import request_dispatch_cycle
 from ataba.services.delivery.eligibility import NEEDS_RIDER
 from ataba.services.delivery.offers import close_offers, set_rider_unavailable
+from ataba.services.notifications.pushes import notify_missed_offers
 from ataba.services.orders.lifecycle import apply_transition
 from ataba.services.orders.sweeps import sweep_orders
 
@@ -50,3 +51,4 @@ def _expire_rider_offers(rider_id: UUID, now: datetime) -> None:
     rider.consecutive_expired_offer_count += expired_count
     if rider.consecutive_expired_offer_count >= MAX_CONSECUTIVE_EXPIRED_OFFERS:
         set_rider_unavailable(rider)
+        notify_missed_offers(rider_id)

@@ -12,6 +12,7 @@ from ataba.services.core.transactions import enqueue_after_commit, publish_after
 ORDER_PUSH_TASK = "notifications.send_order_pushes"
 REPLACEMENT_PUSH_TASK = "notifications.send_replacement_push"
 OFFER_PUSH_TASK = "notifications.send_offer_pushes"
+MISSED_OFFERS_PUSH_TASK = "notifications.send_missed_offers_push"
 MESSAGE_PUSH_TASK = "notifications.send_message_push"
 UNASSIGNMENT_PUSH_TASK = "notifications.send_unassignment_push"
 
@@ -35,6 +36,10 @@ def notify_unassignment(order: Order, rider_id: UUID) -> None:
 
 def notify_offers(offer_ids: Collection[UUID]) -> None:
     _enqueue_push(OFFER_PUSH_TASK, [str(offer_id) for offer_id in offer_ids])
+
+
+def notify_missed_offers(rider_id: UUID) -> None:
+    _enqueue_push(MISSED_OFFERS_PUSH_TASK, str(rider_id))
 
 
 def notify_message(message_id: UUID) -> None:

@@ -67,6 +67,14 @@ def send_offer_pushes(offer_ids: list[str]) -> None:
         _send_push(Push(rider_id, title, body, {"type": "offer", "orderId": str(order_id)}))
 
 
+def send_missed_offers_push(rider_id: str) -> None:
+    user = get_row(User, UUID(rider_id))
+    if user.notify_offers:
+        title = push_texts.MISSED_OFFERS_TITLE.render_text(user.language)
+        body = push_texts.MISSED_OFFERS_BODY.render_text(user.language)
+        _send_push(Push(user.id, title, body, {"type": "availability"}))
+
+
 def send_message_push(message_id: str) -> None:
     message = db_session.get(Message, UUID(message_id))
     if message is None or message.read_at is not None:

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../../hooks/core/useFormat';
-import { joinDetails } from '../../../utils/text';
-import ListRow from '../../data/ListRow';
 import GeoMap from '../../maps/GeoMap';
+import OrderStopRows from '../../orders/OrderStopRows';
 import Card from '../../ui/Card';
 
 /** The order's two stops. While it is unfinished, a map shows them with the rider. */
@@ -29,18 +28,7 @@ export default function OrderRouteCard({ order }) {
           style={styles.map}
         />
       )}
-      <ListRow
-        icon={store ? 'storefront' : 'cube'}
-        tone="secondary"
-        title={t('orders.pickup')}
-        subtitle={joinDetails(pickup.line, pickup.notes)}
-      />
-      <ListRow
-        icon="home"
-        tone="secondary"
-        title={t('orders.dropoff')}
-        subtitle={joinDetails(dropoff.line, dropoff.notes)}
-      />
+      <OrderStopRows order={order} />
     </Card>
   );
 }

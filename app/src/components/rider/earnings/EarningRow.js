@@ -9,7 +9,7 @@ import Text from '../../ui/Text';
 
 export default function EarningRow({ entry, timeZone, onPress }) {
   const { t } = useTranslation();
-  const { formatDayAndTime, formatDistance, getTranslation } = useFormat();
+  const { formatDistance, formatTime, getTranslation } = useFormat();
   const formatBalance = useBalanceFormat(entry.currency);
   const isParcel = entry.orderKind === 'parcel';
   const isCharge = entry.kind === 'refund_charge';
@@ -24,7 +24,7 @@ export default function EarningRow({ entry, timeZone, onPress }) {
         icon={isParcel ? 'cube' : 'storefront'}
         tone={isCharge ? 'error' : 'primary'}
         title={isParcel ? t('common.parcel') : getTranslation(entry, 'storeName')}
-        subtitle={joinDetails(formatDayAndTime(entry.createdAt, timeZone), detail)}
+        subtitle={joinDetails(formatTime(entry.createdAt, timeZone), detail)}
       >
         <Text variant="label" color={isCharge ? 'error' : 'success'}>
           {formatBalance(entry.amount)}

@@ -7,14 +7,13 @@ import StatTiles from '../../data/StatTiles';
 import EmptyState from '../../states/EmptyState';
 import GroupedQueryList from '../../states/GroupedQueryList';
 import Column from '../../ui/Column';
-import SectionTitle from '../../ui/SectionTitle';
 import EarningRow from './EarningRow';
 import EarningsChart from './EarningsChart';
 
 /** The chart of `week`, the rider's balances, and the jobs of the whole week or of one selected day. */
 export default function WeekEarnings({ week, onRefresh, onOpenJob }) {
   const { t } = useTranslation();
-  const { formatPrice } = useFormat();
+  const { formatDay, formatPrice } = useFormat();
   const { data: status, refetch: refetchStatus } = useRiderStatus();
   const [selectedDate, setSelectedDate] = useState(null);
   const selectedDay = week.days.find((day) => day.date === selectedDate);
@@ -33,7 +32,6 @@ export default function WeekEarnings({ week, onRefresh, onOpenJob }) {
           ]}
         />
       )}
-      {entriesQuery.data?.length > 0 && <SectionTitle title={t('rider.earnings.jobs')} />}
     </Column>
   );
 
@@ -48,8 +46,9 @@ export default function WeekEarnings({ week, onRefresh, onOpenJob }) {
           message={t('rider.earnings.empty.message')}
         />
       }
-      renderRow={(item) => (
-        <EarningRow entry={item} timeZone={week.timeZone} onPress={() => onOpenJob(item.orderId)} />
+      getGroupTitle={(entry) => formatDay(entry.createdAt, week.timeZone)}
+      renderRow={(entry) => (
+        <EarningRow entry={entry} timeZone={week.timeZone} onPress={() => onOpenJob(entry.orderId)} />
       )}
     />
   );

@@ -17,6 +17,7 @@ import Row from '../../ui/Row';
 import Text from '../../ui/Text';
 
 const MARKER_KINDS = { store: 'store', sender: 'parcel', customer: 'home', recipient: 'home' };
+const ARRIVAL_RADIUS_KM = 0.05;
 
 /** The way from the rider to the job's next stop. */
 export default function JobMap({ job }) {
@@ -31,10 +32,10 @@ export default function JobMap({ job }) {
   let remainingTravel = t('rider.job.locating');
   if (report) {
     const distanceKm = calculateDistanceKm(report, stop);
-    remainingTravel = joinDetails(
-      formatDistance(distanceKm),
-      formatMinutes(calculateTravelMinutes(distanceKm)),
-    );
+    remainingTravel =
+      distanceKm < ARRIVAL_RADIUS_KM
+        ? t('rider.job.arrived')
+        : joinDetails(formatDistance(distanceKm), formatMinutes(calculateTravelMinutes(distanceKm)));
     markers.push({
       id: 'rider',
       point: report,

@@ -14,14 +14,13 @@ import { getNextStop, hasCashToCollect } from '../../../utils/rider/job';
 import Button from '../../controls/Button';
 import Chip from '../../controls/Chip';
 import HorizontalScroll from '../../layout/HorizontalScroll';
-import OrderLines from '../../orders/OrderLines';
-import Sheet from '../../overlays/Sheet';
 import ProblemOutcomes from '../../problems/ProblemOutcomes';
 import ReportProblemSheet from '../../problems/ReportProblemSheet';
 import Notice from '../../ui/Notice';
 import Text from '../../ui/Text';
 import LocationNotice from '../LocationNotice';
 import DeliverySheet from './DeliverySheet';
+import JobSummarySheet from './JobSummarySheet';
 import PickupSheet from './PickupSheet';
 import StopDetails from './StopDetails';
 
@@ -62,7 +61,7 @@ export default function JobPanel({ job }) {
                 ? t('common.parcel')
                 : t('common.itemCount', { count: countUnits(listActiveLines(job)) })
             }
-            onPress={() => setOpenSheet('contents')}
+            onPress={() => setOpenSheet('summary')}
           />
           {phone !== null && (
             <Chip icon="call-outline" label={t('common.call')} onPress={() => callPhone(phone)} />
@@ -110,11 +109,7 @@ export default function JobPanel({ job }) {
           />
         )}
       </View>
-      {openSheet === 'contents' && (
-        <Sheet title={t('common.orderNumber', { number: job.number })} onClose={closeSheet}>
-          <OrderLines order={job} showPrices={false} />
-        </Sheet>
-      )}
+      {openSheet === 'summary' && <JobSummarySheet job={job} onClose={closeSheet} />}
       {openSheet === 'pickup' && !isPickedUp && <PickupSheet job={job} onClose={closeSheet} />}
       {openSheet === 'delivery' && <DeliverySheet job={job} onClose={closeSheet} />}
       {openSheet === 'problem' && <ReportProblemSheet order={job} onClose={closeSheet} />}
