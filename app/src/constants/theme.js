@@ -3,6 +3,7 @@ export const radius = { tag: 8, control: 12, card: 18, sheet: 26, full: 999 };
 
 export const MIN_TARGET_SIZE = 44;
 export const CONTROL_HEIGHT = 52;
+export const MAX_CONTENT_WIDTH = 720;
 export const MAX_FONT_SCALE = 1.6;
 
 export const fontFamilies = {

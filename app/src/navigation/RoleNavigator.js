@@ -9,9 +9,10 @@ const SCREEN_OPTIONS = { headerShown: false };
 
 /**
  * A stack whose first route, 'Tabs', holds `tabs`, each `{ name, icon, labelKey, badgeCount }`.
- * `screens` maps every route name, those of the tabs included, to its component. `banner` sits above the tab bar.
+ * `screens` maps every route name, those of the tabs included, to its component.
+ * `renderBanner(route)` returns what sits above the tab bar while the tab at `route` is selected.
  */
-export default function RoleNavigator({ tabs, screens, banner }) {
+export default function RoleNavigator({ tabs, screens, renderBanner }) {
   const stackRouteNames = Object.keys(screens).filter((name) => !tabs.some((tab) => tab.name === name));
 
   return (
@@ -20,7 +21,7 @@ export default function RoleNavigator({ tabs, screens, banner }) {
         {() => (
           <Tabs.Navigator
             screenOptions={SCREEN_OPTIONS}
-            tabBar={(tabBarProps) => <TabBar tabs={tabs} banner={banner} {...tabBarProps} />}
+            tabBar={(tabBarProps) => <TabBar tabs={tabs} renderBanner={renderBanner} {...tabBarProps} />}
           >
             {tabs.map(({ name }) => (
               <Tabs.Screen key={name} name={name} component={screens[name]} />

@@ -29,6 +29,7 @@ const SCREENS = {
 export default function StoreNavigator() {
   useOrderEvents();
   const newOrderCount = useNewOrderAlert();
-  const banner = newOrderCount > 0 && <NewOrderBanner count={newOrderCount} />;
-  return <RoleNavigator tabs={TABS} screens={SCREENS} banner={banner} />;
+  const tabs = TABS.map((tab) => (tab.name === 'OrderBoard' ? { ...tab, badgeCount: newOrderCount } : tab));
+  const renderBanner = (route) => newOrderCount > 0 && <NewOrderBanner count={newOrderCount} route={route} />;
+  return <RoleNavigator tabs={tabs} screens={SCREENS} renderBanner={renderBanner} />;
 }

@@ -8,7 +8,7 @@ import Text from '../components/ui/Text';
 import { spacing } from '../constants/theme';
 import { createStylesHook } from '../context/ThemeContext';
 
-export default function TabBar({ tabs, banner, state, navigation, insets }) {
+export default function TabBar({ tabs, renderBanner, state, navigation, insets }) {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -19,7 +19,7 @@ export default function TabBar({ tabs, banner, state, navigation, insets }) {
 
   return (
     <View>
-      {banner}
+      {renderBanner?.(state.routes[state.index])}
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {tabs.map(({ name, icon, labelKey, badgeCount }, index) => {
           const isSelected = index === state.index;

@@ -31,7 +31,7 @@ function HandoverNotice({ order: { status, rider, placedAt, timeZone } }) {
   return status === 'ready' && <Notice tone="secondary" icon="search" message={t('board.rider.searching')} />;
 }
 
-export default function BoardOrderCard({ order }) {
+export default function BoardOrderCard({ order, onAdvanced }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openOrder = () => navigation.navigate('StoreOrder', { orderId: order.id });
@@ -50,7 +50,7 @@ export default function BoardOrderCard({ order }) {
       <PendingReplacements order={order} />
       <HandoverNotice order={order} />
       {findNextStatus(order) !== undefined && (
-        <StoreOrderActions order={order}>
+        <StoreOrderActions order={order} onAdvanced={onAdvanced}>
           {isInPreparation(order) && (
             <Button variant="secondary" label={t('common.edit')} style={styles.edit} onPress={openOrder} />
           )}

@@ -9,10 +9,10 @@ import Row from '../ui/Row';
 import AbortOrderButton from './AbortOrderButton';
 
 /** The store's next step for an order that has one. `children` go before its button. */
-export default function StoreOrderActions({ order, children }) {
+export default function StoreOrderActions({ order, onAdvanced, children }) {
   const { t } = useTranslation();
   const { formatMinutes } = useFormat();
-  const transition = useTransitionOrder();
+  const transition = useTransitionOrder({ onSuccess: onAdvanced });
   const nextStatus = findNextStatus(order);
 
   return (

@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import { use } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../../constants/theme';
+import { MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import { usePullToRefresh } from '../../hooks/core/usePullToRefresh';
 import OfflineBanner from '../states/OfflineBanner';
@@ -14,7 +14,8 @@ import Header from './Header';
 /**
  * The frame of every screen: safe areas, header, offline banner, keyboard avoidance and footer.
  * `scroll` puts the children in a padded ScrollView. `header` replaces the standard header. A `fullBleed` screen
- * draws under the status bar and places its own back button and OfflineBanner.
+ * draws under the status bar and places its own back button and OfflineBanner. On a tablet, any other screen is a
+ * centered column unless it is `fullWidth`.
  */
 export default function Screen({
   title,
@@ -24,6 +25,7 @@ export default function Screen({
   footer,
   scroll = false,
   fullBleed = false,
+  fullWidth = false,
   onRefresh,
   children,
 }) {
@@ -34,9 +36,15 @@ export default function Screen({
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const isFirstRoute = useNavigationState((state) => state.routes[0].key === route.key);
   const bottomInset = isTab ? 0 : insets.bottom;
+  const { width } = useWindowDimensions();
+  const sideInset = fullBleed || fullWidth ? 0 : Math.max(0, width - MAX_CONTENT_WIDTH) / 2;
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.screen, { paddingHorizontal: sideInset }]}
+    >
       {!fullBleed && (
         <View style={{ paddingTop: insets.top }}>
           {header ?? (

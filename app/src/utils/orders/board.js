@@ -12,6 +12,11 @@ export function selectColumnOrders(orders, column) {
   return orders.filter((order) => STATUSES_BY_COLUMN[column].includes(order.status));
 }
 
+/** `orders` is undefined while they load. */
+export function countColumnOrders(orders, column) {
+  return selectColumnOrders(orders ?? [], column).length;
+}
+
 export function isInPreparation(order) {
   return STATUSES_BY_COLUMN.preparing.includes(order.status);
 }
