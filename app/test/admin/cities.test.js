@@ -1,9 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import CitiesScreen from '../../src/screens/admin/cities/CitiesScreen';
 import CityEditorScreen from '../../src/screens/admin/cities/CityEditorScreen';
 import { buildPage } from '../support/inMemoryServer';
-import { pressButton, pressControl, pressRadio } from '../support/interactions';
+import { enterText, pressButton, pressControl, pressRadio } from '../support/interactions';
 import { server } from '../support/render';
 import { buildAdminCity, renderAdminScreen } from './fixtures';
 
@@ -18,8 +18,8 @@ const EGYPT = {
 
 async function startNewCity() {
   await renderAdminScreen(CityEditorScreen);
-  await userEvent.paste(await screen.findByLabelText(/English/), 'Giza');
-  await userEvent.paste(screen.getByLabelText(/Arabic/), 'الجيزة');
+  await enterText(/English/, 'Giza');
+  await enterText(/Arabic/, 'الجيزة');
   await pressButton(/^Country/);
   await pressRadio('Egypt');
 }
@@ -75,7 +75,7 @@ test('a new city needs a center', async () => {
 test('an edited commission is saved as a number', async () => {
   await renderAdminScreen(CityEditorScreen, { params: { city: buildAdminCity() } });
 
-  await userEvent.paste(await screen.findByLabelText('Commission'), '١٢٫٥');
+  await enterText('Commission', '١٢٫٥');
   await pressButton('Save');
 
   expect(server.listRequestBodies('PUT /admin/cities/{city_id}')).toMatchObject([

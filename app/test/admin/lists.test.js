@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import openApiDocument from '../../../server/openapi.json';
 import AuditLogScreen from '../../src/screens/admin/operations/AuditLogScreen';
@@ -8,7 +8,7 @@ import { i18n } from '../../src/services/i18n';
 import { buildOrder } from '../orders/fixtures';
 import { buildFixture } from '../support/contract';
 import { buildPage } from '../support/inMemoryServer';
-import { pressButton } from '../support/interactions';
+import { enterText, pressButton } from '../support/interactions';
 import { server } from '../support/render';
 import { renderAdminScreen } from './fixtures';
 
@@ -26,7 +26,7 @@ test('an order that is found by its number opens', async () => {
   });
   const { navigationActions } = await renderAdminScreen(OrderSearchScreen);
 
-  await userEvent.paste(await screen.findByLabelText('Order number or phone'), '4821');
+  await enterText('Order number or phone', '4821');
   await pressButton(/Bayt Al Sham/);
 
   expect(navigationActions).toMatchObject([{ name: 'AdminOrder', params: { orderId: 'order-1' } }]);

@@ -1,10 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import AdminOrderScreen from '../../src/screens/admin/operations/AdminOrderScreen';
 import { buildEvent, buildOrder, buildParcelOrder, DELIVERED_FIELDS } from '../orders/fixtures';
 import { buildFixture } from '../support/contract';
 import { NETWORK_ERROR } from '../support/inMemoryServer';
-import { pressButton, pressRadio } from '../support/interactions';
+import { enterText, pressButton, pressRadio } from '../support/interactions';
 import { server } from '../support/render';
 import { buildOrderDetails, buildProblem, renderAdminScreen } from './fixtures';
 
@@ -112,11 +112,19 @@ test('one line can be refunded at the cost of the store', async () => {
 test('a refund above the refundable amount is not sent', async () => {
   await openRefundSheet();
 
-  await userEvent.paste(screen.getByLabelText('Amount'), '١٢٠');
+  await enterText('Amount', '١٢٠');
   await pressButton(/^Refund EGP/);
 
   expect(await screen.findByText('Enter 110 or less')).toBeOnTheScreen();
   expect(server.listRequestBodies(REFUND_ROUTE)).toEqual([]);
+});
+
+test('the refund button shows the amount in the digits of the currency', async () => {
+  await openRefundSheet(buildOrder({ ...DELIVERED_FIELDS, currency: 'KWD' }));
+
+  await enterText('Amount', '١٫٥');
+
+  expect(screen.getByRole('button', { name: /^Refund KWD\s1\.500$/ })).toBeOnTheScreen();
 });
 
 test('a refund that is retried after a network error keeps its idempotency key', async () => {

@@ -1,11 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import AdminReviewsScreen from '../../src/screens/admin/partners/AdminReviewsScreen';
 import ApprovalsScreen from '../../src/screens/admin/partners/ApprovalsScreen';
 import PartnersScreen from '../../src/screens/admin/partners/PartnersScreen';
 import { buildFixture } from '../support/contract';
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
-import { pressButton, pressRadio } from '../support/interactions';
+import { enterText, pressButton, pressRadio } from '../support/interactions';
 import { advanceTime, server } from '../support/render';
 import { renderAdminScreen } from './fixtures';
 
@@ -69,7 +69,7 @@ test('the list is searched within the selected city', async () => {
   setPartners({ status: 'approved' });
   await renderAdminScreen(PartnersScreen, { params: { kind: 'stores' } });
 
-  await userEvent.paste(await screen.findByLabelText('Name, owner or phone'), 'feteer');
+  await enterText('Name, owner or phone', 'feteer');
   await advanceTime(1000);
 
   expect(server.getLastRequest('GET /admin/stores').params).toMatchObject({

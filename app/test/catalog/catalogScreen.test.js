@@ -1,9 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import CatalogScreen from '../../src/screens/store/catalog/CatalogScreen';
 import SectionsScreen from '../../src/screens/store/catalog/SectionsScreen';
 import { buildPage, NETWORK_ERROR } from '../support/inMemoryServer';
-import { pressButton, pressControl, pressRadio } from '../support/interactions';
+import { enterText, pressButton, pressControl, pressRadio } from '../support/interactions';
 import { adapters, advanceTime, server } from '../support/render';
 import { ITEM, renderOperatorScreen, SAVORY, STORE, SWEET } from './fixtures';
 
@@ -53,7 +53,7 @@ describe('catalog', () => {
     await renderOperatorScreen(CatalogScreen);
     await pressRadio('Sweet');
 
-    await userEvent.paste(screen.getByLabelText('Search your items'), 'cheese');
+    await enterText('Search your items', 'cheese');
     await advanceTime(500);
 
     expect(getLastItemQuery()).toEqual({ q: 'cheese', limit: 50, cursor: null });
@@ -99,7 +99,7 @@ describe('sections', () => {
   test('an Arabic name alone is enough', async () => {
     server.setRoutes({ 'POST /my-store/sections': SWEET });
     await pressButton('New section');
-    await userEvent.paste(screen.getByLabelText('Name in Arabic'), 'مشروبات');
+    await enterText('Name in Arabic', 'مشروبات');
 
     await pressButton('Save section');
 

@@ -1,8 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import ItemEditorScreen from '../../src/screens/store/catalog/ItemEditorScreen';
 import { buildPage, buildRefusal } from '../support/inMemoryServer';
-import { pressButton } from '../support/interactions';
+import { enterText, pressButton, pressControl } from '../support/interactions';
 import { adapters, server } from '../support/render';
 import { ITEM, PICKED_FILE, renderOperatorScreen, SAVORY, STORE, SWEET } from './fixtures';
 
@@ -23,8 +23,8 @@ beforeEach(() => {
 
 test('a new item is saved in the section that was open', async () => {
   await renderOperatorScreen(ItemEditorScreen, { sectionId: SWEET.id });
-  await userEvent.paste(await screen.findByLabelText('Name in English'), 'Honey feteer');
-  await userEvent.paste(screen.getByLabelText('Price'), '٧٠٫٥');
+  await enterText('Name in English', 'Honey feteer');
+  await enterText('Price', '٧٠٫٥');
 
   await pressButton('Save item');
 
@@ -41,10 +41,21 @@ test('an item needs a name and a price', async () => {
   expect(await screen.findAllByText('Fill in this field')).toHaveLength(2);
 });
 
+test('an Arabic name resolves the error of the empty English one', async () => {
+  await renderOperatorScreen(ItemEditorScreen, {});
+  await enterText('Price', '70');
+  await pressButton('Save item');
+  await screen.findByText('Fill in this field');
+
+  await enterText('Name in Arabic', 'فطيرة عسل');
+
+  expect(screen.queryByText('Fill in this field')).toBeNull();
+});
+
 test('a refused item code keeps the typed text', async () => {
   server.setRoutes({ [UPDATE_ROUTE]: buildRefusal('sku_taken') });
   await renderOperatorScreen(ItemEditorScreen, { item: ITEM });
-  await userEvent.paste(await screen.findByLabelText('Item code (optional)'), 'A1');
+  await enterText('Item code (optional)', 'A1');
 
   await pressButton('Save item');
 
@@ -92,6 +103,17 @@ test('removing a choice leaves a valid group with the same ids', async () => {
   expect(server.listRequestBodies(UPDATE_ROUTE)[0].addonGroups).toEqual([
     { ...SIZE_GROUP, min: 1, max: 1, options: [LARGE] },
   ]);
+});
+
+test('switching off Required makes a group optional', async () => {
+  await renderOperatorScreen(ItemEditorScreen, { item: { ...ITEM, addonGroups: [SIZE_GROUP] } });
+  await pressButton(/^Size/);
+
+  await pressControl('switch', 'Required');
+  await pressButton('Use these choices');
+  await pressButton('Save item');
+
+  expect(server.listRequestBodies(UPDATE_ROUTE)[0].addonGroups).toMatchObject([{ min: 0, max: 2 }]);
 });
 
 test('an item is deleted after a confirmation', async () => {

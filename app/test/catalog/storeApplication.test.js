@@ -1,10 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import englishTexts from '../../src/locales/en/partners.json';
 import StoreApplicationScreen from '../../src/screens/store/profile/StoreApplicationScreen';
 import { CAIRO } from '../support/fixtures';
 import { buildPage } from '../support/inMemoryServer';
-import { pressButton, pressRadio } from '../support/interactions';
+import { enterText, pressButton, pressRadio } from '../support/interactions';
 import { server } from '../support/render';
 import { renderOperatorScreen, STORE } from './fixtures';
 
@@ -18,9 +18,9 @@ beforeEach(() => server.setRoutes({ [APPLICATION_ROUTE]: STORE }));
 test('an application sends its type, names and pin', async () => {
   await renderApplication(null);
   await pressRadio('Grocery');
-  await userEvent.paste(screen.getByLabelText('Name in English'), 'Corner Market');
-  await userEvent.paste(screen.getByLabelText('Name in Arabic'), 'ماركت الناصية');
-  await userEvent.paste(screen.getByLabelText('Street address'), '9 Tahrir St');
+  await enterText('Name in English', 'Corner Market');
+  await enterText('Name in Arabic', 'ماركت الناصية');
+  await enterText('Street address', '9 Tahrir St');
   await pressButton(/^Store location/);
   await pressButton('Confirm location');
 

@@ -1,9 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import StoreOpenToggle from '../../src/components/storeProfile/StoreOpenToggle';
 import { storeProfileScreens } from '../../src/screens/store/profile';
 import { buildRefusal } from '../support/inMemoryServer';
-import { pressButton, pressControl, pressRadio } from '../support/interactions';
+import { enterText, pressButton, pressControl, pressRadio } from '../support/interactions';
 import { server, socketServer } from '../support/render';
 import { renderOperatorScreen, STORE } from './fixtures';
 
@@ -66,7 +66,7 @@ describe('editors', () => {
 
   test('delivery settings are sent in the types of the API', async () => {
     await renderOperatorScreen(StoreDelivery, { store: STORE });
-    await userEvent.paste(screen.getByLabelText('Delivery fee'), '12.5');
+    await enterText('Delivery fee', '12.5');
 
     await pressButton('Save');
 
@@ -111,7 +111,7 @@ describe('opening hours', () => {
 
   test('a special date closes the store for a day', async () => {
     await pressButton(/^Add special dates/);
-    await userEvent.paste(screen.getByLabelText('Occasion'), 'Eid');
+    await enterText('Occasion', 'Eid');
     await pressRadio('Closed');
 
     await saveSheet();

@@ -79,14 +79,14 @@ test('a retry after a network error has the same idempotency key', async () => {
   expect(secondRequest.body.idempotencyKey).toBe(firstRequest.body.idempotencyKey);
 });
 
-test('an amount over the balance is explained', async () => {
+test('an amount over the balance is explained beside the field and the button', async () => {
   await openRiderAccount();
   server.setRoutes({ [TRANSFER_ROUTE]: buildRefusal('amount_exceeds_balance') });
   await pressButton('Record payout');
 
   await pressButton('Confirm payout');
 
-  expect(await screen.findByText('That’s more than the current balance.')).toBeOnTheScreen();
+  expect(await screen.findAllByText('That’s more than the current balance.')).toHaveLength(2);
 });
 
 test('a negative balance is owed to the platform and cannot be paid out', async () => {

@@ -41,6 +41,7 @@ const TONES_BY_VERB = {
   suspended: 'error',
   hidden: 'error',
   cancelled: 'error',
+  revoked: 'error',
 };
 
 export default function AuditEntryRow({ entry }) {

@@ -48,4 +48,4 @@ export default function CitySwitcher() {
   );
 }
 
-const styles = StyleSheet.create({ pill: { maxWidth: 150 }, name: { flexShrink: 1 } });
+const styles = StyleSheet.create({ pill: { maxWidth: 164 }, name: { flexShrink: 1 } });

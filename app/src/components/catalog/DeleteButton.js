@@ -14,7 +14,6 @@ export default function DeleteButton({ keyPrefix, entity, mutation, onDeleted })
       title: t(`${keyPrefix}.deleteTitle`, { name: getTranslation(entity) }),
       message: t(`${keyPrefix}.deleteMessage`),
       confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (isConfirmed) mutation.mutate(entity.id, { onSuccess: onDeleted });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiForm } from '../../hooks/forms/useApiForm';
 import { useDeleteSection, useSaveSection } from '../../hooks/store/useOwnCatalog';
-import NameFields from '../editors/NameFields';
+import BilingualFields from '../editors/BilingualFields';
 import SubmitFooter from '../editors/SubmitFooter';
 import Sheet from '../overlays/Sheet';
 import Text from '../ui/Text';
@@ -31,7 +31,7 @@ export default function SectionSheet({ section, onSaved, onClose }) {
       hasUnsavedChanges={form.hasUnsavedChanges}
       onClose={onClose}
     >
-      <NameFields form={form} />
+      <BilingualFields form={form} />
       {section?.itemCount > 0 && (
         <Text variant="caption" color="hint">
           {t('catalog.sections.deleteHint')}

@@ -27,12 +27,14 @@ export default function ProblemCard({ problem, reporterLabel, timeZone, children
       <Row gap="md">
         <IconTile name={isResolved ? 'checkmark-done' : 'flag'} tone={tone} />
         <Column grow>
-          <Text variant="label">{t(`problems.categories.${problem.category}`)}</Text>
+          <Row gap="xs" justify="space-between" wrap>
+            <Text variant="label">{t(`problems.categories.${problem.category}`)}</Text>
+            <Tag tone={tone} label={t(isResolved ? 'problems.resolved' : 'problems.open')} />
+          </Row>
           <Text variant="caption" color="hint">
             {joinDetails(reporterLabel, formatDayAndTime(problem.createdAt, timeZone))}
           </Text>
         </Column>
-        <Tag tone={tone} label={t(isResolved ? 'problems.resolved' : 'problems.open')} />
       </Row>
       {Boolean(problem.description) && <Text color="secondary">{problem.description}</Text>}
       {Boolean(resolution) && (

@@ -4,34 +4,42 @@ import { StyleSheet } from 'react-native';
 import { radius } from '../../constants/theme';
 import { useFormat } from '../../hooks/core/useFormat';
 import { formatNumber } from '../../utils/format';
-import ListRow from '../data/ListRow';
-import RowGroup from '../data/RowGroup';
+import ProgressBar from '../data/ProgressBar';
+import TitledCard from '../layout/TitledCard';
+import Column from '../ui/Column';
 import Photo from '../ui/Photo';
-import SectionTitle from '../ui/SectionTitle';
+import Row from '../ui/Row';
 import Text from '../ui/Text';
 
+/** The best-selling `items`, each with a bar of its quantity relative to the highest. */
 export default function TopItems({ items, currency, storeType }) {
   const { t } = useTranslation();
   const { formatPrice, getTranslation } = useFormat();
-
   if (items.length === 0) return null;
-  return (
-    <>
-      <SectionTitle title={t('sales.topItems')} />
-      <RowGroup>
-        {items.map((item) => (
-          <ListRow
-            key={item.id}
-            leading={<Photo url={item.photoUrl} storeType={storeType} artSize={28} style={styles.photo} />}
-            title={getTranslation(item)}
-            subtitle={t('sales.sold', { quantity: formatNumber(item.qty) })}
-          >
+  const maxQuantity = Math.max(...items.map(({ qty }) => qty));
+
+  function renderItem(item) {
+    const soldText = t('sales.sold', { quantity: formatNumber(item.qty) });
+    return (
+      <Row key={item.id} gap="md">
+        <Photo url={item.photoUrl} storeType={storeType} artSize={32} style={styles.photo} />
+        <Column grow gap="xs">
+          <Row>
+            <Text variant="label" numberOfLines={2} grow>
+              {getTranslation(item)}
+            </Text>
             <Text variant="label">{formatPrice(item.amount, currency)}</Text>
-          </ListRow>
-        ))}
-      </RowGroup>
-    </>
-  );
+          </Row>
+          <ProgressBar fraction={item.qty / maxQuantity} label={soldText} />
+          <Text aria-hidden variant="caption" color="hint">
+            {soldText}
+          </Text>
+        </Column>
+      </Row>
+    );
+  }
+
+  return <TitledCard title={t('sales.topItems')}>{items.map(renderItem)}</TitledCard>;
 }
 
-const styles = StyleSheet.create({ photo: { width: 44, height: 44, borderRadius: radius.control } });
+const styles = StyleSheet.create({ photo: { width: 52, height: 52, borderRadius: radius.control } });

@@ -17,13 +17,13 @@ const APPEARANCES = {
 
 export default function SettlementEntryRow({ entry, timeZone }) {
   const { t } = useTranslation();
-  const { formatDay, formatMoney } = useFormat();
+  const { formatMoney, formatTime } = useFormat();
   const orderText = entry.orderNumber && t('common.orderNumber', { number: entry.orderNumber });
   return (
     <EntryRow
       {...APPEARANCES[entry.kind]}
       title={t(`settlement.kinds.${entry.kind}`)}
-      subtitle={joinDetails(orderText, formatDay(entry.at, timeZone))}
+      subtitle={joinDetails(orderText, formatTime(entry.at, timeZone))}
       amount={entry.amount}
       formatMagnitude={(amount) => formatMoney(amount, entry.currency)}
     />

@@ -28,7 +28,11 @@ export default function TransferSheet({ account, kind, onClose }) {
   // Every attempt from this sheet has the same key, so a retry after a lost response records nothing twice.
   const [idempotencyKey] = useState(randomUUID);
   const balance = kind === 'payout' ? account.payable : account.cash;
-  const form = useApiForm({ schemaName: 'TransferInput', defaultValues: { amount: balance } });
+  const form = useApiForm({
+    schemaName: 'TransferInput',
+    defaultValues: { amount: balance },
+    fieldsByErrorCode: { amount_exceeds_balance: 'amount' },
+  });
   const typedAmount = parseTypedAmount(useWatch({ control: form.control, name: 'amount' }), account.currency);
 
   async function submitTransfer({ amount }) {

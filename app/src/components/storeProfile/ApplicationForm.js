@@ -9,10 +9,11 @@ import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useSubmitStoreApplication } from '../../hooks/store/useOwnStore';
 import { useDestinationStore } from '../../state/destinationStore';
 import { DEFAULT_INTERVAL, replaceDayIntervals, WEEKDAYS } from '../../utils/storeProfile/hours';
+import BilingualFields from '../editors/BilingualFields';
 import FormCard from '../editors/FormCard';
-import NameFields from '../editors/NameFields';
 import SubmitFooter from '../editors/SubmitFooter';
 import SelectField from '../forms/SelectField';
+import IntroCard from '../layout/IntroCard';
 import Screen from '../layout/Screen';
 import Notice from '../ui/Notice';
 import SectionTitle from '../ui/SectionTitle';
@@ -74,7 +75,11 @@ export default function ApplicationForm({ title, store, cities }) {
           message={t('storeProfile.application.declined', { reason: getReasonText(store.statusReason) })}
         />
       ) : (
-        <Notice tone="primary" art="store" message={t('storeProfile.application.intro')} />
+        <IntroCard
+          art="store"
+          title={t('storeProfile.application.introTitle')}
+          message={t('storeProfile.application.intro')}
+        />
       )}
       <FormCard
         icon="storefront"
@@ -82,7 +87,7 @@ export default function ApplicationForm({ title, store, cities }) {
         hint={t('storeProfile.details.nameHint')}
       >
         <StoreTypeField form={form} />
-        <NameFields form={form} />
+        <BilingualFields form={form} />
       </FormCard>
       <FormCard
         icon="map"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/core/useFormat';
 import { useUpdateOwnStore } from '../../hooks/store/useOwnStore';
+import { isolateLeftToRight } from '../../utils/text';
 import Button from '../controls/Button';
 import SegmentedControl from '../controls/SegmentedControl';
 import IntroCard from '../layout/IntroCard';
@@ -34,14 +35,15 @@ export default function BusyModeSheet({ prepMinutes, onClose }) {
       <IntroCard
         art="cooking"
         title={formatMinutes(prepMinutes + extraMinutes)}
-        message={t('storeProfile.busy.preview', {
-          busyTime: formatMinutes(prepMinutes + extraMinutes),
-          usualTime: formatMinutes(prepMinutes),
-        })}
+        message={t('storeProfile.busy.preview', { usualTime: formatMinutes(prepMinutes) })}
       />
       <Section title={t('storeProfile.busy.extraTime')}>
         <SegmentedControl
-          options={EXTRA_MINUTES.map((value) => ({ value, label: formatMinutes(value) }))}
+          options={EXTRA_MINUTES.map((value) => ({
+            value,
+            label: formatMinutes(value),
+            shortLabel: isolateLeftToRight(`+${value}`),
+          }))}
           value={extraMinutes}
           onChange={setExtraMinutes}
         />

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { MINUTE_MS } from '../../constants/time';
 import { useFormat } from '../../hooks/core/useFormat';
 import { useServerTime } from '../../hooks/core/useServerTime';
-import ListRow from '../data/ListRow';
-import RowGroup from '../data/RowGroup';
+import Button from '../controls/Button';
+import ChoiceTile from '../controls/ChoiceTile';
+import IntroCard from '../layout/IntroCard';
 import Sheet from '../overlays/Sheet';
-import Text from '../ui/Text';
+import Row from '../ui/Row';
 
 const PAUSE_MINUTES = [15, 30, 60, 120];
 
@@ -21,29 +23,38 @@ export default function PauseSheet({ timeZone, onSelect, onClose }) {
     onSelect(changes);
   }
 
+  const footer = (
+    <Button
+      variant="destructiveTinted"
+      icon="power"
+      label={t('storeProfile.pause.indefinitely')}
+      onPress={() => selectChanges({ isAcceptingOrders: false })}
+    />
+  );
+
   return (
-    <Sheet title={t('storeProfile.pause.title')} onClose={onClose}>
-      <Text color="secondary">{t('storeProfile.pause.message')}</Text>
-      <RowGroup>
+    <Sheet title={t('storeProfile.pause.title')} footer={footer} onClose={onClose}>
+      <IntroCard
+        art="hourglass"
+        title={t('storeProfile.pause.duration')}
+        message={t('storeProfile.pause.message')}
+      />
+      <Row align="stretch" wrap>
         {PAUSE_MINUTES.map((pauseMinutes) => (
-          <ListRow
+          <ChoiceTile
             key={pauseMinutes}
-            icon="timer"
-            tone="warning"
-            title={t(`storeProfile.durations.${pauseMinutes}`)}
-            subtitle={t('storeProfile.pause.resumesAt', {
+            role="button"
+            label={t(`storeProfile.durations.${pauseMinutes}`)}
+            description={t('storeProfile.pause.resumesAt', {
               time: formatTime(now + pauseMinutes * MINUTE_MS, timeZone),
             })}
+            style={styles.duration}
             onPress={() => selectChanges({ pauseMinutes })}
           />
         ))}
-        <ListRow
-          icon="power"
-          tone="error"
-          title={t('storeProfile.pause.indefinitely')}
-          onPress={() => selectChanges({ isAcceptingOrders: false })}
-        />
-      </RowGroup>
+      </Row>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ duration: { flexBasis: '45%' } });

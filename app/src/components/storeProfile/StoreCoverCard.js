@@ -26,7 +26,6 @@ export default function StoreCoverCard({ store }) {
         title: t('storeProfile.cover.removeTitle'),
         message: t('storeProfile.cover.removeMessage'),
         confirmLabel: t('common.remove'),
-        cancelLabel: t('common.cancel'),
         isDestructive: true,
       }));
     if (isConfirmed) updateStore.mutate({ photoId: photo?.id ?? null });

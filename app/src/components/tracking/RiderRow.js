@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '../../utils/text';
+import { isolateText, joinDetails } from '../../utils/text';
 import Avatar from '../ui/Avatar';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';
@@ -21,7 +21,10 @@ export default function RiderRow({ rider, children }) {
           {isRated && <Text color="secondary">{rider.ratingAvg.toFixed(1)}</Text>}
         </Row>
         <Text variant="caption" color="hint">
-          {joinDetails(t(`common.vehicleTypes.${rider.vehicleType}`), rider.plateNumber)}
+          {joinDetails(
+            t(`common.vehicleTypes.${rider.vehicleType}`),
+            rider.plateNumber && isolateText(rider.plateNumber),
+          )}
         </Text>
       </Column>
       {children}

@@ -20,7 +20,10 @@ export function usePartnerText() {
     getSummary: (kind, partner) =>
       kind === 'stores'
         ? joinDetails(t(`common.storeTypes.${partner.type}`), isolateText(partner.addressLine))
-        : joinDetails(t(`common.vehicleTypes.${partner.vehicleType}`), partner.plateNumber),
+        : joinDetails(
+            t(`common.vehicleTypes.${partner.vehicleType}`),
+            partner.plateNumber && isolateText(partner.plateNumber),
+          ),
     getReasonText,
     listReasonOptions: (status) =>
       PRESET_REASONS[status].map((value) => ({ value, label: getReasonText(value) })),

@@ -7,8 +7,8 @@ import { useApiForm } from '../../../hooks/forms/useApiForm';
 import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
 import { showToast } from '../../../state/overlayStore';
 import { buildCityFormValues } from '../../../utils/admin/cityForm';
+import BilingualFields from '../../editors/BilingualFields';
 import FormCard from '../../editors/FormCard';
-import NameFields from '../../editors/NameFields';
 import SubmitFooter from '../../editors/SubmitFooter';
 import IntroCard from '../../layout/IntroCard';
 import Screen from '../../layout/Screen';
@@ -56,7 +56,7 @@ export default function CityForm({ title, city, countries }) {
         title={t('cities.editor.identity.title')}
         hint={t('cities.editor.identity.subtitle')}
       >
-        <NameFields form={form} />
+        <BilingualFields form={form} />
         <CountryFields
           form={form}
           countries={countries}

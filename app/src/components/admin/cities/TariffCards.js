@@ -1,10 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import FieldPair from '../../editors/FieldPair';
 import FormCard from '../../editors/FormCard';
 import FormField from '../../forms/FormField';
-import Row from '../../ui/Row';
 
 /** The commission, rider pay and parcel price fields of the city editor. */
 export default function TariffCards({ form }) {
@@ -16,7 +15,7 @@ export default function TariffCards({ form }) {
     hint: t(`cities.editor.${key}.subtitle`),
   });
   const renderAmountFields = (...names) => (
-    <Row gap="md" align="flex-start">
+    <FieldPair>
       {names.map((name) => (
         <FormField
           key={name}
@@ -24,10 +23,9 @@ export default function TariffCards({ form }) {
           name={name}
           currency={currency}
           label={t(`cities.editor.${name}`)}
-          style={styles.field}
         />
       ))}
-    </Row>
+    </FieldPair>
   );
 
   return (
@@ -57,5 +55,3 @@ export default function TariffCards({ form }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ field: { flex: 1 } });

@@ -8,6 +8,7 @@ import { useFormat } from '../../../hooks/core/useFormat';
 import { INLINE_ERROR } from '../../../hooks/core/useMutationErrorToast';
 import { useApiForm } from '../../../hooks/forms/useApiForm';
 import { showToast } from '../../../state/overlayStore';
+import { parseTypedAmount } from '../../../utils/deals/amounts';
 import { compareAmounts, isZeroAmount } from '../../../utils/money';
 import { listActiveLines } from '../../../utils/orders/lines';
 import ArtSelector from '../../controls/ArtSelector';
@@ -26,11 +27,14 @@ function AmountSuggestions({ order, refundableAmount, value, onChange }) {
   const { t } = useTranslation();
   const { getTranslation } = useFormat();
   const lines = listActiveLines(order).slice(0, MAX_LINE_SUGGESTION_COUNT);
-  const suggestions = [
-    { key: 'everything', label: t('admin.refund.everything'), amount: refundableAmount },
+  const parts = [
     { key: 'deliveryFee', label: t('orders.breakdown.deliveryFee'), amount: order.deliveryFee },
     ...lines.map((line) => ({ key: line.id, label: getTranslation(line), amount: line.lineTotal })),
-  ].filter(({ amount }) => !isZeroAmount(amount) && compareAmounts(amount, refundableAmount) <= 0);
+  ];
+  const suggestions = [
+    { key: 'everything', label: t('admin.refund.everything'), amount: refundableAmount },
+    ...parts.filter(({ amount }) => !isZeroAmount(amount) && compareAmounts(amount, refundableAmount) < 0),
+  ];
 
   return (
     <Row wrap>
@@ -53,6 +57,8 @@ export default function RefundSheet({ order, refundableAmount, onClose }) {
     fieldsByErrorCode: { refund_too_large: 'amount' },
   });
   const [amount, bearer] = useWatch({ control: form.control, name: ['amount', 'bearer'] });
+  const typedAmount = parseTypedAmount(amount, order.currency);
+  const amountText = formatMoney(typedAmount, order.currency);
   const setValue = (name, value) => form.setValue(name, value, { shouldValidate: true });
   const bearerOptions = Object.entries(ART_BY_BEARER)
     .filter(([value]) => value !== 'store' || order.store)
@@ -61,15 +67,12 @@ export default function RefundSheet({ order, refundableAmount, onClose }) {
   async function submitRefund(refund) {
     await refundOrder.mutateAsync({ ...refund, idempotencyKey });
     onClose();
-    showToast({
-      message: t('admin.actions.refund.done', { amount: formatMoney(refund.amount, order.currency) }),
-    });
+    showToast({ message: t('admin.actions.refund.done', { amount: amountText }) });
   }
 
-  const submitLabel =
-    Number(amount) > 0
-      ? t('admin.refund.submit', { amount: formatMoney(amount, order.currency) })
-      : t('admin.actions.refund.label');
+  const submitLabel = isZeroAmount(typedAmount)
+    ? t('admin.actions.refund.label')
+    : t('admin.refund.submit', { amount: amountText });
 
   return (
     <Sheet
@@ -89,7 +92,7 @@ export default function RefundSheet({ order, refundableAmount, onClose }) {
       <AmountSuggestions
         order={order}
         refundableAmount={refundableAmount}
-        value={amount}
+        value={typedAmount}
         onChange={(value) => setValue('amount', value)}
       />
       <Text weight="medium" color="secondary">

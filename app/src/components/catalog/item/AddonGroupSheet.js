@@ -5,14 +5,12 @@ import { StyleSheet } from 'react-native';
 import { useApiForm } from '../../../hooks/forms/useApiForm';
 import { clampChoiceRange, EMPTY_OPTION } from '../../../utils/catalog/addons';
 import Button from '../../controls/Button';
-import QuantityStepper from '../../controls/QuantityStepper';
-import FormCard from '../../editors/FormCard';
-import NameFields from '../../editors/NameFields';
+import BilingualFields from '../../editors/BilingualFields';
 import SubmitFooter from '../../editors/SubmitFooter';
 import Sheet from '../../overlays/Sheet';
 import Row from '../../ui/Row';
-import Text from '../../ui/Text';
 import AddonOptionCard from './AddonOptionCard';
+import ChoiceRangeField from './ChoiceRangeField';
 
 /** Edits one add-on group. `onRemove` is omitted for a new one. */
 export default function AddonGroupSheet({ group, currency, onConfirm, onRemove, onClose }) {
@@ -21,20 +19,6 @@ export default function AddonGroupSheet({ group, currency, onConfirm, onRemove, 
   const { fields: options, append, remove } = useFieldArray({ control: form.control, name: 'options' });
   const [min, max] = useWatch({ control: form.control, name: ['min', 'max'] });
   const range = clampChoiceRange({ min, max }, options.length);
-
-  const renderStepper = (name, bounds) => (
-    <Row>
-      <Text variant="bodyLarge" grow>
-        {t(`catalog.addons.${name}`)}
-      </Text>
-      <QuantityStepper
-        name={t(`catalog.addons.${name}`)}
-        value={range[name]}
-        onChange={(value) => form.setValue(name, value, { shouldDirty: true })}
-        {...bounds}
-      />
-    </Row>
-  );
 
   return (
     <Sheet
@@ -50,9 +34,13 @@ export default function AddonGroupSheet({ group, currency, onConfirm, onRemove, 
       onClose={onClose}
     >
       <Row align="flex-start">
-        <NameFields form={form} style={styles.field} />
+        <BilingualFields form={form} style={styles.field} />
       </Row>
-      <Text variant="subtitle">{t('catalog.addons.options')}</Text>
+      <ChoiceRangeField
+        range={range}
+        optionCount={options.length}
+        onChange={(name, value) => form.setValue(name, value, { shouldDirty: true })}
+      />
       {options.map((option, index) => (
         <AddonOptionCard
           key={option.id}
@@ -71,15 +59,6 @@ export default function AddonGroupSheet({ group, currency, onConfirm, onRemove, 
           onPress={() => append(EMPTY_OPTION)}
         />
       )}
-      <FormCard
-        icon="options"
-        tone="warning"
-        title={t('catalog.addons.limits')}
-        hint={t(range.min > 0 ? 'catalog.addons.requiredHint' : 'catalog.addons.optionalHint')}
-      >
-        {renderStepper('min', { min: 0, max: range.max })}
-        {renderStepper('max', { min: 1, max: options.length })}
-      </FormCard>
       {onRemove && (
         <Button
           compact

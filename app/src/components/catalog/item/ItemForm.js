@@ -9,8 +9,8 @@ import { useDeleteItem, useSaveItem } from '../../../hooks/store/useOwnCatalog';
 import { showToast } from '../../../state/overlayStore';
 import Toggle from '../../controls/Toggle';
 import ListRow from '../../data/ListRow';
+import BilingualFields from '../../editors/BilingualFields';
 import FormCard from '../../editors/FormCard';
-import NameFields from '../../editors/NameFields';
 import PhotoField from '../../editors/PhotoField';
 import SubmitFooter from '../../editors/SubmitFooter';
 import FormField from '../../forms/FormField';
@@ -95,7 +95,7 @@ export default function ItemForm({ title, store, sections, item, defaultSectionI
         />
       </Card>
       <FormCard icon="pricetag" title={t('catalog.item.basics')} hint={t('catalog.item.basicsHint')}>
-        <NameFields form={form} />
+        <BilingualFields form={form} />
         <FormField form={form} name="price" currency={store.currency} label={t('catalog.fields.price')} />
         <SectionField form={form} sections={sections} />
       </FormCard>
@@ -106,20 +106,7 @@ export default function ItemForm({ title, store, sections, item, defaultSectionI
         title={t('catalog.item.more')}
         hint={t('catalog.item.moreHint')}
       >
-        <FormField
-          multiline
-          form={form}
-          name="descriptionEn"
-          direction="ltr"
-          label={t('catalog.fields.descriptionEn')}
-        />
-        <FormField
-          multiline
-          form={form}
-          name="descriptionAr"
-          direction="rtl"
-          label={t('catalog.fields.descriptionAr')}
-        />
+        <BilingualFields isOptional multiline form={form} name="description" />
         <FormField
           form={form}
           name="sku"

@@ -60,7 +60,7 @@ export default function StoreCouponSheet({ coupon, city, onClose }) {
               icon="language"
               tone="secondary"
               title={coupon[fieldName]}
-              subtitle={t(`dealEditor.fields.${fieldName}`)}
+              subtitle={t(`catalog.fields.${fieldName}`)}
             />
           ))}
       </RowGroup>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../../constants/theme';
 import inputRules from '../../../services/generated/inputRules.json';
 import { removeAtIndex, replaceAtIndex } from '../../../utils/lists';
 import {
@@ -13,6 +12,7 @@ import {
 } from '../../../utils/storeProfile/hours';
 import Button from '../../controls/Button';
 import SegmentedControl from '../../controls/SegmentedControl';
+import FieldGroup from '../../editors/FieldGroup';
 import DateTimeField from '../../forms/DateTimeField';
 import Column from '../../ui/Column';
 import Row from '../../ui/Row';
@@ -32,8 +32,16 @@ export default function IntervalsEditor({ intervals, onChange }) {
   const mode = getMode(intervals);
 
   const renderInterval = (interval, index) => (
-    <Column key={index} gap="sm">
-      <Row>
+    <FieldGroup
+      key={index}
+      title={t('storeProfile.hours.interval', { number: index + 1 })}
+      accessory={
+        isOvernight(interval) && <Tag tone="info" icon="moon" label={t('storeProfile.hours.overnight')} />
+      }
+      removeLabel={t('storeProfile.hours.removeInterval', { number: index + 1 })}
+      onRemove={intervals.length > 1 ? () => onChange(removeAtIndex(intervals, index)) : undefined}
+    >
+      <Row wrap>
         {['open', 'close'].map((boundary) => (
           <DateTimeField
             key={boundary}
@@ -45,22 +53,7 @@ export default function IntervalsEditor({ intervals, onChange }) {
           />
         ))}
       </Row>
-      {(isOvernight(interval) || intervals.length > 1) && (
-        <Row wrap>
-          {isOvernight(interval) && <Tag tone="info" icon="moon" label={t('storeProfile.hours.overnight')} />}
-          {intervals.length > 1 && (
-            <Button
-              compact
-              variant="destructiveText"
-              icon="trash-outline"
-              label={t('common.remove')}
-              style={styles.removeButton}
-              onPress={() => onChange(removeAtIndex(intervals, index))}
-            />
-          )}
-        </Row>
-      )}
-    </Column>
+    </FieldGroup>
   );
 
   return (
@@ -87,7 +80,4 @@ export default function IntervalsEditor({ intervals, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({
-  field: { flex: 1 },
-  removeButton: { marginStart: 'auto', marginVertical: -spacing.sm, paddingHorizontal: spacing.xs },
-});
+const styles = StyleSheet.create({ field: { flexGrow: 1, minWidth: '48%' } });

@@ -9,8 +9,8 @@ import TransferSheet from '../../../components/settlement/TransferSheet';
 import GroupedQueryList from '../../../components/states/GroupedQueryList';
 import Notice from '../../../components/ui/Notice';
 import Row from '../../../components/ui/Row';
-import SectionTitle from '../../../components/ui/SectionTitle';
 import BalanceSkeleton from '../../../components/wallet/BalanceSkeleton';
+import { useFormat } from '../../../hooks/core/useFormat';
 import { useAccountName } from '../../../hooks/settlement/useAccountName';
 import { useSettlementAccount, useSettlementEntries } from '../../../hooks/settlement/useSettlement';
 import { compareAmounts, isZeroAmount } from '../../../utils/money';
@@ -41,7 +41,6 @@ function AccountSummary({ account }) {
       {account.isDeleted && (
         <Notice tone="info" icon="information-circle" message={t('settlement.deletedNotice')} />
       )}
-      <SectionTitle title={t('settlement.history')} />
     </>
   );
 }
@@ -49,6 +48,7 @@ function AccountSummary({ account }) {
 export default function SettlementAccountScreen({ route }) {
   const { partyId, timeZone } = route.params;
   const { t } = useTranslation();
+  const { formatDay } = useFormat();
   const getAccountName = useAccountName();
   const accountQuery = useSettlementAccount(partyId);
   const entriesQuery = useSettlementEntries(partyId);
@@ -76,6 +76,7 @@ export default function SettlementAccountScreen({ route }) {
         query={combineListQuery(entriesQuery, accountQuery)}
         header={account && <AccountSummary account={account} />}
         skeleton={account ? undefined : <BalanceSkeleton />}
+        getGroupTitle={(entry) => formatDay(entry.at, timeZone)}
         renderRow={(entry) => <SettlementEntryRow entry={entry} timeZone={timeZone} />}
       />
       {transferKind !== null && (

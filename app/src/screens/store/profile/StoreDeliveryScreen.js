@@ -1,12 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import FieldPair from '../../../components/editors/FieldPair';
 import FormCard from '../../../components/editors/FormCard';
 import FormField from '../../../components/forms/FormField';
 import StorePinField from '../../../components/storeProfile/fields/StorePinField';
 import StoreEditorFrame from '../../../components/storeProfile/StoreEditorFrame';
-import Row from '../../../components/ui/Row';
 import { useApiForm } from '../../../hooks/forms/useApiForm';
 import { findViolation } from '../../../utils/validation';
 
@@ -34,7 +33,6 @@ export default function StoreDeliveryScreen({ route }) {
       name={name}
       rule={{ required: true }}
       label={t(`storeProfile.delivery.${name}`)}
-      style={styles.field}
       {...fieldProps}
     />
   );
@@ -47,20 +45,20 @@ export default function StoreDeliveryScreen({ route }) {
         title={t('storeProfile.delivery.fees')}
         hint={t('storeProfile.delivery.feesHint')}
       >
-        <Row align="flex-start">
+        <FieldPair>
           {renderField('deliveryFee', { currency })}
           {renderField('minOrder', { currency })}
-        </Row>
+        </FieldPair>
       </FormCard>
       <FormCard
         icon="bicycle"
         title={t('storeProfile.delivery.reach')}
         hint={t('storeProfile.delivery.reachHint')}
       >
-        <Row align="flex-start">
+        <FieldPair>
           {renderField('prepMinutes', { suffix: t('storeProfile.delivery.minutesUnit') })}
           {renderField('deliveryRadiusKm', { suffix: t('storeProfile.delivery.kilometersUnit') })}
-        </Row>
+        </FieldPair>
       </FormCard>
       <StorePinField
         form={form}
@@ -70,7 +68,3 @@ export default function StoreDeliveryScreen({ route }) {
     </StoreEditorFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { flex: 1 },
-});

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import BilingualFields from '../../../components/editors/BilingualFields';
 import FormCard from '../../../components/editors/FormCard';
-import NameFields from '../../../components/editors/NameFields';
 import ContactFields from '../../../components/storeProfile/fields/ContactFields';
 import CuisinesField from '../../../components/storeProfile/fields/CuisinesField';
 import StoreEditorFrame from '../../../components/storeProfile/StoreEditorFrame';
@@ -23,7 +23,7 @@ export default function StoreDetailsScreen({ route }) {
         title={t('storeProfile.details.name')}
         hint={t('storeProfile.details.nameHint')}
       >
-        <NameFields form={form} />
+        <BilingualFields form={form} />
       </FormCard>
       <FormCard
         icon="pricetags"

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
-import ListRow from '../../../components/data/ListRow';
-import RowGroup from '../../../components/data/RowGroup';
+import ChoiceTile from '../../../components/controls/ChoiceTile';
 import Screen from '../../../components/layout/Screen';
 import PeriodSelector from '../../../components/sales/PeriodSelector';
 import SalesChartCard from '../../../components/sales/SalesChartCard';
@@ -12,6 +11,7 @@ import PayableCard from '../../../components/settlement/PayableCard';
 import EmptyState from '../../../components/states/EmptyState';
 import OwnStoreView from '../../../components/states/OwnStoreView';
 import QueryView from '../../../components/states/QueryView';
+import Row from '../../../components/ui/Row';
 import { spacing } from '../../../constants/theme';
 import { usePullToRefresh } from '../../../hooks/core/usePullToRefresh';
 import { useSalesPeriod, useSalesSummary } from '../../../hooks/settlement/useSales';
@@ -23,11 +23,11 @@ function SalesContent({ store, navigation }) {
   const summaryQuery = useSalesSummary(periodSelection.period);
   const refreshProps = usePullToRefresh(summaryQuery.refetch);
 
-  const renderLink = (key, icon, routeName, params) => (
-    <ListRow
-      icon={icon}
-      title={t(`sales.${key}.title`)}
-      subtitle={t(`sales.${key}.hint`)}
+  const renderLink = (key, art, routeName, params) => (
+    <ChoiceTile
+      role="button"
+      art={art}
+      label={t(`sales.${key}.title`)}
       onPress={() => navigation.navigate(routeName, params)}
     />
   );
@@ -57,14 +57,14 @@ function SalesContent({ store, navigation }) {
                 currency={summary.currency}
                 art="moneyBag"
               />
-              <RowGroup>
-                {renderLink('statement', 'document-text', 'Statement', {
+              <Row align="stretch">
+                {renderLink('statement', 'document', 'Statement', {
                   timeZone,
                   periodKey: periodSelection.period.key,
                 })}
                 {renderLink('history', 'receipt', 'OrderHistory')}
                 {renderLink('reviews', 'star', 'StoreReviews', { storeId: store.id })}
-              </RowGroup>
+              </Row>
               <TopItems items={summary.topItems} currency={summary.currency} storeType={store.type} />
             </>
           )}

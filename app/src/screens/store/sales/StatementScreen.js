@@ -9,7 +9,7 @@ import SettlementEntryRow from '../../../components/settlement/SettlementEntryRo
 import EmptyState from '../../../components/states/EmptyState';
 import GroupedQueryList from '../../../components/states/GroupedQueryList';
 import Row from '../../../components/ui/Row';
-import SectionTitle from '../../../components/ui/SectionTitle';
+import { useFormat } from '../../../hooks/core/useFormat';
 import {
   useSalesPeriod,
   useStatement,
@@ -23,6 +23,7 @@ const EXPORT_VARIANTS = { csv: 'secondary', xlsx: 'primary' };
 export default function StatementScreen({ route }) {
   const { timeZone, periodKey } = route.params;
   const { t } = useTranslation();
+  const { formatDay } = useFormat();
   const periodSelection = useSalesPeriod(timeZone, periodKey);
   const { period } = periodSelection;
   const statementQuery = useStatement(period);
@@ -49,14 +50,7 @@ export default function StatementScreen({ route }) {
       <PeriodSelector {...periodSelection} />
       <GroupedQueryList
         query={combineListQuery(entriesQuery, statementQuery)}
-        header={
-          statement && (
-            <>
-              <StatementCard statement={statement} period={period} />
-              <SectionTitle title={t('sales.statement.entries')} />
-            </>
-          )
-        }
+        header={statement && <StatementCard statement={statement} period={period} />}
         skeleton={statement ? undefined : <SalesSkeleton />}
         emptyState={
           <EmptyState
@@ -65,6 +59,7 @@ export default function StatementScreen({ route }) {
             message={t('sales.statement.empty.message')}
           />
         }
+        getGroupTitle={(entry) => formatDay(entry.at, timeZone)}
         renderRow={(entry) => <SettlementEntryRow entry={entry} timeZone={timeZone} />}
       />
     </Screen>
