@@ -10,7 +10,7 @@ const {
   signInAsAdmin,
   signInAsStore,
 } = require('../support/scenario');
-const { captureQueryStates, captureScreen } = require('../support/screenshots');
+const { captureOverlay, captureQueryStates, captureScreen } = require('../support/screenshots');
 
 const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible();
 const scrollToText = (page, text) =>
@@ -98,6 +98,7 @@ test('order in progress, then cancelled', async ({ openApp }) => {
   const page = await openApp({ account: await signInAsAdmin() });
   await openOrder(page, order);
   await captureScreen(page, 'admin/order');
+  await captureOverlay(page, 'admin/waive-code', getLastButton(page, 'Waive code'));
   await captureQueryStates(page, 'admin/order');
   await getLastButton(page, 'Cancel order').click();
   await page.getByRole('radio').first().click();
@@ -105,6 +106,7 @@ test('order in progress, then cancelled', async ({ openApp }) => {
   await getLastButton(page, 'Cancel order').click();
   await waitForText(page, 'Pay the store anyway');
   await captureScreen(page, 'admin/order-cancelled');
+  await captureOverlay(page, 'admin/approve-pay', getLastButton(page, /^Approve/));
 });
 
 test('reported problem and refund', async ({ openApp }) => {
@@ -115,6 +117,9 @@ test('reported problem and refund', async ({ openApp }) => {
   await openOrder(page, order);
   await captureScreen(page, 'admin/order-problem');
   await getLastButton(page, 'Refund').click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('9999');
+  await getLastButton(page, /^Refund EGP/).click();
+  await captureScreen(page, 'admin/refund-invalid');
   await getLastButton(page, 'Delivery fee').click();
   await captureScreen(page, 'admin/refund');
   await getLastButton(page, /^Refund EGP/).click();
@@ -159,6 +164,7 @@ test('cities', async ({ openApp }) => {
   await openTab(page, 'Cities');
   await waitForText(page, 'Kuwait City');
   await captureScreen(page, 'admin/cities');
+  await captureOverlay(page, 'admin/close-city', page.getByRole('switch', { name: 'Cairo is open' }));
   await captureQueryStates(page, 'admin/cities');
   await getLastButton(page, /^Cairo/).click();
   await waitForText(page, 'Name and country');

@@ -2,7 +2,7 @@ const { getLastButton, openTab } = require('../support/controls');
 const { buildCsvFile, chooseFile } = require('../support/files');
 const { expect, test } = require('../support/fixtures');
 const { createStore, signInAsStore } = require('../support/scenario');
-const { captureQueryStates, captureScreen } = require('../support/screenshots');
+const { captureOverlay, captureQueryStates, captureScreen } = require('../support/screenshots');
 
 const PRICE_LIST = [
   'Section,Name,الاسم,Price',
@@ -49,8 +49,12 @@ test('item editor', async ({ openApp }) => {
   await captureScreen(page, 'catalog/item-editor');
   await getLastButton(page, 'Delete item').scrollIntoViewIfNeeded();
   await captureScreen(page, 'catalog/item-editor-end');
+  await captureOverlay(page, 'catalog/delete-item', getLastButton(page, 'Delete item'));
   await getLastButton(page, /^Size/).click();
   await captureScreen(page, 'catalog/addon-group');
+  await getLastButton(page, 'Add a choice').click();
+  await getLastButton(page, 'Use these choices').click();
+  await captureScreen(page, 'catalog/addon-group-invalid');
 });
 
 test('empty catalog', async ({ openApp }) => {

@@ -8,7 +8,7 @@ const {
   signInAsAdmin,
   signInAsSeedUser,
 } = require('../support/scenario');
-const { captureQueryStates, captureScreen } = require('../support/screenshots');
+const { captureOverlay, captureQueryStates, captureScreen } = require('../support/screenshots');
 
 const scrollTo = (locator) => locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
@@ -80,6 +80,9 @@ test('store deals', async ({ openApp }) => {
 
   await getButton(page, 'New deal').click();
   await page.getByRole('radio', { name: 'With a code' }).click();
+  await page.getByLabel('Percent off').fill('150');
+  await getButton(page, 'Publish').click();
+  await captureScreen(page, 'deals/coupon-editor-invalid');
   await page.getByRole('textbox', { name: 'Code' }).fill(`IFTAR${Date.now() % 10_000}`);
   await page.getByLabel('Percent off').fill('25');
   await page.getByLabel('Title in English').fill('Iftar for the family');
@@ -98,8 +101,8 @@ test('store deals', async ({ openApp }) => {
   await captureScreen(page, 'deals/store-deals');
   await captureQueryStates(page, 'deals/store-deals');
   await getButton(page, 'Iftar for the family').click();
+  await captureOverlay(page, 'deals/end-deal', getButton(page, 'End this deal'));
   await getButton(page, 'End this deal').click();
-  await captureScreen(page, 'deals/end-deal');
   await getButton(page, 'End now').click();
   await expect(page.getByText('No deals running')).toBeVisible();
 });
@@ -115,6 +118,17 @@ test('admin coupons and rewards', async ({ openApp }) => {
   await captureScreen(page, 'deals/admin-rewards');
   await getButton(page, 'Edit reward rules').click();
   await captureScreen(page, 'deals/reward-rule-editor');
+});
+
+test('admin view of store deals', async ({ openApp }) => {
+  const page = await openApp({ account: await signInAsAdmin() });
+  await openTab(page, 'Deals');
+  await page.getByRole('radio', { name: 'By stores' }).click();
+  await expect(page.getByText('SUSHI15')).toBeVisible();
+  await captureScreen(page, 'deals/admin-store-deals');
+  await getButton(page, 'SUSHI15').click();
+  await captureScreen(page, 'deals/admin-store-deal');
+  await captureOverlay(page, 'deals/revoke-deal', getButton(page, 'Stop this deal'));
 });
 
 test('admin flash sales', async ({ openApp }) => {

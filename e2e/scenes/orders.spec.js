@@ -110,9 +110,20 @@ test('orders: list, parcel, scheduled and rejected', async ({ openApp }) => {
 });
 
 test('board: empty', async ({ openApp }) => {
-  const page = await openApp({ account: await createStore() });
+  const account = await createStore();
+  const page = await openApp({ account });
+  await expect(getExactButton(page, 'Add your items')).toBeVisible();
+  await captureScreen(page, 'board/no-items');
+
+  const section = await account.api.post('/my-store/sections', { nameEn: 'Savory' });
+  await account.api.post('/my-store/items', { sectionId: section.id, nameEn: 'Cheese feteer', price: '85' });
+  await page.reload();
   await expect(page.getByText('No new orders')).toBeVisible();
   await captureScreen(page, 'board/empty');
+  await page.getByRole('switch', { name: 'Taking orders' }).click();
+  await getExactButton(page, /^30 min/).click();
+  await expect(page.getByText('Orders are paused')).toBeVisible();
+  await captureScreen(page, 'board/paused');
 
   await openTab(page, 'Sales');
   await getExactButton(page, /^Reviews/).click();
@@ -128,7 +139,7 @@ test('board: orders and a missing item', async ({ openApp }) => {
   await placeOrder(customer, store.store);
   await placeScheduledOrder(customer, store.store);
   const page = await openApp({ account: store });
-  await expect(getExactButton(page, /2 new orders/)).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'New 2' })).toBeVisible();
   await captureScreen(page, 'board/new');
   await captureQueryStates(page, 'board/new');
   await getExactButton(page, 'Reject').first().click();
@@ -158,4 +169,6 @@ test('board: orders and a missing item', async ({ openApp }) => {
   const tabletPage = await openApp({ account: store, viewport: TABLET_VIEWPORT });
   await expect(getExactButton(tabletPage, 'Mark ready')).toBeVisible();
   await captureScreen(tabletPage, 'board/tablet');
+  await openTab(tabletPage, 'Sales');
+  await captureScreen(tabletPage, 'board/tablet-sales');
 });

@@ -14,6 +14,8 @@ const {
 } = require('../support/scenario');
 const { captureQueryStates, captureScreen } = require('../support/screenshots');
 
+const getWrongPin = (order) => (order.deliveryPin === '0000' ? '1111' : '0000');
+
 async function createOrder(status, fields) {
   const [customer, store] = [await createCustomer(), await signInAsStore()];
   const { items } = await customer.api.get(`/stores/${store.store.id}/items?limit=3`);
@@ -68,9 +70,7 @@ test('rider goods job', async ({ openApp }) => {
   await captureQueryStates(page, 'rider/job');
 
   await getExactButton(page, 'Delivered').click();
-  await page
-    .getByRole('textbox', { name: 'Delivery code' })
-    .fill(order.deliveryPin === '0000' ? '1111' : '0000');
+  await page.getByRole('textbox', { name: 'Delivery code' }).fill(getWrongPin(order));
   await getExactButton(page, 'Cash collected').click();
   await expect(page.getByText('4 tries left')).toBeVisible();
   await captureScreen(page, 'rider/delivery');
@@ -91,7 +91,7 @@ test('rider parcel job', async ({ openApp }) => {
   await expect(page.getByText('Go to the sender')).toBeVisible();
   await captureScreen(page, 'rider/parcel-job');
   await getExactButton(page, 'Parcel').click();
-  await captureScreen(page, 'rider/parcel-contents');
+  await captureScreen(page, 'rider/job-summary');
   await getExactButton(page, 'Close').click();
   await getExactButton(page, 'Leave job').click();
   await captureScreen(page, 'rider/leave-job');
@@ -101,6 +101,24 @@ test('rider parcel job', async ({ openApp }) => {
   await admin.api.patch(`/orders/${order.id}/status`, { status: 'cancelled', reason: 'Sender is away' });
   await expect(page.getByText('This job was cancelled')).toBeVisible();
   await captureScreen(page, 'rider/job-cancelled');
+});
+
+test('rider with a locked delivery code', async ({ openApp }) => {
+  const rider = await createRider();
+  const { store, order } = await createOrder('ready', { requirePin: true });
+  await advanceOrder(order, 'picked_up', { store, rider });
+  const { remainingPinAttempts } = await rider.api.get(`/orders/${order.id}`);
+  const delivery = { status: 'delivered', cashCollected: true, pin: getWrongPin(order) };
+  for (let attempt = 0; attempt < remainingPinAttempts; attempt += 1) {
+    await expect(rider.api.patch(`/orders/${order.id}/status`, delivery)).rejects.toThrow(/pin_/);
+  }
+  const page = await openApp({ account: rider, point: rider.point });
+  await openTab(page, 'Active job');
+  await getExactButton(page, 'Delivered').click();
+  await captureScreen(page, 'rider/delivery-locked');
+  await getExactButton(page, 'Report a problem').click();
+  await getExactButton(page, 'Send report').click();
+  await captureScreen(page, 'rider/problem-invalid');
 });
 
 test('rider earnings', async ({ openApp }) => {

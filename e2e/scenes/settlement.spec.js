@@ -71,4 +71,8 @@ test('settlement', async ({ openApp }) => {
   await captureQueryStates(page, 'settlement/account');
   await page.getByRole('button', { name: 'Record deposit' }).click();
   await captureScreen(page, 'settlement/deposit');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('999999');
+  await page.getByRole('button', { name: 'Confirm deposit' }).click();
+  await expect(page.getByRole('alert').first()).toBeVisible();
+  await captureScreen(page, 'settlement/deposit-refused');
 });

@@ -59,7 +59,16 @@ test('opening hours', async ({ openApp }) => {
   await captureScreen(page, 'storeProfile/hours');
   await page.getByRole('button', { name: 'Friday' }).click();
   await captureScreen(page, 'storeProfile/day-sheet');
+  await page
+    .getByRole('button', { name: /^Closes/ })
+    .first()
+    .click();
+  await page.getByLabel('time', { exact: true }).fill('15:00');
+  await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Use these hours' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByText('Shifts overlap').waitFor();
+  await captureScreen(page, 'storeProfile/hours-overlap');
   await page.getByRole('button', { name: /^Ramadan/ }).click();
   await captureScreen(page, 'storeProfile/override-sheet');
 });
