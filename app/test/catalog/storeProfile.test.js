@@ -64,6 +64,16 @@ describe('editors', () => {
     expect(listUpdates()).toMatchObject([{ cuisines: ['bakery'] }]);
   });
 
+  test('a phone number gets the calling code of the store’s country', async () => {
+    const store = { ...STORE, phone: null, city: { ...STORE.city, country: 'KW' } };
+    await renderOperatorScreen(StoreDetails, { store });
+
+    await enterText('Store phone (optional)', '22456789');
+    await pressButton('Save');
+
+    expect(listUpdates()).toMatchObject([{ phone: '+96522456789' }]);
+  });
+
   test('delivery settings are sent in the types of the API', async () => {
     await renderOperatorScreen(StoreDelivery, { store: STORE });
     await enterText('Delivery fee', '12.5');
@@ -119,6 +129,14 @@ describe('opening hours', () => {
     expect(listUpdates()[0].hoursOverrides).toEqual([
       { label: 'Eid', startsOn: '2027-01-14', endsOn: '2027-01-14', intervals: [] },
     ]);
+  });
+
+  test('the day whose shifts overlap is marked', async () => {
+    server.setRoutes({ 'PATCH /my-store': buildRefusal('hours_overlap', { day: 1 }) });
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: /^Monday.*Shifts overlap$/ })).toBeOnTheScreen();
   });
 
   test('overlapping hours are explained', async () => {

@@ -14,20 +14,23 @@ import Text from '../ui/Text';
 import FormField from './FormField';
 import OptionSheet from './OptionSheet';
 
-const DEFAULT_COUNTRY = 'EG';
+const FALLBACK_COUNTRY = 'EG';
 
-/** A FormField with a country picker. Its value is an international number, such as +201001234567, or empty. */
-export default function PhoneField({ form, name, ...fieldProps }) {
+/**
+ * A FormField with a country picker, which starts at `defaultCountry` or else at the country of the browsed city.
+ * Its value is an international number, such as +201001234567, or empty.
+ */
+export default function PhoneField({ form, name, defaultCountry, ...fieldProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isRtl } = useTheme();
   const cityCountry = useDestinationStore((state) => state.city?.country);
-  const [chosenCountry, setChosenCountry] = useState(
-    cityCountry in CALLING_CODES ? cityCountry : DEFAULT_COUNTRY,
-  );
+  const [chosenCountry, setChosenCountry] = useState(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const phone = splitPhone(useWatch({ control: form.control, name }) ?? '');
-  const country = phone.country ?? chosenCountry;
+  const country =
+    [phone.country, chosenCountry, defaultCountry, cityCountry].find((code) => code in CALLING_CODES) ??
+    FALLBACK_COUNTRY;
   const { isSubmitted } = form.formState;
 
   function changePhone(text, textCountry) {

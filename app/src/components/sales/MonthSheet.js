@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../hooks/core/useFormat';
 import ChoiceTile from '../controls/ChoiceTile';
 import Section from '../layout/Section';
+import TileGrid from '../layout/TileGrid';
 import Sheet from '../overlays/Sheet';
-import Row from '../ui/Row';
 
 export const MONTH_AND_YEAR_OPTIONS = { month: 'long', year: 'numeric' };
 
@@ -22,7 +21,6 @@ export default function MonthSheet({ months, selectedKey, onSelect, onClose }) {
       aria-label={formatLocalDate(startDate, MONTH_AND_YEAR_OPTIONS)}
       label={formatLocalDate(startDate, { month: 'long' })}
       selected={key === selectedKey}
-      style={styles.month}
       onPress={() => {
         onClose();
         onSelect(key);
@@ -34,16 +32,14 @@ export default function MonthSheet({ months, selectedKey, onSelect, onClose }) {
     <Sheet title={t('sales.chooseMonth')} onClose={onClose}>
       {[...new Set(months.map(getYear))].map((year) => (
         <Section key={year} title={year}>
-          <Row align="stretch" wrap>
+          <TileGrid>
             {months
               .filter((month) => getYear(month) === year)
               .reverse()
               .map(renderMonth)}
-          </Row>
+          </TileGrid>
         </Section>
       ))}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ month: { flexBasis: '30%', maxWidth: '32%', paddingHorizontal: 0 } });

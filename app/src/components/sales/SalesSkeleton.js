@@ -12,6 +12,7 @@ export default function SalesSkeleton() {
         <Skeleton height={150} shape="control" />
       </Card>
       <Skeleton height={100} shape="sheet" />
+      <Skeleton height={96} shape="card" />
       <RowGroupSkeleton rowCount={3} />
     </Column>
   );

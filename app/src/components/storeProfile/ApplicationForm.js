@@ -47,7 +47,7 @@ export default function ApplicationForm({ title, store, cities }) {
   const form = useApiForm({
     schemaName: 'StoreApplication',
     defaultValues: buildDefaultValues(store),
-    fieldsByErrorCode: { invalid_phone: 'phone', city_not_served: 'location', hours_overlap: 'hours' },
+    fieldsByErrorCode: { invalid_phone: 'phone', city_not_served: 'location' },
   });
   useDiscardGuard(form.hasUnsavedChanges);
 
@@ -102,7 +102,7 @@ export default function ApplicationForm({ title, store, cities }) {
           onChange={changeCity}
         />
         <StorePinField form={form} defaultPoint={city.center} />
-        <ContactFields form={form} />
+        <ContactFields form={form} country={city.country} />
       </FormCard>
       <SectionTitle title={t('storeProfile.hours.title')} />
       <WeeklyHoursField form={form} />

@@ -18,24 +18,24 @@ export function useApiForm({ schemaName, defaultValues, fieldsByErrorCode = {} }
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   const rulesByField = inputRules[schemaName];
 
-  function setServerError(fieldName, code, options) {
+  function setServerError(fieldName, { code, details }, options) {
     const isInvalidValue = code === 'validation_failed' && fieldName !== 'root';
     const message = isInvalidValue ? t('common.validation.invalid') : getErrorMessage({ code });
-    form.setError(fieldName, { type: 'server', code, message }, options);
+    form.setError(fieldName, { type: 'server', code, details, message }, options);
   }
 
   function showServerError({ code, details }) {
-    setServerError('root', code);
-    if (code in fieldsByErrorCode) setServerError(fieldsByErrorCode[code], code, { shouldFocus: true });
+    setServerError('root', { code, details });
+    if (code in fieldsByErrorCode) setServerError(fieldsByErrorCode[code], { code }, { shouldFocus: true });
     for (const fieldName of Object.keys(details.fields ?? {})) {
-      if (form.getValues(fieldName) !== undefined) setServerError(fieldName, 'validation_failed');
+      if (form.getValues(fieldName) !== undefined) setServerError(fieldName, { code: 'validation_failed' });
     }
   }
 
   // The form holds its errors as text, so they are produced again in the new language.
   const translateErrors = useEffectEvent(() => {
     for (const [fieldName, error] of Object.entries(errors)) {
-      if (error.type === 'server') setServerError(fieldName, error.code);
+      if (error.type === 'server') setServerError(fieldName, error);
       else form.trigger(fieldName);
     }
   });

@@ -6,11 +6,14 @@ import { subMonths } from 'date-fns/subMonths';
 import { addLocalDays } from '../format';
 
 const RECENT_DAY_COUNTS = [7, 30];
-const MONTH_COUNT = 24;
+const MONTHS_PER_YEAR = 12;
 
 export const DEFAULT_PERIOD_KEY = `days-${RECENT_DAY_COUNTS[0]}`;
 
-/** Returns the recent days up to the local date `today`, which have a `dayCount`, then the recent months. */
+/**
+ * Returns the recent days up to the local date `today`, which have a `dayCount`, then the months back to January
+ * of the previous year.
+ */
 export function listSalesPeriods(today) {
   const recentPeriods = RECENT_DAY_COUNTS.map((dayCount) => ({
     key: `days-${dayCount}`,
@@ -18,7 +21,8 @@ export function listSalesPeriods(today) {
     startDate: addLocalDays(today, 1 - dayCount),
     endDate: today,
   }));
-  const months = Array.from({ length: MONTH_COUNT }, (_, index) => {
+  const monthCount = MONTHS_PER_YEAR + parseISO(today).getMonth() + 1;
+  const months = Array.from({ length: monthCount }, (_, index) => {
     const month = subMonths(parseISO(today), index);
     return {
       key: format(month, 'yyyy-MM'),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import FormField from '../../forms/FormField';
 import PhoneField from '../../forms/PhoneField';
 
-export default function ContactFields({ form }) {
+export default function ContactFields({ form, country }) {
   const { t } = useTranslation();
   return (
     <>
@@ -17,6 +17,7 @@ export default function ContactFields({ form }) {
       <PhoneField
         form={form}
         name="phone"
+        defaultCountry={country}
         label={t('storeProfile.fields.phone')}
         hint={t('storeProfile.fields.phoneHint')}
       />

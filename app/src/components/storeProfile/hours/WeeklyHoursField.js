@@ -12,16 +12,21 @@ import RowGroup from '../../data/RowGroup';
 import FieldError from '../../forms/FieldError';
 import Column from '../../ui/Column';
 import Icon from '../../ui/Icon';
+import Tag from '../../ui/Tag';
 import Text from '../../ui/Text';
 import DayHoursSheet from './DayHoursSheet';
 
-function DayRow({ day, intervals, onPress }) {
+function DayRow({ day, intervals, error, onPress }) {
   const { formatIntervals, formatWeekday } = useHoursFormat();
   const lines = formatIntervals(intervals);
   const isOpen = intervals.length > 0;
 
   return (
-    <Touchable aria-label={joinDetails(formatWeekday(day), ...lines)} style={styles.row} onPress={onPress}>
+    <Touchable
+      aria-label={joinDetails(formatWeekday(day), ...lines, error)}
+      style={styles.row}
+      onPress={onPress}
+    >
       <Icon name={isOpen ? 'ellipse' : 'ellipse-outline'} size={10} color={isOpen ? 'successFill' : 'hint'} />
       <Text variant="label">{formatWeekday(day)}</Text>
       <Column grow align="flex-end">
@@ -30,6 +35,7 @@ function DayRow({ day, intervals, onPress }) {
             {line}
           </Text>
         ))}
+        {Boolean(error) && <Tag tone="error" icon="alert-circle" label={error} />}
       </Column>
       <Icon name="chevron-forward" size={18} color="hint" />
     </Touchable>
@@ -48,6 +54,8 @@ export default function WeeklyHoursField({ form }) {
     name: 'hours',
     rules: { required: t('storeProfile.hours.required') },
   });
+  const refusal = form.formState.errors.root;
+  const overlappingDay = refusal?.code === 'hours_overlap' ? refusal.details.day : undefined;
 
   return (
     <Column gap="xs">
@@ -57,6 +65,7 @@ export default function WeeklyHoursField({ form }) {
             key={day}
             day={day}
             intervals={getDayIntervals(hours, day)}
+            error={day === overlappingDay && t('storeProfile.hours.overlap')}
             onPress={() => setEditedDay(day)}
           />
         ))}

@@ -9,7 +9,7 @@ import { useApiForm } from '../../../hooks/forms/useApiForm';
 
 export default function StoreDetailsScreen({ route }) {
   const { t } = useTranslation();
-  const { type, nameEn, nameAr, cuisines, addressLine, phone } = route.params.store;
+  const { city, type, nameEn, nameAr, cuisines, addressLine, phone } = route.params.store;
   const form = useApiForm({
     schemaName: 'OwnStoreUpdate',
     defaultValues: { nameEn, nameAr, cuisines, addressLine, phone: phone ?? '' },
@@ -34,7 +34,7 @@ export default function StoreDetailsScreen({ route }) {
         <CuisinesField form={form} storeType={type} />
       </FormCard>
       <FormCard icon="call" tone="info" title={t('storeProfile.details.contact')}>
-        <ContactFields form={form} />
+        <ContactFields form={form} country={city.country} />
       </FormCard>
     </StoreEditorFrame>
   );
