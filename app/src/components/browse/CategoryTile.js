@@ -1,7 +1,8 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
 import { createStylesHook, useTheme } from '../../context/ThemeContext';
+import { useContentWidth } from '../../hooks/core/useContentWidth';
 import Touchable from '../controls/Touchable';
 import Art from '../ui/Art';
 import Text from '../ui/Text';
@@ -13,7 +14,7 @@ const MAX_TILE_SIZE = 72;
 export default function CategoryTile({ art, tint, label, isSelected = false, ...pressableProps }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const rowWidth = useWindowDimensions().width - 2 * spacing.lg;
+  const rowWidth = useContentWidth() - 2 * spacing.lg;
   const size = Math.min((rowWidth + spacing.md) / TILES_PER_ROW - spacing.md, MAX_TILE_SIZE);
 
   return (

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useOpenStore } from '../../hooks/browse/useOpenStore';
+import { useContentWidth } from '../../hooks/core/useContentWidth';
 import { useFormat } from '../../hooks/core/useFormat';
 import Button from '../controls/Button';
 import HorizontalScroll from '../layout/HorizontalScroll';
@@ -23,7 +24,7 @@ export default function StoreCarousel({ title, stores, getSubtitle, onOpenStore,
   const { t } = useTranslation();
   const openStore = useOpenStore();
   const { getTranslation } = useFormat();
-  const pageWidth = useWindowDimensions().width - 2 * spacing.lg;
+  const pageWidth = useContentWidth() - 2 * spacing.lg;
   const tileWidth = stores?.length === 1 ? pageWidth : TILE_WIDTH;
 
   function renderTile(store) {

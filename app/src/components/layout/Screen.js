@@ -4,8 +4,9 @@ import { use } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
+import { useContentWidth } from '../../hooks/core/useContentWidth';
 import { usePullToRefresh } from '../../hooks/core/usePullToRefresh';
 import OfflineBanner from '../states/OfflineBanner';
 import Footer from './Footer';
@@ -36,8 +37,8 @@ export default function Screen({
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const isFirstRoute = useNavigationState((state) => state.routes[0].key === route.key);
   const bottomInset = isTab ? 0 : insets.bottom;
-  const { width } = useWindowDimensions();
-  const sideInset = fullBleed || fullWidth ? 0 : Math.max(0, width - MAX_CONTENT_WIDTH) / 2;
+  const spareWidth = useWindowDimensions().width - useContentWidth();
+  const sideInset = fullBleed || fullWidth ? 0 : spareWidth / 2;
 
   return (
     <KeyboardAvoidingView

@@ -9,6 +9,7 @@ import FormCard from '../../../components/editors/FormCard';
 import Screen from '../../../components/layout/Screen';
 import EmptyState from '../../../components/states/EmptyState';
 import Text from '../../../components/ui/Text';
+import { spacing } from '../../../constants/theme';
 import { useReloadAccount, useUpdateAccount, useUser } from '../../../hooks/account/useAccount';
 import { usePartnerText } from '../../../hooks/admin/usePartnerText';
 import { isolateText } from '../../../utils/text';
@@ -93,4 +94,4 @@ export default function ApplicationStatusScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ summary: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({ summary: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm } });

@@ -58,7 +58,7 @@ function SalesContent({ store, navigation }) {
                 art="moneyBag"
               />
               <Row align="stretch">
-                {renderLink('statement', 'document', 'Statement', {
+                {renderLink('statement', 'banknote', 'Statement', {
                   timeZone,
                   periodKey: periodSelection.period.key,
                 })}
