@@ -41,6 +41,7 @@ class RefusalCause(StrEnum):
     ZERO_PRICE = auto()
     INVALID_STOCK = auto()
     TEXT_TOO_LONG = auto()
+    LOST_CHARACTERS = auto()
     FORMULA_ERROR = auto()
     ROUNDED_SKU = auto()
     SKU_TAKEN = auto()

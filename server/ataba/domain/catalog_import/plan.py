@@ -1,7 +1,7 @@
 """Compares a table with a catalog. The preview shows the resulting plan, and applying writes it."""
 
 from collections.abc import Sequence
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import uuid4
 
 from ataba.domain.catalog.limits import MAX_ITEM_COUNT
@@ -11,12 +11,13 @@ from ataba.domain.catalog_import.errors import RowError
 from ataba.domain.catalog_import.headers import ColumnMapping, suggest_mapping
 from ataba.domain.catalog_import.matching import ItemMatcher
 from ataba.domain.catalog_import.platforms import flatten_platform_export
-from ataba.domain.catalog_import.rows import ItemRow, RowParser
+from ataba.domain.catalog_import.rows import ItemRow, RowParser, validate_characters
 from ataba.domain.catalog_import.sections import SectionIndex
 from ataba.domain.catalog_import.tables import Row, Table, read_table
 from ataba.domain.catalog_import.text import clean_text
 
 LANGUAGE_SAMPLE_SIZE = 100
+TEXT_FIELD_NAMES = ("name_en", "name_ar", "description_en", "description_ar")
 
 
 class RowResult(NamedTuple):
@@ -91,13 +92,11 @@ class ItemBuilder:
         # Other systems write 0 for "no price yet", which would give the item away.
         if row.price == 0 and (previous_item is None or previous_item.price != 0):
             raise RowError(RefusalCause.ZERO_PRICE, ImportField.PRICE)
+        changed_texts = _collect_changed_texts(row, previous_item)
         item = self._position_item(row, previous_item)
         return item._replace(
+            **changed_texts,
             price=row.price,
-            name_en=_merge_text(item.name_en, row.name_en),
-            name_ar=_merge_text(item.name_ar, row.name_ar),
-            description_en=_merge_text(item.description_en, row.description_en),
-            description_ar=_merge_text(item.description_ar, row.description_ar),
             sku=row.sku or item.sku,
             in_stock=item.in_stock if row.in_stock is None else row.in_stock,
         )
@@ -118,6 +117,12 @@ class ItemBuilder:
         )
 
 
-def _merge_text(current_text: str, row_text: str) -> str:
-    is_unchanged = row_text in ("", current_text) or (current_text and row_text == clean_text(current_text))
-    return current_text if is_unchanged else row_text
+def _collect_changed_texts(row: ItemRow, item: CatalogItem | None) -> dict[str, Any]:
+    changed_texts = {}
+    for field_name in TEXT_FIELD_NAMES:
+        text = getattr(row, field_name)
+        if not text or (item is not None and text == clean_text(getattr(item, field_name))):
+            continue
+        validate_characters(text, field_name)
+        changed_texts[field_name] = text
+    return changed_texts

@@ -12,7 +12,7 @@ from ataba.domain.catalog_import.errors import RowError
 from ataba.domain.catalog_import.headers import ColumnMapping
 from ataba.domain.catalog_import.prices import PriceParser
 from ataba.domain.catalog_import.tables import Row, Table
-from ataba.domain.catalog_import.text import fold_sku, fold_text
+from ataba.domain.catalog_import.text import LOST_CHARACTERS_PATTERN, fold_sku, fold_text
 from ataba.domain.errors import ReasonCode, RefusalError
 from ataba.domain.text import normalize_digits
 
@@ -70,6 +70,12 @@ def validate_required_columns(mapping: ColumnMapping) -> None:
             ReasonCode.COLUMNS_MISSING,
             f"columns must include a name and a price, got {[field.value for field in mapping]}",
         )
+
+
+def validate_characters(text: str, field_name: str) -> None:
+    """Call it only for text that the import would write, so that any export imports back unchanged."""
+    if LOST_CHARACTERS_PATTERN.search(text):
+        raise RowError(RefusalCause.LOST_CHARACTERS, ImportField(field_name))
 
 
 class RowParser:

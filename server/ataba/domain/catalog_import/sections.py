@@ -6,7 +6,7 @@ from ataba.domain.catalog.limits import MAX_SECTION_COUNT
 from ataba.domain.catalog_import.catalog import CatalogSection
 from ataba.domain.catalog_import.enums import ImportField, RefusalCause
 from ataba.domain.catalog_import.errors import RowError
-from ataba.domain.catalog_import.rows import ItemRow
+from ataba.domain.catalog_import.rows import ItemRow, validate_characters
 from ataba.domain.catalog_import.text import fold_text
 
 # The section of a new item whose row names none.
@@ -47,6 +47,8 @@ class SectionIndex:
         if len(self.keys_by_id) >= MAX_SECTION_COUNT:
             field = ImportField.SECTION_EN if row.section_en else ImportField.SECTION_AR
             raise RowError(RefusalCause.TOO_MANY_SECTIONS, field, MAX_SECTION_COUNT)
+        validate_characters(row.section_en, ImportField.SECTION_EN)
+        validate_characters(row.section_ar, ImportField.SECTION_AR)
         names = (row.section_en, row.section_ar)
         name_en, name_ar = names if any(names) else DEFAULT_SECTION_NAMES
         if SLUG_PATTERN.fullmatch(name_en) and not row.item_id:

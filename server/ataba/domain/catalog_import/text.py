@@ -8,6 +8,8 @@ from ataba.domain.text import normalize_digits
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b-\x1f\x7f\ud800-\udfff]")
 # Maps letter variants that people use interchangeably, and drops tatweel and direction marks.
 FOLDING_TABLE = str.maketrans("أإآةى_’", "اااهي '", "\u0640\u200e\u200f\u061c")
+# Saving in an encoding that lacks a word's letters turns them into question marks or U+FFFD.
+LOST_CHARACTERS_PATTERN = re.compile(r"(?<![^\s\d(])\?\?|\ufffd")
 WHOLE_NUMBER_PATTERN = re.compile(r"(?P<integer>[0-9]+(?:[.,\s][0-9]{3})*)(?:[.,]00?)?")
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from ataba.domain.errors import RefusalError
-from tests.factories.catalog_files import list_item_values, plan_import
+from tests.factories.catalog_files import build_catalog_item, list_item_values, list_outcomes, plan_import
 
 ASCII_ROWS = "".join(f"Item {number},5\n" for number in range(20_000))
 
@@ -70,3 +70,27 @@ def test_unsupported_encoding_is_refused(content_name):
         plan_import(UNSUPPORTED_CONTENTS[content_name])
 
     assert raised.value.code == "file_encoding_unsupported"
+
+
+def test_name_saved_as_question_marks_does_not_replace_the_current_one():
+    content = "Name,Name (Arabic),Price\nTea,شاي 250 جم,12\n".encode("cp1252", errors="replace")
+
+    plan = plan_import(content, items=[build_catalog_item(name_ar="شاي 250 جم")])
+
+    assert list_outcomes(plan) == ["lost_characters"]
+
+
+def test_section_saved_as_question_marks_is_not_created():
+    plan = plan_import("Name,Section,Price\nCake,حلويات,12\n".encode("cp1252", errors="replace"))
+
+    assert (list_outcomes(plan), plan.new_sections) == (["lost_characters"], [])
+
+
+def test_question_marks_after_a_word_are_text():
+    assert list_outcomes(plan_import(build_csv("Hungry??? Box"))) == ["new"]
+
+
+def test_question_marks_that_the_item_already_has_are_unchanged():
+    plan = plan_import("Name,Price\n??? Box,10\n", items=[build_catalog_item(name_en="??? Box")])
+
+    assert list_outcomes(plan) == ["unchanged"]
