@@ -107,14 +107,15 @@ test('scrolling a 25,000-item catalog keeps a bounded number of tiles mounted', 
     });
   });
   await openStore(page, 'Al Shifa Pharmacy');
-  await page.getByText('Product 0', { exact: true }).hover();
+  const tileNames = page.getByText(/^Product \d+$/);
+  await tileNames.first().waitFor();
 
   const mountedCounts = [];
   while (loadedItemCount < 800) {
-    await page.mouse.wheel(0, 3000);
-    // The browser's list renders new rows only when the page is idle.
-    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve())));
-    mountedCounts.push(await page.getByText(/^Product \d+$/).count());
+    // After a wheel event Chromium defers the idle callbacks in which the list renders, so a script scrolls instead.
+    await tileNames.evaluateAll((elements) => elements.at(-1).scrollIntoView());
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    mountedCounts.push(await tileNames.count());
   }
 
   expect(Math.max(...mountedCounts)).toBeLessThan(150);
