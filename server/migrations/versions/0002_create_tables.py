@@ -800,6 +800,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("finished_at IS NULL"),
     )
     op.create_index(
+        "ix_orders_unfinished_by_time",
+        "orders",
+        ["placed_at", "number"],
+        unique=False,
+        postgresql_where=sa.text("finished_at IS NULL"),
+    )
+    op.create_index(
         "ix_orders_unfinished_by_store",
         "orders",
         ["store_id"],
@@ -1199,6 +1206,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_reviews_created_at_id"), "reviews", ["created_at", "id"], unique=False)
     op.create_index(
+        "ix_reviews_hidden_by_store",
+        "reviews",
+        ["store_id"],
+        unique=False,
+        postgresql_where=sa.text("is_hidden"),
+    )
+    op.create_index(
         "ix_reviews_hidden",
         "reviews",
         ["created_at", "id"],
@@ -1313,6 +1327,7 @@ def downgrade() -> None:
         postgresql_include=["store_stars", "quality_stars", "delivery_stars"],
         postgresql_where=sa.text("NOT is_hidden"),
     )
+    op.drop_index("ix_reviews_hidden_by_store", table_name="reviews", postgresql_where=sa.text("is_hidden"))
     op.drop_index("ix_reviews_hidden", table_name="reviews", postgresql_where=sa.text("is_hidden"))
     op.drop_index(op.f("ix_reviews_created_at_id"), table_name="reviews")
     op.drop_table("reviews")
@@ -1367,6 +1382,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_entries_subject_user_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_order_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
+    op.drop_index(
+        "ix_orders_unfinished_by_time", table_name="orders", postgresql_where=sa.text("finished_at IS NULL")
+    )
     op.drop_index(
         "ix_orders_unfinished_by_store", table_name="orders", postgresql_where=sa.text("finished_at IS NULL")
     )

@@ -45,6 +45,7 @@ class Order(Base):
         Index("ix_orders_payment_pending", "created_at", postgresql_where=IS_PAYMENT_PENDING),
         Index("ix_orders_unfinished_by_city", "city_id", "status", postgresql_where=IS_UNFINISHED),
         Index("ix_orders_unfinished_by_store", "store_id", postgresql_where=IS_UNFINISHED),
+        Index("ix_orders_unfinished_by_time", "placed_at", "number", postgresql_where=IS_UNFINISHED),
         Index("ix_orders_one_job_per_rider", "rider_id", unique=True, postgresql_where=IS_UNFINISHED),
     )
 

@@ -29,6 +29,7 @@ class Review(Base):
         ),
         Index(None, "created_at", "id"),
         Index("ix_reviews_hidden", "created_at", "id", postgresql_where=sql.text("is_hidden")),
+        Index("ix_reviews_hidden_by_store", "store_id", postgresql_where=sql.text("is_hidden")),
     )
 
     id: Mapped[PrimaryKey]
