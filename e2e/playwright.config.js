@@ -26,6 +26,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'tests', testDir: 'tests' },
+    { name: 'benchmarks', testDir: 'benchmarks', timeout: 600_000 },
     {
       name: 'screenshots-dispatch',
       testDir: 'scenes',

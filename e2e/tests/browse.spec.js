@@ -2,6 +2,7 @@ const { STORAGE_KEYS } = require('../../app/src/constants/storageKeys');
 const { openStore } = require('../support/browsing');
 const { getFirstButton, openTab } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
+const { scrollLargeCatalog } = require('../support/largeCatalog');
 const { createCustomer, getCity, placeOrder, signInAsStore } = require('../support/scenario');
 const { API_PORT } = require('../support/urls');
 
@@ -89,34 +90,8 @@ test('a cold start with no network shows saved stores, menus and orders, then re
 
 test('scrolling a 25,000-item catalog keeps a bounded number of tiles mounted', async ({ openApp }) => {
   const page = await openApp({ city: await getCity() });
-  let loadedItemCount = 0;
-  await page.route(/\/stores\/[^/]+\/items\?/, async (route) => {
-    const url = new URL(route.request().url());
-    const startIndex = Number(url.searchParams.get('cursor'));
-    const response = await route.fetch({ url: `${url.origin}${url.pathname}?limit=1` });
-    const [template] = (await response.json()).items;
-    const items = Array.from({ length: 200 }, (_, index) => ({
-      ...template,
-      id: `item-${startIndex + index}`,
-      nameEn: `Product ${startIndex + index}`,
-    }));
-    loadedItemCount = startIndex + items.length;
-    await route.fulfill({
-      response,
-      json: { items, nextCursor: loadedItemCount < 25_000 ? `${loadedItemCount}` : null },
-    });
-  });
-  await openStore(page, 'Al Shifa Pharmacy');
-  const tileNames = page.getByText(/^Product \d+$/);
-  await tileNames.first().waitFor();
 
-  const mountedCounts = [];
-  while (loadedItemCount < 800) {
-    // After a wheel event Chromium defers the idle callbacks in which the list renders, so a script scrolls instead.
-    await tileNames.evaluateAll((elements) => elements.at(-1).scrollIntoView());
-    await page.evaluate(() => new Promise(requestAnimationFrame));
-    mountedCounts.push(await tileNames.count());
-  }
+  const mountedTileCount = await scrollLargeCatalog(page, 800);
 
-  expect(Math.max(...mountedCounts)).toBeLessThan(150);
+  expect(mountedTileCount).toBeLessThan(150);
 });
