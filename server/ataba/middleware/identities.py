@@ -16,13 +16,15 @@ from ataba.services.core.batching import Batcher
 ResponseT = TypeVar("ResponseT")
 
 
-def authorize_session(session_id: UUID | None, roles: Collection[Role]) -> UUID:
-    """Return the id of the session's user, who must be approved in one of `roles`."""
+def authorize_session(session_id: UUID | None, allowed_roles: Collection[Role]) -> UUID:
+    """Return the id of the session's user, who must be approved in one of `allowed_roles`."""
     identity = _identity_batcher.process_input(session_id) if session_id else None
     if identity is None:
         raise RefusalError(ReasonCode.UNAUTHORIZED, "session is missing, has expired or was revoked")
-    if identity.role not in roles or not identity.is_approved:
-        raise RefusalError(ReasonCode.FORBIDDEN, f"user must have an approved role in: {', '.join(roles)}")
+    if identity.role not in allowed_roles or not identity.is_approved:
+        raise RefusalError(
+            ReasonCode.FORBIDDEN, f"user must have an approved role in: {', '.join(allowed_roles)}"
+        )
     return identity.user_id
 
 

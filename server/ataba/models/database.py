@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping
 from contextvars import ContextVar
-from typing import Any, cast
+from typing import Any, Self, cast
 
 import psycopg
 from pydantic_core import from_json
@@ -26,6 +26,17 @@ SESSION_SETTINGS = {
 _read_only_engine: ContextVar[Engine | None] = ContextVar("read_only_engine", default=None)
 
 
+class RepreparingCursor(psycopg.Cursor[Any]):
+    """Runs a statement again if a migration has changed its result type since it was prepared."""
+
+    def execute(self, *args: Any, **kwargs: Any) -> Self:
+        try:
+            return super().execute(*args, **kwargs)
+        except psycopg.errors.FeatureNotSupported:
+            super().execute("DEALLOCATE ALL")
+            return super().execute(*args, **kwargs)
+
+
 class RoutingSession(Session):
     def get_bind(self, *_args: Any, **_kwargs: Any) -> Engine:
         return get_engine()
@@ -43,6 +54,7 @@ def create_database_engine(
     database_url: str,
     pool_size: int = 5,
     session_settings: Mapping[str, str] = SESSION_SETTINGS,
+    cursor_class: type[psycopg.Cursor[Any]] = psycopg.Cursor,
     **engine_options: Any,
 ) -> Engine:
     engine = create_engine(
@@ -55,6 +67,7 @@ def create_database_engine(
         json_deserializer=from_json,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "cursor_factory": cursor_class,
             "options": " ".join(f"-c {name}={value}" for name, value in session_settings.items()),
         },
         **engine_options,
@@ -71,7 +84,12 @@ def create_read_only_engine(database_url: str, pool_size: int) -> Engine:
     """
     session_settings = {**SESSION_SETTINGS, "default_transaction_read_only": "on"}
     return create_database_engine(
-        database_url, pool_size, session_settings, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
+        database_url,
+        pool_size,
+        session_settings,
+        RepreparingCursor,
+        isolation_level="AUTOCOMMIT",
+        skip_autocommit_rollback=True,
     )
 
 

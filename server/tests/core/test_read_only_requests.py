@@ -1,14 +1,40 @@
 from contextlib import ExitStack
 
 import pytest
-from sqlalchemy import update
+from sqlalchemy import text, update
 from sqlalchemy.exc import InternalError
 
 from ataba.models.city import City
-from ataba.models.database import db_session
+from ataba.models.database import create_read_only_engine, db_session
 from tests.factories.core import CityFactory, UserFactory
 
 RENAME_CITIES = update(City).values(name_en="Renamed")
+
+
+@pytest.fixture
+def read_connection(settings):
+    engine = create_read_only_engine(settings.database_url, pool_size=1)
+    with engine.connect() as connection:
+        yield connection
+    engine.dispose()
+
+
+@pytest.fixture
+def samples_table(database):
+    database.execute(text("CREATE TABLE samples AS SELECT 1 AS value"))
+    yield
+    database.execute(text("DROP TABLE samples"))
+
+
+@pytest.mark.usefixtures("samples_table")
+def test_prepared_statement_survives_a_change_of_its_column_type(read_connection, database):
+    select_value = text("SELECT value FROM samples")
+    read_connection.connection.driver_connection.prepare_threshold = 0
+    read_connection.scalar(select_value)
+
+    database.execute(text("ALTER TABLE samples ALTER value TYPE text"))
+
+    assert read_connection.scalar(select_value) == "1"
 
 
 def test_get_request_cannot_write(app):

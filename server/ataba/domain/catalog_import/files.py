@@ -22,14 +22,14 @@ BYTES_PER_MEGABYTE = 1024 * 1024
 ZIP_SIGNATURE = b"PK\x03\x04"
 ENCODINGS = ["utf_8", "utf_16", "cp1256"]
 # Any bytes are valid Windows-1256. Those of another encoding give spellings that neither language has.
-GARBLED_TEXT_PATTERN = re.compile(
+MOJIBAKE_PATTERN = re.compile(
     r"""
     # One Arabic letter in a Latin word. Three letters are also prefixes, which may precede one.
-    [a-z][ء-ے](?![ء-ے]) | [A-Z][ء-ے][A-Za-z] | \b(?![وبل])[ء-ے][a-z]
+    (?:[a-z]|[A-Z]{3})[ء-ے](?![ء-ے]) | [A-Z][ء-ے][A-Za-z] | \b(?![وبل])[ء-ے][a-z]
     # An accented letter beside an Arabic one
     | [ء-ے][à-ü] | [à-ü][ء-ے]
     # The first two bytes of a UTF-8 letter or punctuation mark
-    | [آأطظ][¢-©¬-¹] | â€
+    | [آأ][¢-©¬-¹] | [طظ][¢-©¬-¹][طظ] | â€
     # Urdu letters and rare signs, whose bytes are common in Mac Roman, DOS Arabic and Shift JIS
     | [ٹڈڑںےژƒˆ‰‹‚„†‡§¤]
     """,
@@ -69,7 +69,7 @@ def _decode_text(content: bytes) -> str:
     text = str(decoding)
     if decoding is None or "\0" in text.partition("\n")[0]:
         raise RefusalError(ReasonCode.FILE_UNREADABLE, f"file must be XLSX, or CSV in one of {ENCODINGS}")
-    if decoding.encoding == "cp1256" and GARBLED_TEXT_PATTERN.search(text):
+    if decoding.encoding == "cp1256" and MOJIBAKE_PATTERN.search(text):
         raise RefusalError(
             ReasonCode.FILE_ENCODING_UNSUPPORTED,
             f"text must be in one of {ENCODINGS}; save the file as XLSX or CSV UTF-8",

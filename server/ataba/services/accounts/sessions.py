@@ -25,17 +25,16 @@ SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
 MAX_CACHED_TOKEN_COUNT = 10_000
 
+IS_UNEXPIRED = UserSession.expires_at > bindparam("now")
 SELECT_SESSION_ACCOUNT = (
-    select(User, IS_APPROVED)
-    .join(UserSession)
-    .where(UserSession.id == bindparam("session_id"), UserSession.expires_at > bindparam("now"))
+    select(User, IS_APPROVED).join(UserSession).where(UserSession.id == bindparam("session_id"), IS_UNEXPIRED)
 )
 SELECT_SESSION_IDENTITIES = (
     select(UserSession.id, User.id, User.role, IS_APPROVED)
     .join_from(UserSession, User)
     .where(
         UserSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))),
-        UserSession.expires_at > bindparam("now"),
+        IS_UNEXPIRED,
     )
 )
 

@@ -25,7 +25,7 @@ class Batcher(Generic[InputT, ResultT]):
         self._process_batch = process_batch
         self._lock = Lock()
         self._inputs: list[InputT] = []
-        self._results: Future[Sequence[ResultT]] = Future()
+        self._future: Future[Sequence[ResultT]] = Future()
         self._next_start_time = 0.0
 
     def process_input(self, value: InputT) -> ResultT:
@@ -33,21 +33,21 @@ class Batcher(Generic[InputT, ResultT]):
         # A waiting caller must not hold a connection that the batch needs.
         close_session()
         with self._lock:
-            index, results = len(self._inputs), self._results
+            index, future = len(self._inputs), self._future
             self._inputs.append(value)
         if index == 0:
             self._run_batch()
-        return results.result()[index]
+        return future.result()[index]
 
     def _run_batch(self) -> None:
         time.sleep(max(0, self._next_start_time - time.monotonic()))
         with self._lock:
-            inputs, results = self._inputs, self._results
-            self._inputs, self._results = [], Future()
+            inputs, future = self._inputs, self._future
+            self._inputs, self._future = [], Future()
             self._next_start_time = time.monotonic() + MIN_BATCH_INTERVAL_SECONDS
         try:
-            results.set_result(self._process_batch(inputs))
+            future.set_result(self._process_batch(inputs))
         except Exception as error:
-            results.set_exception(error)
+            future.set_exception(error)
         finally:
             close_session()

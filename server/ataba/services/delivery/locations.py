@@ -24,12 +24,13 @@ from ataba.services.delivery.eligibility import is_recent_location
 
 ANY_RIDER_ID = any_(bindparam("rider_ids", type_=ARRAY(Uuid)))
 # Waiting for one rider's lock would delay the whole batch.
-LOCK_UNLOCKED_RIDERS = (
+LOCK_RIDERS_SKIP_LOCKED = (
     select(Rider)
     .options(load_only(Rider.city_id, Rider.is_available, Rider.located_at))
     .where(Rider.user_id == ANY_RIDER_ID)
     .with_for_update(key_share=True, skip_locked=True)
 )
+# Orders are not locked, so a location reported just before an order ends may be published just after.
 SELECT_JOBS = select(
     Order.rider_id,
     Order.id,
@@ -64,7 +65,8 @@ def _record_batch(reports: Sequence[tuple[UUID, LocationReport]]) -> list[Locati
     """The result is None for a rider whom another transaction has locked."""
     rider_ids = [rider_id for rider_id, _ in reports]
     riders = {
-        rider.user_id: rider for rider in db_session.scalars(LOCK_UNLOCKED_RIDERS, {"rider_ids": rider_ids})
+        rider.user_id: rider
+        for rider in db_session.scalars(LOCK_RIDERS_SKIP_LOCKED, {"rider_ids": rider_ids})
     }
     jobs = _fetch_jobs(rider_ids)
     responses = [

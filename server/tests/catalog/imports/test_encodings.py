@@ -30,7 +30,7 @@ def test_file_with_one_arabic_item_is_read(header, encoding):
 
 
 @pytest.mark.parametrize(
-    "name", ["أرز", "فيتامينC", "Café", "McVitie’s", "شيبس وpepsi", "چبن ¼ كيلو", "6×1لتر", "حجم×2"]
+    "name", ["أرز", "فيتامينC", "خلاط®", "Café", "McVitie’s", "شيبس وpepsi", "چبن ¼ كيلو", "6×1لتر", "حجم×2"]
 )
 def test_windows_1256_file_that_is_mostly_english_is_read(name):
     plan = plan_import(build_csv("Rice", "Green tea", name).encode("cp1256"))
@@ -47,6 +47,7 @@ def test_utf_16_without_a_byte_order_mark_is_refused(encoding):
 
 
 UNSUPPORTED_CONTENTS = {
+    "windows_1252_in_upper_case": build_csv("NESCAFÉ Gold").encode("cp1252"),
     "windows_1252": build_csv("Jalapeño", "Häagen-Dazs").encode("cp1252"),
     "windows_1252_that_resembles_arabic": build_csv("Açaí bowl").encode("cp1252"),
     "windows_1252_in_the_last_row": (build_csv() + ASCII_ROWS + "Jalapeño,5\n").encode("cp1252"),
