@@ -38,7 +38,7 @@ async function scrollLargeCatalog(page, itemCount) {
 
   const mountedCounts = [];
   while (catalog.loadedItemCount < itemCount) {
-    // Consecutive wheel events stay latched to their first target, and can stop scrolling the list.
+    // After a wheel event Chromium defers idle callbacks, so a script scrolls instead.
     await list.evaluate((element) => element.scrollBy(0, 3000));
     // The browser's list renders new rows only when the page is idle.
     await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve())));

@@ -26,3 +26,9 @@ test.each([
 
   expect(screen.getByText(expectedText)).toBeVisible();
 });
+
+test('a store card loads the list size of its photo', async () => {
+  await renderScreen(() => <StoreCard store={buildStore({ photoUrl: '/photos/cover' })} />);
+
+  expect(JSON.stringify(screen.toJSON())).toContain('/photos/cover?size=list');
+});

@@ -4,12 +4,14 @@ import Text from '../../src/components/ui/Text';
 import FlashSalesScreen from '../../src/screens/customer/deals/FlashSalesScreen';
 import TrackingScreen from '../../src/screens/customer/orders/TrackingScreen';
 import StoreOrderScreen from '../../src/screens/store/orders/StoreOrderScreen';
+import { renderStoreScreen } from '../browse/support';
 import { buildFlashSale } from '../deals/fixtures';
 import { buildOrder, RIDER } from '../orders/fixtures';
 import { buildOffer, renderRiderApp } from '../rider/fixtures';
 import { buildFixture } from '../support/contract';
 import { buildUser } from '../support/fixtures';
 import { buildPage } from '../support/inMemoryServer';
+import { pressButton } from '../support/interactions';
 import { advanceTime, renderScreen, server, socketServer } from '../support/render';
 
 jest.mock('../../src/components/ui/Text', () => jest.fn());
@@ -33,6 +35,15 @@ async function listRenderedTexts(causeUpdate) {
 }
 
 const tickClock = () => advanceTime(1000);
+
+test('a quantity change re-renders only its stepper and the cart bar', async () => {
+  await renderStoreScreen();
+  await pressButton('Add Falafel plate');
+
+  const texts = await listRenderedTexts(() => pressButton('One more Falafel plate'));
+
+  expect(texts).toEqual(['2', '2', 'View cart', expect.stringMatching(/^EGP/)]);
+});
 
 test('a tick re-renders only the countdown of a flash sale', async () => {
   server.setRoutes({ 'GET /deals/flash-sales': buildPage([buildFlashSale()]) });
