@@ -7,11 +7,11 @@ from flask_mail import Mail
 from flask_socketio import SocketIO
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from ataba.adapters.rate_limiter import RateLimiter
 from ataba.adapters.registry import Adapters
 from ataba.config import Settings
 from ataba.middleware.errors import register_error_handlers
 from ataba.middleware.observability import ObservabilityMiddleware
-from ataba.middleware.rate_limits import register_rate_limits
 from ataba.middleware.read_only import route_safe_request
 from ataba.middleware.request_parsing import ApiRequest
 from ataba.middleware.security_headers import SecurityHeadersMiddleware
@@ -44,13 +44,12 @@ def create_app(settings: Settings, adapters: Adapters) -> APIFlask:
     app = create_api()
     app.request_class = ApiRequest
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
-    app.extensions.update(settings=settings, adapters=adapters)
+    app.extensions.update(settings=settings, adapters=adapters, rate_limiter=RateLimiter(settings))
 
     register_database(app, settings)
     Mail(app)
     app.wsgi_app = ObservabilityMiddleware(SecurityHeadersMiddleware(app.wsgi_app))  # type: ignore[method-assign]  # Flask's documented way to add WSGI middleware.
     register_error_handlers(app)
-    register_rate_limits(app, settings)
     if settings.cors_origins:
         CORS(app, origins=settings.cors_origins, expose_headers=["Content-Disposition"], max_age=3600)
     for module in import_package_modules("ataba.cli"):

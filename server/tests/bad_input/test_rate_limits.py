@@ -6,8 +6,8 @@ from uuid import uuid4
 import pytest
 import redis
 
+from ataba.adapters.rate_limiter import RateLimiter
 from ataba.config import Settings
-from ataba.middleware.rate_limits import limiter
 from tests.concurrency import run_concurrently
 
 ADDRESS, OTHER_ADDRESS = "192.0.2.1", "192.0.2.2"
@@ -17,9 +17,8 @@ ADDRESS, OTHER_ADDRESS = "192.0.2.1", "192.0.2.2"
 def limit_each_address_to_one_request(app, settings, monkeypatch):
     app.extensions["settings"] = settings.model_copy(update={"sign_in_rate_limit_per_ip": "1/hour"})
     monkeypatch.setattr(app.wsgi_app, "x_for", 1)
-    # The limiter outlives a test, and has no public way to reset its counters and its outage state.
-    monkeypatch.setattr(limiter, "_key_prefix", uuid4().hex)
-    monkeypatch.setattr(limiter, "_storage_dead", False)
+    rate_limiter = RateLimiter(settings.model_copy(update={"redis_key_prefix": uuid4().hex}))
+    monkeypatch.setitem(app.extensions, "rate_limiter", rate_limiter)
 
 
 @pytest.fixture
@@ -35,7 +34,7 @@ def request_code(app):
 
 
 @pytest.fixture
-def disconnect_redis(monkeypatch):
+def disconnect_redis(app, monkeypatch):
     """Return a function that makes the limiter's Redis calls fail, once `call_count` are in progress."""
 
     def patch_storage(call_count=1):
@@ -45,8 +44,7 @@ def disconnect_redis(monkeypatch):
             barrier.wait(timeout=10)
             raise redis.ConnectionError
 
-        monkeypatch.setattr(limiter.storage, "incr", raise_connection_error)
-        monkeypatch.setattr(limiter.storage, "check", lambda: False)
+        monkeypatch.setattr(app.extensions["rate_limiter"].shared_limiter, "hit", raise_connection_error)
 
     return patch_storage
 
