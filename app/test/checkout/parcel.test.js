@@ -33,6 +33,13 @@ async function submitForm(dropoffName = /Office/) {
   return result;
 }
 
+function refusePhone() {
+  server.setRoutes({
+    'POST /parcels/quote': ({ body }) =>
+      body.recipientPhone ? buildRefusal('invalid_phone', {}, 422) : buildQuote(),
+  });
+}
+
 const renderCheckout = () =>
   renderScreen(ParcelCheckoutScreen, { user: buildUser(), params: { parcel: PARCEL, currency: 'EGP' } });
 
@@ -51,10 +58,15 @@ beforeEach(() => {
   });
 });
 
-test('a complete form shows its price and opens checkout', async () => {
-  const { navigationActions } = await submitForm();
+test('a complete form shows its price', async () => {
+  await submitForm();
 
   expect(screen.getByRole('button', { name: /^Continue · EGP\s47\.00/ })).toBeOnTheScreen();
+});
+
+test('a complete form opens checkout', async () => {
+  const { navigationActions } = await submitForm();
+
   expect(navigationActions).toMatchObject([{ name: 'ParcelCheckout', params: { parcel: PARCEL } }]);
 });
 
@@ -65,15 +77,21 @@ test('the drop-off must differ from the pickup', async () => {
 });
 
 test('an invalid phone number keeps the form open', async () => {
-  server.setRoutes({
-    'POST /parcels/quote': ({ body }) =>
-      body.recipientPhone ? buildRefusal('invalid_phone', {}, 422) : buildQuote(),
-  });
+  refusePhone();
 
   const { navigationActions } = await submitForm();
 
   expect(screen.getAllByText('That phone number doesn’t look right.')[0]).toBeOnTheScreen();
   expect(navigationActions).toEqual([]);
+});
+
+test('correcting a refused phone number removes the error', async () => {
+  refusePhone();
+  await submitForm();
+
+  await enterText('Recipient’s phone', '1001234567');
+
+  expect(screen.queryByText('That phone number doesn’t look right.')).toBeNull();
 });
 
 test('a guest is asked to sign in', async () => {

@@ -41,6 +41,14 @@ export function useApiForm({ schemaName, defaultValues, fieldsByErrorCode = {} }
   });
   useEffect(() => translateErrors(), [i18n.language]);
 
+  // The form-wide error describes the submitted values, so an edit removes it.
+  const { clearErrors, subscribe } = form;
+  const hasRootError = 'root' in errors;
+  useEffect(() => {
+    if (!hasRootError) return undefined;
+    return subscribe({ formState: { values: true }, callback: () => clearErrors('root') });
+  }, [hasRootError, clearErrors, subscribe]);
+
   /** Returns a press handler that validates the form and awaits `submitValues(values)`. */
   const createSubmitHandler = (submitValues) => () =>
     form.handleSubmit(async (values) => {
