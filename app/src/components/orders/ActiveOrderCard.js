@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { radius } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/core/useFormat';
+import { useIsNarrowWindow } from '../../hooks/core/useIsNarrowWindow';
 import { useLiveDelivery } from '../../hooks/orders/useLiveDelivery';
 import { useOrderText } from '../../hooks/orders/useOrderText';
 import { buildTimeline, getStage } from '../../utils/orders/stages';
@@ -23,6 +24,7 @@ export default function ActiveOrderCard({ order, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   const { formatMinutes, formatDayAndTime } = useFormat();
   const { getTitle, getHeadline } = useOrderText();
   const { remainingMinutes } = useLiveDelivery(order);
@@ -53,7 +55,7 @@ export default function ActiveOrderCard({ order, style }) {
             {status}
           </Text>
         </Column>
-        <Icon name="chevron-forward" size={18} color="hint" />
+        {!isNarrowWindow && <Icon name="chevron-forward" size={18} color="hint" />}
       </Row>
       {!isScheduled && (
         <Row gap="xs">
