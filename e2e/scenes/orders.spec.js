@@ -70,6 +70,7 @@ test('orders: from placement to review', async ({ openApp }) => {
 
   await getExactButton(page, `Order ${order.number}`).click();
   await expect(getExactButton(page, 'Edit review')).toBeVisible();
+  await expect(page.getByRole('status')).toBeHidden();
   await captureScreen(page, 'orders/details');
   await getExactButton(page, 'Report a problem').scrollIntoViewIfNeeded();
   await captureScreen(page, 'orders/details-end');

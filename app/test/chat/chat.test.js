@@ -103,7 +103,7 @@ test('an unacknowledged message is resent with its id and holds back later ones'
   await sendText('First');
   await sendText('Second');
 
-  await advanceTime(8000);
+  await advanceTime(ACKNOWLEDGEMENT_TIMEOUT_MS);
 
   const [firstAttempt] = socketServer.listPayloads('chat.send');
   expect(socketServer.listPayloads('chat.send')).toEqual([firstAttempt, firstAttempt]);

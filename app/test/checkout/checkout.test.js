@@ -30,13 +30,20 @@ beforeEach(() => {
   });
 });
 
-test('a placed order empties the cart and opens tracking', async () => {
+test('a placed order empties the cart', async () => {
+  await renderCheckout();
+
+  await placeOrder();
+
+  expect(useCartStore.getState().lines).toEqual([]);
+});
+
+test('a placed order opens tracking', async () => {
   const order = buildOrder();
   const { navigationActions } = await renderCheckout();
 
   await placeOrder(order);
 
-  expect(useCartStore.getState().lines).toEqual([]);
   expect(navigationActions[0].routes.at(-1)).toEqual({ name: 'Tracking', params: { orderId: order.id } });
 });
 

@@ -57,7 +57,7 @@ test('each rating that is left out gets an error', async () => {
 });
 
 test('a parcel is reviewed with delivery stars alone', async () => {
-  const { navigationActions } = await renderRating(buildParcelOrder(DELIVERED_FIELDS));
+  await renderRating(buildParcelOrder(DELIVERED_FIELDS));
 
   await selectStars('How was the delivery?', 5);
   await pressButton('Send review');
@@ -65,6 +65,14 @@ test('a parcel is reviewed with delivery stars alone', async () => {
   expect(server.listRequestBodies('POST /reviews')).toMatchObject([
     { storeStars: null, qualityStars: null, deliveryStars: 5 },
   ]);
+});
+
+test('a sent review closes the form', async () => {
+  const { navigationActions } = await renderRating(buildParcelOrder(DELIVERED_FIELDS));
+
+  await selectStars('How was the delivery?', 5);
+  await pressButton('Send review');
+
   expect(navigationActions).toEqual([{ type: 'GO_BACK' }]);
 });
 
