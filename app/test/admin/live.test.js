@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Dimensions, Linking } from 'react-native';
 
 import LiveScreen from '../../src/screens/admin/operations/LiveScreen';
 import { buildFixture } from '../support/contract';
@@ -75,6 +75,16 @@ test('a flag shows how long the order has waited', async () => {
   await renderAdminScreen(LiveScreen);
 
   expect(await screen.findByText('No rider for 11 min')).toBeVisible();
+});
+
+test('a short window puts flagged orders above the chart', async () => {
+  Dimensions.set({ window: { width: 320, height: 640, scale: 2, fontScale: 1 } });
+  setFlaggedOrder('no_rider');
+
+  await renderAdminScreen(LiveScreen);
+
+  const [firstHeading] = await screen.findAllByText(/^(Needs attention|Orders by hour)$/);
+  expect(firstHeading).toHaveTextContent('Needs attention');
 });
 
 test('an unanswered order offers a call to the store', async () => {

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import Screen from '../../components/layout/Screen';
 import LocationNotice from '../../components/rider/LocationNotice';
@@ -13,13 +12,11 @@ import EmptyState from '../../components/states/EmptyState';
 import QueryView from '../../components/states/QueryView';
 import Notice from '../../components/ui/Notice';
 import { useFormat } from '../../hooks/core/useFormat';
+import { useIsShortWindow } from '../../hooks/core/useIsShortWindow';
 import { useLocationPermission } from '../../hooks/core/useLocationPermission';
 import { useActiveJob } from '../../hooks/rider/useJob';
 import { useOffers } from '../../hooks/rider/useOffers';
 import { useRiderStatus, useUpdateAvailability } from '../../hooks/rider/useRider';
-
-// Below this height at font scale 1, the summary would push an offer's buttons out of view.
-const MIN_REGULAR_HEIGHT = 800;
 
 export default function OffersScreen({ navigation }) {
   const { t } = useTranslation();
@@ -30,8 +27,7 @@ export default function OffersScreen({ navigation }) {
   const hasPermission = useLocationPermission().data === 'granted';
   const updateAvailability = useUpdateAvailability();
   const [isExplainingLocation, setIsExplainingLocation] = useState(false);
-  const { height: windowHeight, fontScale } = useWindowDimensions();
-  const showsOffersFirst = offersQuery.data?.length > 0 && windowHeight < MIN_REGULAR_HEIGHT * fontScale;
+  const showsOffersFirst = useIsShortWindow() && offersQuery.data?.length > 0;
   const openJob = () => navigation.navigate('ActiveJob');
 
   function changeAvailability(isAvailable) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useIsShortWindow } from '../../../hooks/core/useIsShortWindow';
 import { formatNumber } from '../../../utils/format';
 import StatTiles from '../../data/StatTiles';
 import Notice from '../../ui/Notice';
@@ -18,13 +19,16 @@ export default function LiveBoard({ board, city }) {
       value: minutes === null ? '–' : t('admin.live.shortMinutes', { minutes }),
     },
   ];
+  const showsFlagsFirst = useIsShortWindow() && board.flaggedOrders.length > 0;
+  const chart = <HourlyOrdersCard board={board} timeZone={city.timeZone} />;
 
   return (
     <>
       {!city.active && <Notice icon="moon-outline" message={t('admin.live.cityInactive')} />}
       <StatTiles stats={stats} />
-      <HourlyOrdersCard board={board} timeZone={city.timeZone} />
+      {!showsFlagsFirst && chart}
       <AttentionSection board={board} timeZone={city.timeZone} />
+      {showsFlagsFirst && chart}
       <RidersSection board={board} city={city} />
     </>
   );
