@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { normalizeDigits, selectTranslation } from './text';
+import { isolateLeftToRight, normalizeDigits, selectTranslation } from './text';
 
 const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit', hour12: true };
 const DATE_OPTIONS = { day: 'numeric', month: 'short' };
@@ -31,6 +31,10 @@ export function addLocalDays(localDate, dayCount) {
 /** Adds thousands separators to a number or a decimal string, keeping its fraction digits. */
 export function formatNumber(value) {
   return String(value).replace(/\d+/, (integerPart) => integerPart.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
+export function formatOrderNumber(number) {
+  return isolateLeftToRight(`#${number}`);
 }
 
 /** Formats `totalSeconds` as m:ss. */

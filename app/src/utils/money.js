@@ -26,3 +26,24 @@ export function compareAmounts(first, second) {
 export function isZeroAmount(amount) {
   return Big(amount).eq(0);
 }
+
+export function isNegativeAmount(amount) {
+  return Big(amount).lt(0);
+}
+
+export function getMagnitude(amount) {
+  return amount.replace('-', '');
+}
+
+/** Formats the magnitude of `amount` with `formatMagnitude` and puts its sign first. Zero has no sign. */
+export function formatSignedAmount(amount, formatMagnitude, { showsPlus = true } = {}) {
+  const magnitudeText = formatMagnitude(getMagnitude(amount));
+  if (isNegativeAmount(amount)) return `−\u00a0${magnitudeText}`;
+  return showsPlus && !isZeroAmount(amount) ? `+\u00a0${magnitudeText}` : magnitudeText;
+}
+
+/** Returns how far `salePrice` is below `price`, as a whole percentage rounded down. */
+export function calculateSavingPercent(price, salePrice) {
+  if (Big(salePrice).gte(price)) return 0;
+  return Big(price).minus(salePrice).times(100).div(price).round(0, Big.roundDown).toNumber();
+}

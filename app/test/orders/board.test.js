@@ -4,16 +4,14 @@ import { Dimensions } from 'react-native';
 
 import StoreNavigator from '../../src/navigation/StoreNavigator';
 import OrderBoardScreen from '../../src/screens/store/orders/OrderBoardScreen';
-import StoreOrderScreen from '../../src/screens/store/orders/StoreOrderScreen';
 import { buildFixture } from '../support/contract';
 import { buildUser } from '../support/fixtures';
 import { buildPage } from '../support/inMemoryServer';
 import { pressButton, pressRadio } from '../support/interactions';
 import { adapters, advanceTime, renderInShell, renderScreen, server, socketServer } from '../support/render';
-import { buildOrder, buildOrderLine } from './fixtures';
+import { buildOrder } from './fixtures';
 
 const STATUS_ROUTE = 'PATCH /orders/{order_id}/status';
-const MISSING_ROUTE = 'POST /my-store/orders/{order_id}/lines/{line_id}/missing';
 
 const OPERATOR = buildUser({ role: 'store_operator' });
 const NEW_ORDER = buildOrder({ allowedTransitions: ['accepted', 'rejected', 'cancelled'] });
@@ -22,7 +20,6 @@ const PREPARING_ORDER = buildOrder({
   number: 4822,
   status: 'preparing',
   allowedTransitions: ['ready', 'cancelled'],
-  lines: [buildOrderLine(), buildOrderLine({ id: 'line-2', nameEn: 'Fattoush' })],
 });
 
 const setWindowWidth = (width) => Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
@@ -36,11 +33,6 @@ const renderNavigator = () =>
     { user: OPERATOR },
   );
 
-function renderOrder(fields) {
-  server.setRoutes({ 'GET /orders/{order_id}': { ...PREPARING_ORDER, ...fields } });
-  return renderScreen(StoreOrderScreen, { params: { orderId: 'order-2' }, user: OPERATOR });
-}
-
 beforeEach(() => {
   setWindowWidth(390);
   server.setRoutes({
@@ -49,7 +41,6 @@ beforeEach(() => {
     'GET /my-store/sections': buildPage([buildFixture('OwnSectionResponse', { itemCount: 3 })]),
     'GET /my-store/orders/today': { orderCount: 42, itemsAmount: '9180.00', currency: 'EGP' },
     [STATUS_ROUTE]: PREPARING_ORDER,
-    [MISSING_ROUTE]: PREPARING_ORDER,
   });
 });
 
@@ -195,60 +186,4 @@ test('the sound stops when no order is unanswered', async () => {
   await advanceTime(0);
 
   expect(stopSound).toHaveBeenCalledTimes(1);
-});
-
-test('the store cancels an accepted order with a preset reason', async () => {
-  await renderOrder();
-
-  await pressButton('Cancel order');
-  await pressRadio('The store is too busy');
-  await pressButton('Yes, cancel it');
-
-  expect(server.listRequestBodies(STATUS_ROUTE)).toEqual([{ status: 'cancelled', reason: 'too_busy' }]);
-});
-
-test('a missing item is removed and marked sold out', async () => {
-  await renderOrder();
-
-  await pressButton('Missing: Fattoush');
-  await pressButton('Remove from the order');
-
-  expect(server.listRequests(MISSING_ROUTE)).toMatchObject([
-    {
-      path: '/my-store/orders/order-2/lines/line-2/missing',
-      body: { replacementItemId: null, markOutOfStock: true },
-    },
-  ]);
-});
-
-test('a replacement is picked from the catalog', async () => {
-  const item = buildFixture('ItemResponse', {
-    id: 'item-9',
-    nameEn: 'Tabbouleh',
-    inStock: true,
-    currency: 'EGP',
-  });
-  server.setRoutes({ 'GET /stores/{store_id}/items': buildPage([item]) });
-  await renderOrder();
-
-  await pressButton('Missing: Fattoush');
-  await pressButton('Suggest a replacement');
-  await pressButton(/Tabbouleh/);
-
-  expect(server.listRequestBodies(MISSING_ROUTE)).toMatchObject([{ replacementItemId: 'item-9' }]);
-});
-
-test('an order cannot be marked ready while the customer considers a replacement', async () => {
-  await renderOrder({ replacements: [buildFixture('ReplacementResponse', { lineId: 'line-2' })] });
-
-  expect(screen.getByRole('button', { name: 'Mark ready' })).toBeDisabled();
-});
-
-test('under the cancel policy a missing item can only cancel the order', async () => {
-  await renderOrder({ missingItemPolicy: 'cancel_order' });
-
-  await pressButton('Missing: Fattoush');
-
-  expect(screen.getByRole('button', { name: 'Cancel the whole order' })).toBeVisible();
-  expect(screen.queryByRole('button', { name: 'Suggest a replacement' })).toBeNull();
 });

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/core/useFormat';
-import { isolateLeftToRight, joinDetails } from '../../utils/text';
+import { formatOrderNumber } from '../../utils/format';
+import { joinDetails } from '../../utils/text';
 import Column from '../ui/Column';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -13,7 +14,7 @@ export default function StoreOrderSummary({ order }) {
   return (
     <Column>
       <Row justify="space-between" gap="xs" wrap>
-        <Text variant="title">{isolateLeftToRight(`#${order.number}`)}</Text>
+        <Text variant="title">{formatOrderNumber(order.number)}</Text>
         <OrderDueTag order={order} />
       </Row>
       <Text color="hint">

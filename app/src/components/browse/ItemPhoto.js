@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius } from '../../constants/theme';
 import { createStylesHook } from '../../context/ThemeContext';
-import { calculateSavingPercent } from '../../utils/deals/amounts';
+import { calculateSavingPercent } from '../../utils/money';
 import Photo from '../ui/Photo';
 import Tag from '../ui/Tag';
 

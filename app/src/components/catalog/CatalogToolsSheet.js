@@ -12,8 +12,7 @@ const EXPORT_ICONS = { xlsx: 'grid', csv: 'document-text' };
 export default function CatalogToolsSheet({ onNavigate, onClose }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const fileExport = useFileExport();
-  const pendingFormat = fileExport.isPending ? fileExport.variables.params.format : null;
+  const { exportFile, pendingFormat } = useFileExport();
 
   function openScreen(routeName) {
     onClose();
@@ -21,7 +20,7 @@ export default function CatalogToolsSheet({ onNavigate, onClose }) {
   }
 
   function exportCatalog(format) {
-    if (pendingFormat === null) fileExport.mutate({ path: '/my-store/catalog', params: { format } });
+    if (pendingFormat === null) exportFile({ path: '/my-store/catalog', params: { format } });
   }
 
   return (

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/core/useFormat';
-import { calculateSavingPercent } from '../../utils/deals/amounts';
 import { formatNumber } from '../../utils/format';
+import { calculateSavingPercent } from '../../utils/money';
 import ProgressBar from '../data/ProgressBar';
 import Card from '../ui/Card';
 import Column from '../ui/Column';

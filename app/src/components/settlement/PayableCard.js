@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useBalanceFormat } from '../../hooks/settlement/useBalanceFormat';
-import { getMagnitude, isNegativeAmount } from '../../utils/deals/amounts';
+import { getMagnitude, isNegativeAmount } from '../../utils/money';
 import Text from '../ui/Text';
 import BalanceCard from '../wallet/BalanceCard';
 

@@ -1,4 +1,4 @@
-import { formatSignedAmount, isNegativeAmount } from '../../utils/deals/amounts';
+import { formatSignedAmount, isNegativeAmount } from '../../utils/money';
 import ListRow from '../data/ListRow';
 import Text from '../ui/Text';
 

@@ -8,10 +8,10 @@ const MIME_TYPES = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
 
-/** A mutation that downloads the spreadsheet at `path` in `params.format` and opens the share sheet for it. */
+/** `exportFile({ path, params, fileStem })` downloads a spreadsheet in `params.format` and opens the share sheet. */
 export function useFileExport() {
   const { api, adapters } = useServices();
-  return useMutation({
+  const { mutate, isPending, variables } = useMutation({
     mutationFn: async ({ path, params, fileStem = path.split('/').at(-1) }) => {
       const content = await api.get(path, {
         params,
@@ -25,4 +25,5 @@ export function useFileExport() {
       });
     },
   });
+  return { exportFile: mutate, pendingFormat: isPending ? variables.params.format : null };
 }

@@ -1,4 +1,4 @@
-import { formatSignedAmount } from '../../utils/deals/amounts';
+import { formatSignedAmount } from '../../utils/money';
 import { useFormat } from '../core/useFormat';
 
 /** Returns a formatter of amounts in `currency` that puts the minus sign of a negative one first. */

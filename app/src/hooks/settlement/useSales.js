@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useApi } from '../../context/ServicesContext';
 import { REFETCH_INTERVAL_MS } from '../../services/queryClient';
 import { PERSISTED_QUERY } from '../../services/queryPersistence';
-import { DEFAULT_PERIOD_KEY, listSalesPeriods } from '../../utils/deals/salesPeriods';
 import { getLocalDate } from '../../utils/format';
+import { DEFAULT_PERIOD_KEY, listSalesPeriods } from '../../utils/settlement/salesPeriods';
 import { usePagedQuery } from '../core/usePagedQuery';
 import { useServerTime } from '../core/useServerTime';
 import { useFileExport } from '../files/useFileExport';
@@ -54,12 +54,12 @@ export function useStatementEntries(period) {
 
 /** `exportStatement(format)` downloads the statement of `period` and opens the share sheet. */
 export function useStatementExport(period) {
-  const fileExport = useFileExport();
+  const { exportFile, pendingFormat } = useFileExport();
   const exportStatement = (format) =>
-    fileExport.mutate({
+    exportFile({
       path: '/my-store/statement/export',
       params: { ...buildParams(period), format },
       fileStem: `statement-${period.startDate}-${period.endDate}`,
     });
-  return { exportStatement, pendingFormat: fileExport.isPending ? fileExport.variables.params.format : null };
+  return { exportStatement, pendingFormat };
 }

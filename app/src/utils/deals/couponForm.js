@@ -1,6 +1,6 @@
 import { addLocalDays, getLocalDate } from '../format';
 import { isZeroAmount } from '../money';
-import { parseTypedAmount, parseTypedNumber } from './amounts';
+import { parseTypedAmount, parseTypedNumber } from '../typedNumbers';
 import { convertToInstant, truncateToMinute } from './localTime';
 
 const DEFAULT_PERCENT = 10;

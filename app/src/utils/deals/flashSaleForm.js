@@ -1,6 +1,6 @@
 import { HOUR_MS } from '../../constants/time';
 import { compareAmounts, multiplyAmount, subtractAmounts } from '../money';
-import { parseTypedAmount, parseTypedNumber } from './amounts';
+import { parseTypedAmount, parseTypedNumber } from '../typedNumbers';
 import { truncateToMinute } from './localTime';
 
 const DEFAULT_STOCK_CAP = 50;

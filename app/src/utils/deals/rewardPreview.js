@@ -1,7 +1,7 @@
 import { Big } from 'big.js';
 
+import { parseTypedNumber } from '../typedNumbers';
 import { getCurrencyDigits } from '../validation';
-import { parseTypedNumber } from './amounts';
 
 export const EXAMPLE_TOTAL = '100';
 

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useFlagText } from '../../../hooks/admin/useFlagText';
 import { usePhoneCall } from '../../../hooks/core/usePhoneCall';
 import { useOrderText } from '../../../hooks/orders/useOrderText';
-import { isolateLeftToRight, joinDetails } from '../../../utils/text';
+import { formatOrderNumber } from '../../../utils/format';
+import { joinDetails } from '../../../utils/text';
 import Button from '../../controls/Button';
 import Touchable from '../../controls/Touchable';
 import Card from '../../ui/Card';
@@ -23,7 +24,7 @@ export default function FlaggedOrderCard({ order, timeZone, onAssign }) {
   const getFlagText = useFlagText(timeZone);
   const [mainFlag, ...otherFlags] = flags.map(getFlagText);
   const { kind } = flags[0];
-  const title = joinDetails(isolateLeftToRight(`#${order.number}`), getTitle(order));
+  const title = joinDetails(formatOrderNumber(order.number), getTitle(order));
   const hasDeclinedOffers = kind === 'no_rider' && declinedOfferCount > 0;
   const detail = joinDetails(
     mainFlag.detail,

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../../hooks/core/useFormat';
 import { useOrderText } from '../../../hooks/orders/useOrderText';
-import { isolateLeftToRight, joinDetails } from '../../../utils/text';
+import { formatOrderNumber } from '../../../utils/format';
+import { joinDetails } from '../../../utils/text';
 import OrderStatusTag from '../../orders/OrderStatusTag';
 import Card from '../../ui/Card';
 import Column from '../../ui/Column';
@@ -29,7 +30,7 @@ export default function OrderSummaryCard({ order, onPress }) {
         <Column gap="xs" grow>
           <Column>
             <Text variant="subtitle" numberOfLines={2}>
-              {joinDetails(isolateLeftToRight(`#${order.number}`), getTitle(order))}
+              {joinDetails(formatOrderNumber(order.number), getTitle(order))}
             </Text>
             <Text variant="caption" color="hint" numberOfLines={2}>
               {joinDetails(

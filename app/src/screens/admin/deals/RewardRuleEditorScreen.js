@@ -15,7 +15,7 @@ import { useUpdateRewardRule } from '../../../hooks/deals/useRewardRule';
 import { useApiForm } from '../../../hooks/forms/useApiForm';
 import { useDiscardGuard } from '../../../hooks/forms/useDiscardGuard';
 import { showToast } from '../../../state/overlayStore';
-import { parseTypedAmount } from '../../../utils/deals/amounts';
+import { parseTypedAmount } from '../../../utils/typedNumbers';
 
 export default function RewardRuleEditorScreen({ navigation, route }) {
   const { currency, ...savedRule } = route.params.rule;
