@@ -19,7 +19,10 @@ const adapters = searchParams.get('map') === 'off' ? { ...previewAdapters, MapVi
 window.atabaPreview = { queryClient, settingsStore: useSettingsStore };
 
 // Unlike a phone, a browser clips an input's text to its line box, which cuts off Arabic descenders.
-document.head.insertAdjacentHTML('beforeend', '<style>input { line-height: 2 !important; }</style>');
+document.head.insertAdjacentHTML(
+  'beforeend',
+  '<style>input { line-height: 2 !important; } input::placeholder { overflow: visible; }</style>',
+);
 
 // A phone has the offline screen's art in its bundle; a browser must load it while it is online.
 document.head.append(Object.assign(document.createElement('img'), { src: ART.antenna.uri }));
