@@ -22,7 +22,7 @@ from ataba.models.database import create_database_engine, db_session, get_engine
 from ataba.services.accounts.sessions import create_session
 from dev.databases import REDIS_URL, create_temporary_database
 from tests.access.scenario import Scenario
-from tests.factories.base import factory_session
+from tests.factories.base import ModelFactory, factory_session
 from tests.factories.core import UserFactory
 from tests.fakes.payment_gateway import FakePaymentGateway
 from tests.fakes.recorders import (
@@ -91,6 +91,9 @@ def app(session_app, settings, tmp_path):
     session_app.extensions.update(
         settings=settings, adapters=build_recording_adapters(tmp_path, client_manager)
     )
+    # Otherwise generated names and codes would depend on which tests ran before.
+    for factory_class in ModelFactory.__subclasses__():
+        factory_class.reset_sequence()
     yield session_app
     db_session.remove()
     factory_session.rollback()

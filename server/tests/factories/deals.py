@@ -33,7 +33,7 @@ class CouponFactory(DealFactory):
 
     city = LazyFunction(get_default_city)
     funded_by = CostBearer.PLATFORM
-    code = Sequence(lambda index: f"SAVE{index}")
+    code = Sequence(lambda index: f"COUPON{index}")
     title_en = "Welcome"
     title_ar = "أهلًا بك"
     percent = 10
