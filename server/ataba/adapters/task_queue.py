@@ -33,6 +33,8 @@ def create_celery_client(settings: Settings, **options: Any) -> Celery:
         broker_connection_max_retries=None,
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:",
+            # With it, kombu crashes a worker that holds a task when Redis dies. Sweeps redo lost tasks.
+            "ack_emulation": False,
             **REDIS_TIMEOUT_OPTIONS,
         },
     )
